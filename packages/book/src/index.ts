@@ -1,0 +1,1 @@
+export type { BookFormat, Chapter, ParsedBook, TextOutline } from './book';

@@ -1,0 +1,3 @@
+export * from './messages';
+export * from './transfer';
+export * from './wear-link';

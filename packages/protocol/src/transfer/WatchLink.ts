@@ -1,0 +1,20 @@
+import type { Unsubscribe } from '@reader/platform';
+import type { LinkKind, PhoneMessage, WatchMessage } from '../messages';
+
+export interface FlowControl {
+  /** Maximum unacknowledged payload bytes. With 0, exactly one message is in flight. */
+  windowBytes: number;
+  /** Returns the time allowed for the answer to a message of `byteCount` bytes. */
+  getTimeoutMs(byteCount: number): number;
+}
+
+/** The phone's end of an open two-way connection to a watch. */
+export interface WatchLink {
+  kind: LinkKind;
+  flowControl: FlowControl;
+  /** Resolves when the link has accepted the message, which does not imply delivery. */
+  sendMessage(message: PhoneMessage): Promise<void>;
+  /** Delivers validated messages only. */
+  addMessageListener(listener: (message: WatchMessage) => void): Unsubscribe;
+  addCloseListener(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,13 @@
+import type { ChapterHeader } from '../messages';
+
+/** Returns the text whose UTF-8 bytes give a group's SHA-256 `hash`. */
+export function formatGroupListing(chapters: readonly ChapterHeader[]): string {
+  let listing = '';
+  for (const { id, startOffset, endOffset, title, parts } of chapters) {
+    listing += `${id} ${startOffset} ${endOffset} ${title}\n`;
+    for (const part of parts) {
+      listing += `${part.startOffset} ${part.endOffset} ${part.hash}\n`;
+    }
+  }
+  return listing;
+}
