@@ -1,0 +1,32 @@
+import { toHex } from '@exodus/bytes/hex.js';
+import type { CryptoProvider } from '@reader/platform';
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
+  getRandomValues,
+} from 'expo-crypto';
+
+export const nativeCryptoProvider: CryptoProvider = {
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+
+  async hashSha256(bytes) {
+    const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+    return toHex(new Uint8Array(hash));
+  },
+
+  async encryptAesGcm(key, nonce, plaintext) {
+    const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key), {
+      nonce: { bytes: nonce },
+    });
+    return sealedData.ciphertext({ includeTag: true, encoding: 'bytes' });
+  },
+
+  async decryptAesGcm(key, nonce, ciphertext) {
+    const sealedData = AESSealedData.fromParts(nonce, ciphertext);
+    return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+  },
+};

@@ -1,0 +1,3 @@
+import type { ReadableStore } from '@reader/platform';
+
+export type AppLifecycle = ReadableStore<{ isForeground: boolean }>;

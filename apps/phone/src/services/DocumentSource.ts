@@ -1,0 +1,11 @@
+/** A file that the user picked, opened or shared. */
+export interface SourceDocument {
+  fileName: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface DocumentSource {
+  /** Opens the system file picker. Resolves with no documents when the user cancels. */
+  pickDocuments(): Promise<SourceDocument[]>;
+}
