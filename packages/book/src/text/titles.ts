@@ -1,0 +1,26 @@
+import { snapToGrapheme } from './graphemes';
+
+/** In UTF-16 code units. */
+export const MAX_TITLE_LENGTH = 80;
+const EXCERPT_LENGTH = 40;
+
+function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const wordEnd = text.lastIndexOf(' ', maxLength - 1);
+  const endOffset = wordEnd >= maxLength * 0.75 ? wordEnd : snapToGrapheme(text, maxLength - 1);
+  return `${text.slice(0, endOffset)}…`;
+}
+
+/** Returns `text` as one line of at most `MAX_TITLE_LENGTH` code units. */
+export function formatTitle(text: string): string {
+  return truncateText(text.replace(/\s+/g, ' ').trim(), MAX_TITLE_LENGTH);
+}
+
+/** Returns the opening words at `offset`, as the title of a chapter that has no heading. */
+export function createExcerptTitle(text: string, offset: number): string {
+  const firstLinePattern = /\S.{0,160}/g;
+  firstLinePattern.lastIndex = offset;
+  const firstLine = firstLinePattern.exec(text)?.[0] ?? '';
+  const title = formatTitle(firstLine);
+  return firstLine.length <= MAX_TITLE_LENGTH ? title : truncateText(title, EXCERPT_LENGTH);
+}
