@@ -1,1 +1,2 @@
-export {};
+export * from './ByteStream';
+export * from './links';
