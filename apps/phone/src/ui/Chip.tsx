@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { MIN_TARGET_SIZE, radii, spacing, useColors } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One of several mutually exclusive choices. */
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.fill }]}>
+        <AppText color={isSelected ? 'background' : 'text'} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    paddingHorizontal: spacing.md + 2,
+  },
+  label: { fontSize: 14, fontWeight: '500' },
+});

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useColors } from './tokens';
+
+/** The root of a screen. It keeps its content below the status bar and above the keyboard. */
+export function Screen({ children }: PropsWithChildren): ReactNode {
+  const paddingTop = useSafeAreaInsets().top;
+  const backgroundColor = useColors().background;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop, backgroundColor }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling body of a screen, with the gutter and a gap between its sections. */
+export function ScreenContent({ children }: PropsWithChildren): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Keeps a screen's actions visible below its body and above the home indicator. */
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.gutter);
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+});

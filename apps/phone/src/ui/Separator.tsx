@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from './tokens';
+
+export function Separator(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().separator }} />;
+}
