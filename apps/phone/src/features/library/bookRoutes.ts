@@ -1,0 +1,3 @@
+import type { RoutePresentations } from '../../ui/RoutePresentations';
+
+export const BOOK_ROUTES: RoutePresentations = {};

@@ -1,0 +1,39 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type NativeStackNavigationOptions,
+  Stack,
+  ThemeProvider,
+} from 'expo-router';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
+import { useColors } from '../../ui/tokens';
+import { BOOK_ROUTES } from '../library/bookRoutes';
+import { WATCH_ROUTES } from '../watches/watchRoutes';
+
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
+
+export function RootStack(): ReactNode {
+  const { sheetPresenter } = useServices();
+  const { accent, background, separator, text } = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = { primary: accent, background, card: background, border: separator, text };
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {Object.entries({ ...BOOK_ROUTES, ...WATCH_ROUTES }).map(([name, presentation]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={presentation === 'sheet' ? sheetPresenter.screenOptions : MODAL_OPTIONS}
+          />
+        ))}
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Unsubscribe } from '@reader/platform';
+import type { BackgroundScheduler } from '../../../services/BackgroundScheduler';
+import { isUnfinished, type Transfer } from '../../../storage/rows/transfer';
+import type { Table } from '../../../storage/Table';
+
+/** Keeps the background task registered exactly while a transfer is unfinished. */
+export function startBackgroundScheduling(
+  transfers: Table<Transfer>,
+  scheduler: BackgroundScheduler,
+): Unsubscribe {
+  let wasEnabled: boolean | undefined;
+  let lastUpdate = Promise.resolve();
+
+  function updateRegistration(): void {
+    const isEnabled = transfers.getRows().some(isUnfinished);
+    if (isEnabled === wasEnabled) return;
+    wasEnabled = isEnabled;
+    lastUpdate = lastUpdate
+      .then(() => scheduler.setResumeTaskEnabled(isEnabled))
+      .catch(console.warn);
+  }
+
+  updateRegistration();
+  return transfers.addRowListener(updateRegistration);
+}

@@ -1,0 +1,2 @@
+/** The route modules. `require.context` is a feature of Metro. */
+export const routeContext = require.context('./app', true, /\.tsx?$/);
