@@ -1,9 +1,10 @@
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import { MessageScreen } from '../../ui/MessageScreen';
@@ -19,9 +20,14 @@ export function RootLayout(): ReactNode {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts({ Literata_400Regular, Literata_600SemiBold });
   const runtime = useAsyncValue(useCallback(() => getPhoneRuntime(services), [services]));
+  const isReady = (areFontsLoaded || fontError !== null) && !runtime.isLoading;
 
-  if (!areFontsLoaded && !fontError) return null;
-  if (runtime.hasFailed) {
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (!runtime.value) {
     return (
       <MessageScreen
         icon={DatabaseZap}
@@ -33,7 +39,6 @@ export function RootLayout(): ReactNode {
       />
     );
   }
-  if (!runtime.value) return null;
   return (
     <RuntimeContext value={runtime.value}>
       <StatusBar style="auto" />
