@@ -19,6 +19,7 @@ export interface ReaderServices {
   screen: WatchScreen;
   /** BCP 47 tag of the wearer's preferred language. */
   locale: string;
+  uses24HourClock: boolean;
   input: WatchInput;
   haptics: Haptics;
   lifecycle: AppLifecycle;
