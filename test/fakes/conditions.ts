@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface PhoneConditions {
   isBluetoothOn: boolean;
   isPermissionDenied: boolean;
+  isStorageFull: boolean;
+  isDatabaseUnreadable: boolean;
 }
 
 export interface WatchConditions {
@@ -28,6 +30,8 @@ export function createPhoneConditions(overrides: Partial<PhoneConditions> = {}) 
   return createStore<PhoneConditions>(() => ({
     isBluetoothOn: true,
     isPermissionDenied: false,
+    isStorageFull: false,
+    isDatabaseUnreadable: false,
     ...overrides,
   }));
 }
