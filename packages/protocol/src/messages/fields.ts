@@ -19,6 +19,8 @@ export interface TextRange {
   endOffset: number;
 }
 
+export const textRangeSchema = z.object({ startOffset: countSchema, endOffset: countSchema });
+
 /** Inclusive bounds of a setting. */
 export interface NumberRange {
   min: number;

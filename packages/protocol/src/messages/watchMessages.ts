@@ -1,6 +1,12 @@
 import { z } from 'zod';
-import { countSchema, hashSchema, idSchema } from './fields';
+import { countSchema, hashSchema, idSchema, PROTOCOL_VERSION } from './fields';
 import { garminFontsSchema } from './garminFonts';
+
+/**
+ * One durable counter for the whole watch, which rises when text is stored or deleted. It orders
+ * `watchInfo`, `bookState` and `saved`, which a link can deliver in any order.
+ */
+const stateVersionSchema = countSchema;
 
 const screenLengthSchema = z.number().min(100).max(1_000);
 
@@ -16,6 +22,7 @@ export const watchInfoSchema = z.object({
   type: z.literal('watchInfo'),
   protocolVersion: countSchema,
   deviceId: idSchema,
+  stateVersion: stateVersionSchema,
   freeBytes: countSchema,
   screen: watchScreenSchema,
   bookIds: z.array(idSchema),
@@ -26,8 +33,7 @@ export type WatchInfoMessage = z.infer<typeof watchInfoSchema>;
 const bookStateSchema = z.object({
   type: z.literal('bookState'),
   bookId: idSchema,
-  /** One counter for the whole watch, so that it also rises across the deletion of a book. */
-  stateVersion: countSchema,
+  stateVersion: stateVersionSchema,
   /** Merged `[startOffset, endOffset]` pairs in ascending order. */
   storedRanges: z.array(z.tuple([countSchema, countSchema])),
   readingOffset: countSchema,
@@ -54,6 +60,7 @@ const savedSchema = z.object({
   transferId: idSchema,
   bookId: idSchema,
   hash: hashSchema,
+  stateVersion: stateVersionSchema,
 });
 export type SavedMessage = z.infer<typeof savedSchema>;
 
@@ -81,3 +88,21 @@ export const watchMessageSchema = z.discriminatedUnion('type', [
 ]);
 /** A message from a watch to the phone. */
 export type WatchMessage = z.infer<typeof watchMessageSchema>;
+
+/** Every protocol version keeps these fields of `watchInfo`. */
+const versionInfoSchema = watchInfoSchema
+  .pick({ type: true, protocolVersion: true })
+  .extend({ deviceId: idSchema.catch('unknown') });
+
+/**
+ * Returns null for an invalid message. An unreadable `watchInfo` of another protocol version
+ * becomes that of an empty watch, so that the phone can still name the app to update.
+ */
+export function parseWatchMessage(input: unknown): WatchMessage | null {
+  const message = watchMessageSchema.safeParse(input).data;
+  if (message) return message;
+  const versionInfo = versionInfoSchema.safeParse(input).data;
+  if (!versionInfo || versionInfo.protocolVersion === PROTOCOL_VERSION) return null;
+  const screen: WatchScreen = { shape: 'round', width: 200, height: 200 };
+  return { ...versionInfo, stateVersion: 0, freeBytes: 0, screen, bookIds: [] };
+}

@@ -9,7 +9,7 @@ export interface PayloadEncoder {
 }
 
 export interface TransferGroup {
-  /** Zero-based index within the transfer. */
+  /** Zero-based index within one `readGroups` call. Across calls, `header.hash` identifies it. */
   index: number;
   header: Omit<BookMessage, 'requestId'>;
   /** One payload for each part of `header.chapters`, in order. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ErrorMessage } from '../messages';
 
 export const transferErrorCodeSchema = z.enum([
   /** No connection could be opened. The transfer stays queued; every other code fails it. */
@@ -32,4 +33,17 @@ export class TransferError extends Error {
     super(`Transfer stopped with code "${code}"`, options);
     this.code = code;
   }
+}
+
+const CODES_BY_WATCH_CODE: Record<ErrorMessage['code'], TransferErrorCode> = {
+  storageFull: 'storageFull',
+  hashMismatch: 'dataCorrupted',
+  invalidMessage: 'dataCorrupted',
+  unsupportedVersion: 'watchAppOutdated',
+  unknownRequest: 'connectionLost',
+};
+
+/** Returns the failure that the `code` of a watch's `error` message means for the transfer. */
+export function convertWatchError(code: ErrorMessage['code']): TransferError {
+  return new TransferError(CODES_BY_WATCH_CODE[code]);
 }

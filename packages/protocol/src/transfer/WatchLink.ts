@@ -12,7 +12,12 @@ export interface FlowControl {
 export interface WatchLink {
   kind: LinkKind;
   flowControl: FlowControl;
-  /** Resolves when the link has accepted the message, which does not imply delivery. */
+  /** The link carries `data` as a string, so chunks end at UTF-8 code point boundaries. */
+  isTextOnly?: boolean;
+  /**
+   * Resolves when the link has accepted the message, which does not imply delivery. Calls can
+   * overlap, and their messages leave in call order.
+   */
   sendMessage(message: PhoneMessage): Promise<void>;
   /** Delivers validated messages only. */
   addMessageListener(listener: (message: WatchMessage) => void): Unsubscribe;

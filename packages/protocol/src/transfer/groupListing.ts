@@ -1,3 +1,5 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import type { CryptoProvider } from '@reader/platform';
 import type { ChapterHeader } from '../messages';
 
 /** Returns the text whose UTF-8 bytes give a group's SHA-256 `hash`. */
@@ -10,4 +12,11 @@ export function formatGroupListing(chapters: readonly ChapterHeader[]): string {
     }
   }
   return listing;
+}
+
+export function hashGroupListing(
+  chapters: readonly ChapterHeader[],
+  cryptoProvider: CryptoProvider,
+): Promise<string> {
+  return cryptoProvider.hashSha256(utf8fromStringLoose(formatGroupListing(chapters)));
 }

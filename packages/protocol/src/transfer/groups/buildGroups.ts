@@ -1,0 +1,77 @@
+import { createTimeSlicer, type CryptoProvider } from '@reader/platform';
+import { pick } from 'es-toolkit';
+import type { BookMessage, TextRange } from '../../messages';
+import type { PayloadEncoder, TransferGroup } from '../Delivery';
+import { hashGroupListing } from '../groupListing';
+import { intersectRanges } from '../textRanges';
+import type { WatchChapter } from '../WatchLibrary';
+import { findPartLength, PART_LOOKAHEAD_LENGTH } from './findPartLength';
+import { type EncodedPart, GroupDraft } from './GroupDraft';
+
+export { MAX_GROUP_CHAR_COUNT } from './GroupDraft';
+
+export interface GroupSource {
+  /** The fields that every header of the transfer shares. */
+  book: Omit<BookMessage, 'type' | 'requestId' | 'chapters' | 'hash'>;
+  chapters: readonly WatchChapter[];
+  /** Limits the groups to this text. By default, they hold all text of `chapters`. */
+  ranges?: readonly TextRange[];
+  readText: (range: TextRange) => Promise<string>;
+  /** The user can change the value between two groups. */
+  getChaptersPerSend: () => number;
+  encoder: PayloadEncoder;
+  cryptoProvider: CryptoProvider;
+}
+
+/** Reads and encodes the text of each group only when the caller asks for that group. */
+export async function* buildGroups(source: GroupSource): AsyncGenerator<TransferGroup> {
+  let index = 0;
+  for await (const { chapters, payloads } of buildDrafts(source)) {
+    const hash = await hashGroupListing(chapters, source.cryptoProvider);
+    yield { index, header: { type: 'book', ...source.book, chapters, hash }, payloads };
+    index++;
+  }
+}
+
+async function* buildDrafts(source: GroupSource): AsyncGenerator<GroupDraft> {
+  const yieldIfDue = createTimeSlicer();
+  let draft = new GroupDraft();
+  for (const chapter of source.chapters) {
+    for await (const part of encodeParts(chapter, source)) {
+      if (!draft.hasCapacityFor(part)) {
+        yield draft;
+        draft = new GroupDraft();
+      }
+      draft.addPart(part);
+      await yieldIfDue();
+    }
+    if (draft.chapters.length >= source.getChaptersPerSend()) {
+      yield draft;
+      draft = new GroupDraft();
+    }
+  }
+  if (draft.chapters.length > 0) yield draft;
+}
+
+async function* encodeParts(
+  sourceChapter: WatchChapter,
+  { ranges, readText, encoder, cryptoProvider }: GroupSource,
+): AsyncGenerator<EncodedPart> {
+  const chapter = pick(sourceChapter, ['id', 'title', 'index', 'startOffset', 'endOffset']);
+  for (const range of ranges ? intersectRanges([chapter], ranges) : [chapter]) {
+    let startOffset = range.startOffset;
+    while (startOffset < range.endOffset) {
+      const limitOffset = startOffset + encoder.maxPartCharCount + PART_LOOKAHEAD_LENGTH;
+      const text = await readText({
+        startOffset,
+        endOffset: Math.min(limitOffset, range.endOffset),
+      });
+      const partLength = findPartLength(text, encoder.maxPartCharCount);
+      const payload = encoder.encodePart(text.slice(0, partLength));
+      const hash = await cryptoProvider.hashSha256(payload);
+      const endOffset = startOffset + partLength;
+      yield { chapter, header: { startOffset, endOffset, len: payload.length, hash }, payload };
+      startOffset = endOffset;
+    }
+  }
+}
