@@ -37,6 +37,8 @@ const chapterHeaderSchema = z.object({
 });
 export type ChapterHeader = z.infer<typeof chapterHeaderSchema>;
 
+const percentSchema = countSchema.max(100);
+
 const bookSchema = z.object({
   type: z.literal('book'),
   transferId: idSchema,
@@ -48,6 +50,8 @@ const bookSchema = z.object({
   chapters: z.array(chapterHeaderSchema).min(1).max(CHAPTERS_PER_SEND_RANGE.max),
   hash: hashSchema,
   readingPrefs: readingPrefsSchema,
+  /** The progress of the whole delivery before and after this group, for display only. */
+  percentRange: z.tuple([percentSchema, percentSchema]).optional(),
 });
 /** The header of one group. */
 export type BookMessage = z.infer<typeof bookSchema>;

@@ -6,7 +6,7 @@ export interface IncomingTransfer {
   bookId: string;
   title: string;
   chapterTitle: string;
-  /** Received fraction of the current group, in [0, 1]. */
+  /** Received fraction of the whole delivery, in [0, 1]. */
   fraction: number;
 }
 

@@ -21,8 +21,8 @@ export interface EncodedPart {
 export class GroupDraft {
   readonly chapters: ChapterHeader[] = [];
   readonly payloads: Uint8Array[] = [];
+  charCount = 0;
   private headerByteCount = BOOK_FIELDS_BYTES;
-  private charCount = 0;
 
   hasCapacityFor(part: EncodedPart): boolean {
     return (

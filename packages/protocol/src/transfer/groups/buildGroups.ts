@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import type { BookMessage, TextRange } from '../../messages';
 import type { PayloadEncoder, TransferGroup } from '../Delivery';
 import { hashGroupListing } from '../groupListing';
-import { intersectRanges } from '../textRanges';
+import { intersectRanges, sumRangeLengths } from '../textRanges';
 import type { WatchChapter } from '../WatchLibrary';
 import { findPartLength, PART_LOOKAHEAD_LENGTH } from './findPartLength';
 import { type EncodedPart, GroupDraft } from './GroupDraft';
@@ -25,10 +25,17 @@ export interface GroupSource {
 
 /** Reads and encodes the text of each group only when the caller asks for that group. */
 export async function* buildGroups(source: GroupSource): AsyncGenerator<TransferGroup> {
+  const totalCharCount = sumRangeLengths(source.ranges ?? source.chapters);
+  let builtCharCount = 0;
+  const getPercent = (): number => Math.floor((100 * builtCharCount) / totalCharCount);
   let index = 0;
-  for await (const { chapters, payloads } of buildDrafts(source)) {
+  for await (const { chapters, payloads, charCount } of buildDrafts(source)) {
     const hash = await hashGroupListing(chapters, source.cryptoProvider);
-    yield { index, header: { type: 'book', ...source.book, chapters, hash }, payloads };
+    const startPercent = getPercent();
+    builtCharCount += charCount;
+    const percentRange: [number, number] = [startPercent, getPercent()];
+    const header = { type: 'book' as const, ...source.book, chapters, hash, percentRange };
+    yield { index, header, payloads };
     index++;
   }
 }

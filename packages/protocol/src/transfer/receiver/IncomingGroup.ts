@@ -39,7 +39,10 @@ export class IncomingGroup {
     const { bookId, title, chapters } = this.header;
     const chapter = this.missingParts[0]?.chapter ?? chapters.at(-1);
     const totalByteCount = countPayloadBytes(listParts(this.header));
-    const fraction = 1 - this.countMissingBytes() / totalByteCount;
+    const [startPercent, endPercent] = this.header.percentRange ?? [0, 100];
+    const missingPercent =
+      ((endPercent - startPercent) * this.countMissingBytes()) / totalByteCount;
+    const fraction = (endPercent - missingPercent) / 100;
     return { bookId, title, chapterTitle: chapter?.title ?? '', fraction };
   }
 
