@@ -44,7 +44,7 @@ export class EntitlementManager {
     const outcome = await this.purchaseProvider.purchasePlan(plan);
     if (outcome === 'purchased') {
       this.purchaseCount++;
-      this.entitlement.updateValue({ tier: plan, expiresAt: null });
+      this.entitlement.updateValue({ tier: plan });
     }
     return outcome;
   }
