@@ -33,7 +33,7 @@ export interface FitnessTransport {
   openReaderStorePage(deviceId: string): Promise<void>;
   openGarminConnectStorePage(): Promise<void>;
   /**
-   * `message` holds only strings, 32-bit integers, arrays and objects. Success does not prove that
+   * `message` holds only strings, 32-bit numbers, arrays and objects. Success does not prove that
    * the reader received it, and the promise may never settle.
    */
   sendMessage(deviceId: string, message: object): Promise<void>;
