@@ -36,15 +36,15 @@ export interface WatchSessionListener {
   onFileFinish?(result: FileResult): void;
 }
 
-/** The iPhone's end of WatchConnectivity. A file is identified by the last component of its URI. */
+/** The iPhone's end of WatchConnectivity. A `fileName` is the last component of a file's path. */
 export interface WatchSession {
   /** Waits for the activation of the session. Resolves with null when no watch is paired. */
   getActiveWatch(): Promise<ActiveWatch | null>;
   /**
-   * Adds the file to the system's queue, which outlives the app's process. The file must exist
-   * until it finishes. Rejects when `deviceId` is not the active watch.
+   * Adds the `FileStore` file at `path` to the system's queue, which outlives the app's process.
+   * The file must exist until it finishes. Rejects when `deviceId` is not the active watch.
    */
-  transferFile(deviceId: string, uri: string): Promise<void>;
+  transferFile(deviceId: string, path: string): Promise<void>;
   /** Lists the system's queue for the active watch. */
   getOutstandingFiles(): Promise<FileProgress[]>;
   cancelFile(fileName: string): Promise<void>;
