@@ -1,0 +1,3 @@
+export const forms = {
+  emptyName: 'This can’t be empty.',
+};
