@@ -3,7 +3,8 @@ import type { ByteStream } from '@reader/protocol';
 
 /** A Wear OS watch according to its advertisement, which anyone can forge. */
 export interface DiscoveredWatch {
-  name: string;
+  /** A watch advertises its name only for pairing, and only when the name fits. */
+  name: string | null;
   /** Distinguishes the results of one scan. It changes over time, so it identifies no watch. */
   address: string;
   /** Rejects when the watch does not accept the connection within the link's timeout. */

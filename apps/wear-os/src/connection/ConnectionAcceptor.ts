@@ -3,7 +3,7 @@ import {
   authenticatePhone,
   type ByteStream,
   HANDSHAKE_TIMEOUT_MS,
-  LinkChannel,
+  FrameChannel,
   linkRequestSchema,
   type PairRequest,
   readHandshakeMessage,
@@ -18,13 +18,13 @@ export const MAX_PENDING_HANDSHAKES = 8;
 export interface ConnectionHandlers {
   cryptoProvider: CryptoProvider;
   getPairingKey(): Uint8Array | null;
-  onPairRequest(channel: LinkChannel, request: PairRequest): void;
+  onPairRequest(channel: FrameChannel, request: PairRequest): void;
   onSession(session: Session): void;
 }
 
 /** Advertises the watch on one link, and authenticates each connection that arrives on it. */
 export class ConnectionAcceptor {
-  private readonly pendingChannels = new Set<LinkChannel>();
+  private readonly pendingChannels = new Set<FrameChannel>();
   private discoveryId: string | null = null;
   private stopAdvertising = noop;
 
@@ -48,7 +48,7 @@ export class ConnectionAcceptor {
     for (const channel of this.pendingChannels) this.abortHandshake(channel);
   }
 
-  private abortHandshake(channel: LinkChannel): void {
+  private abortHandshake(channel: FrameChannel): void {
     this.pendingChannels.delete(channel);
     channel.closeChannel();
   }
@@ -59,7 +59,7 @@ export class ConnectionAcceptor {
     if (oldestChannel && this.pendingChannels.size >= MAX_PENDING_HANDSHAKES) {
       this.abortHandshake(oldestChannel);
     }
-    const channel = new LinkChannel(stream);
+    const channel = new FrameChannel(stream);
     this.pendingChannels.add(channel);
     try {
       await withTimeout(() => this.runHandshake(channel), HANDSHAKE_TIMEOUT_MS);
@@ -69,7 +69,7 @@ export class ConnectionAcceptor {
     }
   }
 
-  private async runHandshake(channel: LinkChannel): Promise<void> {
+  private async runHandshake(channel: FrameChannel): Promise<void> {
     const request = await readHandshakeMessage(channel, linkRequestSchema);
     if (request.type === 'pair') {
       this.handlers.onPairRequest(channel, request);

@@ -1,7 +1,7 @@
 import type { CryptoProvider } from '@reader/platform';
 import {
   getPairingFailureReason,
-  type LinkChannel,
+  type FrameChannel,
   PAIRING_TIMEOUT_MS,
   type PairRequest,
   pairWithPhone,
@@ -31,7 +31,7 @@ export function isPairingOpen(pairing: WatchPairingState): boolean {
 /** Answers one pairing attempt at a time, and owns the `pairing` field of the state. */
 export class PairingResponder {
   private attemptCount = 0;
-  private activeChannel: LinkChannel | null = null;
+  private activeChannel: FrameChannel | null = null;
   private resolveConfirmation = noop;
 
   constructor(private readonly options: PairingResponderOptions) {}
@@ -57,7 +57,7 @@ export class PairingResponder {
   }
 
   /** Runs the attempt and closes `channel`. It never rejects. */
-  async answerRequest(channel: LinkChannel, request: PairRequest): Promise<void> {
+  async answerRequest(channel: FrameChannel, request: PairRequest): Promise<void> {
     if (this.activeChannel || !isPairingOpen(this.options.state.getState().pairing)) {
       return rejectHandshake(channel);
     }
@@ -70,7 +70,10 @@ export class PairingResponder {
     this.setPairing(outcome);
   }
 
-  private async runAttempt(channel: LinkChannel, request: PairRequest): Promise<WatchPairingState> {
+  private async runAttempt(
+    channel: FrameChannel,
+    request: PairRequest,
+  ): Promise<WatchPairingState> {
     const runHandshake = (): Promise<void> =>
       pairWithPhone(channel, request, {
         cryptoProvider: this.options.cryptoProvider,
@@ -95,7 +98,7 @@ export class PairingResponder {
     }
   }
 
-  private assertActive(channel: LinkChannel): void {
+  private assertActive(channel: FrameChannel): void {
     if (this.activeChannel !== channel) throw new Error('The pairing attempt was aborted');
   }
 

@@ -1,5 +1,5 @@
 import { isPlainObject, noop, withTimeout } from 'es-toolkit';
-import type { LinkChannel } from './LinkChannel';
+import type { FrameChannel } from './FrameChannel';
 import type { WearLinkKind } from './links';
 import type { LinkMessage } from './messageCodec';
 
@@ -15,7 +15,7 @@ const HEARTBEAT = { type: 'heartbeat' };
 export class Session {
   constructor(
     readonly kind: WearLinkKind,
-    private readonly channel: LinkChannel,
+    private readonly channel: FrameChannel,
   ) {}
 
   get isClosed(): boolean {

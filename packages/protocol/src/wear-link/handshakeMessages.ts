@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import { idSchema } from '../messages';
 import { KEY_BYTES } from './keyDerivation';
-import type { LinkChannel } from './LinkChannel';
+import type { FrameChannel } from './FrameChannel';
 
 /** Covers the handshakes and frames. `hello` carries the version of the transfer protocol. */
 export const LINK_VERSION = 1;
@@ -58,7 +58,7 @@ export class HandshakeRejectedError extends Error {
 
 /** Rejects with `HandshakeRejectedError` when the peer sends `reject`. */
 export async function readHandshakeMessage<Message>(
-  channel: LinkChannel,
+  channel: FrameChannel,
   schema: z.ZodType<Message>,
 ): Promise<Message> {
   const message = await channel.readMessage();
@@ -69,7 +69,7 @@ export async function readHandshakeMessage<Message>(
 }
 
 /** Tells the peer, if it is still connected, and closes the channel. */
-export async function rejectHandshake(channel: LinkChannel): Promise<void> {
+export async function rejectHandshake(channel: FrameChannel): Promise<void> {
   await channel.sendMessage({ type: 'reject' }).catch(noop);
   channel.closeChannel();
 }

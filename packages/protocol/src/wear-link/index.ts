@@ -1,4 +1,5 @@
 export * from './ByteStream';
+export * from './gattStreams';
 export {
   type ConnectRequest,
   linkRequestSchema,
@@ -9,7 +10,7 @@ export {
   watchIdentitySchema,
 } from './handshakeMessages';
 export { deriveDiscoveryId } from './keyDerivation';
-export * from './LinkChannel';
+export * from './FrameChannel';
 export * from './links';
 export * from './messageCodec';
 export * from './pairingHandshake';

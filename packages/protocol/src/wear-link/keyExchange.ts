@@ -11,7 +11,7 @@ import {
   readHandshakeMessage,
 } from './handshakeMessages';
 import { KEY_BYTES } from './keyDerivation';
-import type { LinkChannel } from './LinkChannel';
+import type { FrameChannel } from './FrameChannel';
 
 interface KeyShare {
   publicKey: Uint8Array;
@@ -35,7 +35,7 @@ function encodeKeyShare({ publicKey, nonce }: KeyShare): Uint8Array {
   return concatBytes(publicKey, nonce);
 }
 
-function sendKeyShare(channel: LinkChannel, { publicKey, nonce }: KeyShare): Promise<void> {
+function sendKeyShare(channel: FrameChannel, { publicKey, nonce }: KeyShare): Promise<void> {
   return channel.sendMessage({
     type: 'keyShare',
     publicKey: toHex(publicKey),
@@ -48,7 +48,7 @@ function sendKeyShare(channel: LinkChannel, { publicKey, nonce }: KeyShare): Pro
  * between them, can choose a share that produces a given code.
  */
 export async function exchangeKeysWithWatch(
-  channel: LinkChannel,
+  channel: FrameChannel,
   cryptoProvider: CryptoProvider,
 ): Promise<KeyExchange> {
   const phoneShare = createKeyShare(cryptoProvider);
@@ -63,7 +63,7 @@ export async function exchangeKeysWithWatch(
 }
 
 export async function exchangeKeysWithPhone(
-  channel: LinkChannel,
+  channel: FrameChannel,
   { commitment }: PairRequest,
   cryptoProvider: CryptoProvider,
 ): Promise<KeyExchange> {

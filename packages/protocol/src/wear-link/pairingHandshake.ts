@@ -16,7 +16,7 @@ import {
   type LinkRole,
 } from './keyDerivation';
 import { exchangeKeysWithPhone, exchangeKeysWithWatch, type KeyExchange } from './keyExchange';
-import type { LinkChannel } from './LinkChannel';
+import type { FrameChannel } from './FrameChannel';
 import { SessionCipher } from './SessionCipher';
 
 /** The time that the user has to compare and confirm the codes. */
@@ -49,7 +49,7 @@ function deriveSecrets(
 }
 
 export async function pairWithWatch(
-  channel: LinkChannel,
+  channel: FrameChannel,
   options: PairingOptions,
 ): Promise<PairedWatch> {
   const exchange = await exchangeKeysWithWatch(channel, options.cryptoProvider);
@@ -64,7 +64,7 @@ export async function pairWithWatch(
 }
 
 export async function pairWithPhone(
-  channel: LinkChannel,
+  channel: FrameChannel,
   request: PairRequest,
   options: WatchPairingOptions,
 ): Promise<void> {

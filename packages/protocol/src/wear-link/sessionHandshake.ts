@@ -9,7 +9,7 @@ import {
   readHandshakeMessage,
 } from './handshakeMessages';
 import { deriveSessionKeys, KEY_BYTES } from './keyDerivation';
-import type { LinkChannel } from './LinkChannel';
+import type { FrameChannel } from './FrameChannel';
 import { SessionCipher } from './SessionCipher';
 
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
@@ -21,7 +21,7 @@ export interface SessionCredentials {
 
 /** The phone's side. Resolves when `channel` is encrypted and the watch has proved the key. */
 export async function authenticateWatch(
-  channel: LinkChannel,
+  channel: FrameChannel,
   { cryptoProvider, pairingKey }: SessionCredentials,
 ): Promise<void> {
   const phoneNonce = cryptoProvider.getRandomBytes(KEY_BYTES);
@@ -36,7 +36,7 @@ export async function authenticateWatch(
 
 /** The watch's side. Resolves when `channel` is encrypted and the phone has proved the key. */
 export async function authenticatePhone(
-  channel: LinkChannel,
+  channel: FrameChannel,
   { nonce: phoneNonce }: ConnectRequest,
   { cryptoProvider, pairingKey }: SessionCredentials,
 ): Promise<void> {

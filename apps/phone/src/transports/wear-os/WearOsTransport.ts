@@ -18,6 +18,7 @@ export type PairingState =
 
 export interface WatchPairing {
   readonly state: ReadableStore<PairingState>;
+  /** Scans Wi-Fi, and Bluetooth as soon as `requestPermissions` has made it usable. */
   startScan(): void;
   selectCandidate(candidateId: string): void;
   confirmCode(): void;

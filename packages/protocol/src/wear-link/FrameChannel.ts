@@ -5,20 +5,19 @@ import { decodeLinkMessage, encodeLinkMessage, type LinkMessage } from './messag
 import type { SessionCipher } from './SessionCipher';
 
 /** Carries one message per frame over a `ByteStream`, as plaintext until `startEncryption`. */
-export class LinkChannel {
+export class FrameChannel {
   private readonly decoder = new FrameDecoder();
   private readonly unreadBodies: Uint8Array[] = [];
   private cipher: SessionCipher | null = null;
-  private closeError: Error | null = null;
   private resumeRead = noop;
 
   constructor(private readonly stream: ByteStream) {
     stream.addDataListener((bytes) => this.receiveBytes(bytes));
-    stream.addCloseListener(() => this.closeChannel());
+    stream.addCloseListener(() => this.resumeRead());
   }
 
   get isClosed(): boolean {
-    return this.closeError !== null;
+    return this.stream.isClosed;
   }
 
   startEncryption(cipher: SessionCipher): void {
@@ -31,7 +30,7 @@ export class LinkChannel {
       const body = encodeLinkMessage(message);
       await this.writeFrame(encodeFrame(this.cipher ? await this.cipher.encryptFrame(body) : body));
     } catch (error) {
-      this.closeChannel(error);
+      this.stream.closeStream(error);
       throw error;
     }
   }, 1);
@@ -46,17 +45,13 @@ export class LinkChannel {
   }
 
   /** Messages that have already arrived stay readable. */
-  closeChannel(cause?: unknown): void {
-    if (this.closeError) return;
-    this.closeError = new Error('The channel is closed', { cause });
+  closeChannel(): void {
     this.stream.closeStream();
-    this.resumeRead();
   }
 
   private async writeFrame(frame: Uint8Array): Promise<void> {
     const { maxWriteBytes } = this.stream;
     for (let offset = 0; offset < frame.length; offset += maxWriteBytes) {
-      if (this.closeError) throw this.closeError;
       await this.stream.writeBytes(frame.subarray(offset, offset + maxWriteBytes));
     }
   }
@@ -65,7 +60,7 @@ export class LinkChannel {
     for (;;) {
       const body = this.unreadBodies.shift();
       if (body) return body;
-      if (this.closeError) throw this.closeError;
+      this.stream.assertOpen();
       await new Promise<void>((resolve) => {
         this.resumeRead = resolve;
       });
@@ -73,12 +68,11 @@ export class LinkChannel {
   }
 
   private receiveBytes(bytes: Uint8Array): void {
-    if (this.closeError) return;
     try {
       for (const body of this.decoder.decodeBytes(bytes)) this.unreadBodies.push(body);
       if (this.unreadBodies.length > 0) this.resumeRead();
     } catch (error) {
-      this.closeChannel(error);
+      this.stream.closeStream(error);
     }
   }
 }
