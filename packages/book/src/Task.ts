@@ -44,3 +44,16 @@ export function* scaleProgress<Result>(
   }
   return step.value;
 }
+
+const ITEMS_PER_STEP = 256;
+
+export function* forEachInSteps<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item, index: number) => void,
+): Task<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_STEP) {
+    yield startIndex / items.length;
+    const stepItems = items.slice(startIndex, startIndex + ITEMS_PER_STEP);
+    stepItems.forEach((item, index) => visitItem(item, startIndex + index));
+  }
+}

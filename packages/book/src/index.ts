@@ -1,12 +1,9 @@
 export type { BookFormat, Chapter, ParsedBook, TextOutline } from './book';
+export { DETECTION_PRESETS, type DetectionPreset } from './chapters/findChapterStarts';
 export { BOOK_FILE_EXTENSIONS, checkBookFile, MAX_FILE_BYTES } from './checkBookFile';
 export { ChapterEditError, type ChapterEditErrorCode } from './edits/ChapterEditError';
 export { mergeWithNextChapter } from './edits/mergeWithNextChapter';
-export {
-  DETECTION_PRESETS,
-  type DetectionPreset,
-  redetectChapters,
-} from './edits/redetectChapters';
+export { redetectChapters } from './edits/redetectChapters';
 export { renameChapter } from './edits/renameChapter';
 export { splitChapter, type TextReader } from './edits/splitChapter';
 export { type Encoding, getEncodingName, SUPPORTED_ENCODINGS } from './encoding/encodings';

@@ -1,11 +1,18 @@
-import type { ParsedBook } from './book';
+import type { BookFormat, Chapter, ParsedBook } from './book';
+import type { BookContent } from './BookContent';
+import { buildChapters } from './chapters/buildChapters';
+import { type BookText, findChapterStarts } from './chapters/findChapterStarts';
 import { checkBookFile } from './checkBookFile';
-import { redetectChapters } from './edits/redetectChapters';
-import { decodeText } from './encoding/decodeText';
-import { detectEncoding } from './encoding/detectEncoding';
+import { cleanFileName } from './cleanFileName';
+import { decodeFile } from './encoding/decodeFile';
 import type { Encoding } from './encoding/encodings';
+import { EpubArchive } from './epub/EpubArchive';
+import { readEpub } from './epub/readEpub';
 import { ImportError } from './ImportError';
-import { runTask, type TaskOptions } from './Task';
+import { readMarkdown } from './markdown/readMarkdown';
+import { readPlainText } from './plain-text/readPlainText';
+import { runTask, scaleProgress, type Task, type TaskOptions } from './Task';
+import { formatTitle } from './text/titles';
 
 export const IMPORT_STEPS = ['detectEncoding', 'parse', 'splitChapters'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
@@ -27,22 +34,52 @@ export interface ParseOptions extends Pick<TaskOptions, 'signal'> {
   onProgress?: (progress: ImportProgress) => void;
 }
 
+function runStep<Result>(
+  step: ImportStep,
+  task: Task<Result>,
+  { signal, onProgress }: ParseOptions,
+): Promise<Result> {
+  return runTask(task, { signal, onProgress: (fraction) => onProgress?.({ step, fraction }) });
+}
+
+async function readContent(
+  bytes: Uint8Array,
+  format: BookFormat,
+  options: ParseOptions,
+): Promise<{ content: BookContent; encoding: Encoding }> {
+  if (format === 'epub') {
+    const archive = await runStep('detectEncoding', EpubArchive.open(bytes), options);
+    return { content: await runStep('parse', readEpub(archive), options), encoding: 'utf-8' };
+  }
+  const { source, encoding } = await runStep(
+    'detectEncoding',
+    decodeFile(bytes, options.encoding),
+    options,
+  );
+  const readSource = format === 'md' ? readMarkdown : readPlainText;
+  return { content: await runStep('parse', readSource(source), options), encoding };
+}
+
+function* splitChapters(book: BookText, title: string): Task<Chapter[]> {
+  const starts = yield* scaleProgress(findChapterStarts(book, 'automatic'), 0, 0.5);
+  return yield* scaleProgress(buildChapters(book.text, starts, title), 0.5, 1);
+}
+
+/** Imports a file in time slices. Rejects with an `ImportError` for bad input or cancellation. */
 export async function parseBook(
   { fileName, bytes }: BookFile,
   options: ParseOptions = {},
 ): Promise<ParsedBook> {
-  const getStepOptions = (step: ImportStep): TaskOptions => ({
-    signal: options.signal,
-    onProgress: (fraction) => options.onProgress?.({ step, fraction }),
-  });
   const format = checkBookFile({ fileName, sizeBytes: bytes.length });
-  const encoding =
-    options.encoding ?? (await runTask(detectEncoding(bytes), getStepOptions('detectEncoding')));
-  const source = await runTask(decodeText(bytes, encoding), getStepOptions('parse'));
-  const text = source.replace(/\r\n?/g, '\n').trim();
+  const { content, encoding } = await readContent(bytes, format, options);
+  const { text, outline, cover = null } = content;
   if (!text) throw new ImportError('emptyFile', 'File is empty');
-  const book = { format, text, outline: { headings: [], blankRunOffsets: [] }, chapters: [] };
-  const chapters = await redetectChapters(book, 'automatic', getStepOptions('splitChapters'));
-  const title = fileName.replace(/\.\w+$/, '');
-  return { ...book, title, author: null, encoding, chapters, cover: null };
+  const title = formatTitle(content.title ?? '') || cleanFileName(fileName);
+  const author = formatTitle(content.author ?? '') || null;
+  const chapters = await runStep(
+    'splitChapters',
+    splitChapters({ text, outline, format }, title),
+    options,
+  );
+  return { title, author, format, encoding, text, chapters, outline, cover };
 }

@@ -1,24 +1,33 @@
-import type { Chapter, ParsedBook } from '../book';
-import { createChapter } from '../chapters/createChapter';
-import type { TaskOptions } from '../Task';
-import { countWords } from '../text/countWords';
-import { createExcerptTitle } from '../text/titles';
+import type { Chapter } from '../book';
+import { buildChapters } from '../chapters/buildChapters';
+import {
+  type BookText,
+  type DetectionPreset,
+  findChapterStarts,
+} from '../chapters/findChapterStarts';
+import { runTask, scaleProgress, type Task, type TaskOptions } from '../Task';
+import { ChapterEditError } from './ChapterEditError';
 
-export const DETECTION_PRESETS = ['automatic', 'numbered', 'markdown', 'blankLines'] as const;
-export type DetectionPreset = (typeof DETECTION_PRESETS)[number];
+interface EditedBook extends BookText {
+  chapters: readonly Chapter[];
+}
 
-export async function redetectChapters(
-  { text }: Pick<ParsedBook, 'text' | 'outline' | 'chapters' | 'format'>,
+function* detectChapters(book: EditedBook, preset: DetectionPreset): Task<Chapter[]> {
+  const starts = yield* scaleProgress(findChapterStarts(book, preset), 0, 0.5);
+  if (starts.length === 0) {
+    throw new ChapterEditError('noMatches', `preset "${preset}" finds no heading in the text`);
+  }
+  // Front matter has no heading to take a title from, so it keeps the one that it has.
+  const [firstChapter] = book.chapters;
+  const frontTitle = firstChapter?.endOffset === starts[0]?.offset ? firstChapter?.title : '';
+  return yield* scaleProgress(buildChapters(book.text, starts, frontTitle ?? ''), 0.5, 1);
+}
+
+/** Replaces all chapters, manual edits included. A chapter whose range stays keeps its id. */
+export function redetectChapters(
+  book: EditedBook,
   preset: DetectionPreset,
-  options: TaskOptions = {},
+  options?: TaskOptions,
 ): Promise<Chapter[]> {
-  const pattern = preset === 'markdown' ? /^##? /gm : /^(?:chapter \w+|第.{1,6}[章回]|##? )/gim;
-  const offsets = [...new Set([0, ...Array.from(text.matchAll(pattern), ({ index }) => index)])];
-  options.onProgress?.(1);
-  return offsets.map((startOffset, index) => {
-    const endOffset = offsets[index + 1] ?? text.length;
-    const title = createExcerptTitle(text, startOffset);
-    const wordCount = countWords(text.slice(startOffset, endOffset));
-    return createChapter({ title, startOffset, endOffset, wordCount, manuallyEdited: false });
-  });
+  return runTask(detectChapters(book, preset), options);
 }

@@ -1,37 +1,71 @@
 import type { Chapter } from '../book';
 import { createChapter } from '../chapters/createChapter';
-import { countWords } from '../text/countWords';
+import { runTask } from '../Task';
+import { countCutWords, countWordsInSteps } from '../text/countWords';
 import { snapToGrapheme } from '../text/graphemes';
 import { createExcerptTitle } from '../text/titles';
 import { ChapterEditError } from './ChapterEditError';
 import { getChapter } from './getChapter';
 
+const CONTEXT_LENGTH = 512;
+
+/** Resolves to `[startOffset, endOffset)` of the book's text. */
 export type TextReader = (range: { startOffset: number; endOffset: number }) => Promise<string>;
 
-/** Splits a chapter at the book offset `offset`, snapped back to a grapheme boundary. */
+interface Cut {
+  offset: number;
+  /** The title of the text after the cut. */
+  title: string;
+  cutWordCount: number;
+}
+
+async function locateCut(
+  chapter: Chapter,
+  offset: number,
+  readText: TextReader,
+): Promise<Cut | null> {
+  if (!(offset > chapter.startOffset && offset < chapter.endOffset)) return null;
+  const startOffset = Math.max(chapter.startOffset, offset - CONTEXT_LENGTH);
+  const endOffset = Math.min(chapter.endOffset, offset + CONTEXT_LENGTH);
+  const context = await readText({ startOffset, endOffset });
+  const cursorIndex = snapToGrapheme(context, offset - startOffset);
+  const whitespaceLength = context.slice(cursorIndex).search(/\S/);
+  if (whitespaceLength < 0 || !context.slice(0, cursorIndex).trim()) return null;
+  const index = snapToGrapheme(context, cursorIndex + whitespaceLength);
+  return {
+    offset: startOffset + index,
+    title: createExcerptTitle(context, index),
+    cutWordCount: countCutWords(context, index),
+  };
+}
+
+/**
+ * Splits a chapter at the book offset `offset`, which moves back to a grapheme boundary and then
+ * forward over whitespace. Reads the text around `offset`, and the shorter half to count its words.
+ */
 export async function splitChapter(
   chapters: readonly Chapter[],
   chapterId: string,
   offset: number,
   readText: TextReader,
 ): Promise<Chapter[]> {
-  const target = getChapter(chapters, chapterId);
-  const text = await readText(target);
-  const index = snapToGrapheme(text, offset - target.startOffset);
-  if (!text.slice(0, index).trim() || !text.slice(index).trim()) {
-    throw new ChapterEditError('emptyChapter', `offset ${offset} leaves a chapter without text`);
+  const chapter = getChapter(chapters, chapterId);
+  const cut = await locateCut(chapter, offset, readText);
+  if (!cut) {
+    throw new ChapterEditError(
+      'emptyChapter',
+      `offset must have text on both sides within [${chapter.startOffset}, ${chapter.endOffset}), got ${offset}`,
+    );
   }
-  const wordCount = countWords(text.slice(0, index));
-  const endOffset = target.startOffset + index;
-  const halves = [
-    createChapter({ ...target, endOffset, wordCount, manuallyEdited: true }),
-    createChapter({
-      title: createExcerptTitle(text, index),
-      startOffset: endOffset,
-      endOffset: target.endOffset,
-      wordCount: target.wordCount - wordCount,
-      manuallyEdited: true,
-    }),
-  ];
-  return chapters.flatMap((chapter) => (chapter === target ? halves : chapter));
+  const first = { title: chapter.title, startOffset: chapter.startOffset, endOffset: cut.offset };
+  const second = { title: cut.title, startOffset: cut.offset, endOffset: chapter.endOffset };
+  const shorter = cut.offset < (chapter.startOffset + chapter.endOffset) / 2 ? first : second;
+  const shorterWordCount = await runTask(countWordsInSteps(await readText(shorter)));
+  const longerWordCount = chapter.wordCount + cut.cutWordCount - shorterWordCount;
+  const halves = [first, second].map((half) => {
+    const wordCount = half === shorter ? shorterWordCount : longerWordCount;
+    return createChapter({ ...half, wordCount, manuallyEdited: true });
+  });
+  const index = chapters.indexOf(chapter);
+  return [...chapters.slice(0, index), ...halves, ...chapters.slice(index + 1)];
 }

@@ -27,8 +27,8 @@ export function* detectEncoding(bytes: Uint8Array): Task<Encoding> {
   const bomEncoding = getBOMEncoding(bytes);
   if (bomEncoding) return bomEncoding;
   const sample = yield* selectSample(bytes);
-  // chardet reports UTF-8 with few non-ASCII characters as Latin-1.
-  if (!decodeSample(sample, 'utf-8').includes('\uFFFD')) return 'utf-8';
+  // chardet reports UTF-8 with few non-ASCII characters as Latin-1. Text contains no NUL.
+  if (!/[\0\uFFFD]/.test(decodeSample(sample, 'utf-8'))) return 'utf-8';
   const labels = analyse(sample).map((match) => normalizeEncoding(match.name));
   return labels.find(isSupportedEncoding) ?? 'windows-1252';
 }

@@ -1,8 +1,13 @@
+import { removeInvisibleCharacters } from './characters';
 import { snapToGrapheme } from './graphemes';
 
 /** In UTF-16 code units. */
 export const MAX_TITLE_LENGTH = 80;
 const EXCERPT_LENGTH = 40;
+const DECORATED_START = /^[*#=~◆◇●○■□★☆〓[(<（【〔—–-]/;
+const LEADING_ORNAMENTS = /^[*#=~◆◇●○■□★☆〓、\s]+/;
+const TRAILING_ORNAMENTS = /(?:\s#+|[*=~◆◇●○■□★☆〓\s]+)$/;
+const ENCLOSED_TITLE = /^(?:[[(<（【〔]+([^\])>）】〕]+)[\])>）】〕]+|[—–-]+([^—–-]+)[—–-]+)$/;
 
 function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
@@ -13,7 +18,10 @@ function truncateText(text: string, maxLength: number): string {
 
 /** Returns `text` as one line of at most `MAX_TITLE_LENGTH` code units. */
 export function formatTitle(text: string): string {
-  return truncateText(text.replace(/\s+/g, ' ').trim(), MAX_TITLE_LENGTH);
+  return truncateText(
+    removeInvisibleCharacters(text.replace(/\s+/g, ' ')).trim(),
+    MAX_TITLE_LENGTH,
+  );
 }
 
 /** Returns the opening words at `offset`, as the title of a chapter that has no heading. */
@@ -23,4 +31,11 @@ export function createExcerptTitle(text: string, offset: number): string {
   const firstLine = firstLinePattern.exec(text)?.[0] ?? '';
   const title = formatTitle(firstLine);
   return firstLine.length <= MAX_TITLE_LENGTH ? title : truncateText(title, EXCERPT_LENGTH);
+}
+
+/** Turns "*** Part One ***", "## Part One", "[Part One]" and "- Part One -" into "Part One". */
+export function stripDecoration(line: string): string {
+  if (!DECORATED_START.test(line)) return line;
+  const title = line.replace(LEADING_ORNAMENTS, '').replace(TRAILING_ORNAMENTS, '');
+  return title.replace(ENCLOSED_TITLE, '$1$2').trim();
 }

@@ -1,0 +1,68 @@
+import { parseLabel } from '../labels/parseLabel';
+import { KIND_BY_TITLE, type TitleKind } from '../languages/vocabulary';
+import type { Task } from '../Task';
+import { endsSentence, getComparisonKey, isUpperCase } from '../text/characters';
+import { stripDecoration } from '../text/titles';
+import type { Body } from './Body';
+import { isNumbered, type Line, type NumberedLine, readLine } from './Line';
+
+export const MAX_TITLE_LINE_LENGTH = 100;
+const LINES_PER_STEP = 256;
+// Bounds the memory and the slice length for a file that is a list rather than a book.
+const MAX_CANDIDATE_COUNT = 100_000;
+const NON_TITLE_START = /^[[({（—–-]/;
+const NON_TITLE_END = /[,;:，；：、—–-]/;
+// What precedes a subtitle or a number: "Epilogue: Home", "Appendix B", "番外二 重逢".
+const TITLE_NAME_END =
+  /[.:：—–(（[·、\d]| -|--| [A-Z]$| [IVX]+\b|(?<=[^\0-\u2fff])[\s一二三四五六七八九十之]/;
+
+export interface NamedLine extends Line {
+  kind: TitleKind;
+}
+
+/** The lines that could be headings. One line can be in several lists. */
+export interface Candidates {
+  numbered: NumberedLine[];
+  /** Short lines that stand apart from the text around them. */
+  titles: Line[];
+  /** Lines such as "Preface" and "Epilogue". */
+  named: NamedLine[];
+}
+
+function getTitleKind(line: Line): TitleKind | undefined {
+  const title = stripDecoration(line.text);
+  const [name = ''] = title.split(TITLE_NAME_END, 1);
+  // A one-character name is the start of a letter-spaced title: "楔　子".
+  const kind = KIND_BY_TITLE.get(getComparisonKey(title.length <= 5 ? title : name));
+  if (!kind) return undefined;
+  const isSentence = title.length > name.length + 1 && endsSentence(title) && !isUpperCase(title);
+  return isSentence ? undefined : kind;
+}
+
+function standsApart(line: Line, previousLine: Line | undefined): boolean {
+  // The line under a bare "Chapter 3" is the title of that chapter.
+  if (previousLine?.label?.hasTitle === false && previousLine.label.kind !== 'part') return false;
+  if (NON_TITLE_START.test(line.text) || NON_TITLE_END.test(line.text.slice(-1))) return false;
+  if (line.hasBlankBefore) return true;
+  return !endsSentence(line.text) && endsSentence(previousLine?.text ?? '');
+}
+
+export function* collectCandidates({ text, startOffset, endOffset }: Body): Task<Candidates> {
+  const candidates: Candidates = { numbered: [], titles: [], named: [] };
+  const { numbered, titles, named } = candidates;
+  let previousLine: Line | undefined;
+  for (let offset = startOffset, lineCount = 1; offset < endOffset; lineCount++) {
+    const line = readLine(text, offset);
+    line.label = parseLabel(line.text);
+    if (isNumbered(line) && numbered.length < MAX_CANDIDATE_COUNT) numbered.push(line);
+    if (line.text.length <= MAX_TITLE_LINE_LENGTH) {
+      if (titles.length < MAX_CANDIDATE_COUNT && standsApart(line, previousLine)) titles.push(line);
+      const kind = getTitleKind(line);
+      if (kind && named.length < MAX_CANDIDATE_COUNT) named.push({ ...line, kind });
+    }
+    previousLine = line;
+    offset = line.nextOffset;
+    if (lineCount % LINES_PER_STEP === 0) yield offset / text.length;
+  }
+  return candidates;
+}

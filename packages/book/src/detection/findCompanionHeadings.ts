@@ -1,0 +1,46 @@
+import { findIndexAfter, type Line } from './Line';
+import type { Series, SeriesKind } from './Series';
+
+/** The most text, such as a subtitle or an epigraph, between a part heading and its first chapter. */
+export const MAX_PART_INTRO_LENGTH = 500;
+const MIN_ALIGNED_SHARE = 0.5;
+const MIN_LEADING_SECTION_LENGTH = 1000;
+const KEYWORD_KINDS: SeriesKind[] = ['part', 'chapter', 'section'];
+const TITLE_KINDS: SeriesKind[] = ['listed', 'level1', 'numeral', 'unknown'];
+
+/** A series groups the chapters if its headings stand where chapters start or restart. */
+function selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Line[] {
+  const hasKeyword = KEYWORD_KINDS.includes(kind);
+  if (!hasKeyword && !TITLE_KINDS.includes(kind)) return [];
+  const firstOffset = (chapterLines[0]?.offset ?? 0) - MAX_PART_INTRO_LENGTH;
+  const partLines: Line[] = [];
+  let alignedCount = 0;
+  for (const line of lines) {
+    const nextChapter = chapterLines[findIndexAfter(chapterLines, line.offset - 1)];
+    if (nextChapter?.offset === line.offset) continue;
+    if (!hasKeyword && (line.offset < firstOffset || !nextChapter)) continue;
+    partLines.push(line);
+    const isAdjacent = (nextChapter?.offset ?? Infinity) - line.nextOffset <= MAX_PART_INTRO_LENGTH;
+    const restarts = nextChapter?.label?.value === 1 && nextChapter !== chapterLines[0];
+    if (kind === 'part' ? isAdjacent || restarts : isAdjacent && restarts) alignedCount++;
+  }
+  return alignedCount >= partLines.length * MIN_ALIGNED_SHARE ? partLines : [];
+}
+
+/** Returns the headings of the parts, acts or stories that contain `chapterLines`. */
+export function findPartLines(otherSeries: Series[], chapterLines: Line[]): Line[] {
+  return otherSeries.flatMap((series) => selectPartLines(series, chapterLines));
+}
+
+/** Returns the numbered sections that all precede the chapters, such as a frame of letters. */
+export function findLeadingLines(otherSeries: Series[], chapterLines: Line[]): Line[] {
+  const chaptersOffset = chapterLines[0]?.offset ?? 0;
+  return otherSeries.flatMap(({ kind, lines }) => {
+    const [firstLine, lastLine] = [lines[0], lines.at(-1)];
+    if ((kind !== 'chapter' && kind !== 'section') || !firstLine || !lastLine) return [];
+    const meanLength = (lastLine.offset - firstLine.offset) / lines.length;
+    return lastLine.offset < chaptersOffset && meanLength >= MIN_LEADING_SECTION_LENGTH
+      ? lines
+      : [];
+  });
+}

@@ -1,0 +1,117 @@
+import type { TextOutline } from '../book';
+import { getMedian } from '../getMedian';
+import { forEachInSteps, scaleProgress, type Task } from '../Task';
+import { endsSentence, isUpperCase, startsLowerCase } from '../text/characters';
+import type { Body } from './Body';
+import type { Candidates } from './collectCandidates';
+import { findListedTitles } from './findListedTitles';
+import { type Line, measureBodies } from './Line';
+import type { Series, SeriesKind } from './Series';
+
+const NO_LEVEL = 5;
+const MAX_REPEAT_COUNT = 4;
+const MIN_BODY_LENGTH = 80;
+const MAX_SHORT_LINE_LENGTH = 60;
+const FRONT_MATTER_RATIO = 10;
+const DOMINANT_SHARE = 0.7;
+
+interface TitleLine {
+  line: Line;
+  level: number;
+  isUpperCase: boolean;
+  isSentence: boolean;
+  /** Scaled by the density of the script. */
+  length: number;
+}
+
+const TITLE_STYLES: [SeriesKind, (title: TitleLine) => boolean][] = [
+  ['level1', (title) => title.level <= 1],
+  ['level2', (title) => title.level <= 2],
+  ['level3', (title) => title.level <= 3],
+  ['level4', (title) => title.level <= 4],
+  ['upperCase', (title) => title.isUpperCase],
+  ['shortLine', (title) => !title.isSentence && title.length <= MAX_SHORT_LINE_LENGTH],
+];
+
+/** If most of `titles` have a trait, the others are not of the same series. */
+function keepDominant(titles: TitleLine[], hasTrait: (title: TitleLine) => boolean): TitleLine[] {
+  const matches = titles.filter(hasTrait);
+  return matches.length >= titles.length * DOMINANT_SHARE ? matches : titles;
+}
+
+/** Speaker names and signatures recur; titles do not. */
+function removeRepeatedLines(lines: Line[]): Line[] {
+  const countByText = new Map<string, number>();
+  for (const { text } of lines) countByText.set(text, (countByText.get(text) ?? 0) + 1);
+  const rareLines = lines.filter(({ text }) => (countByText.get(text) ?? 0) <= MAX_REPEAT_COUNT);
+  return rareLines.length >= lines.length / 2 ? rareLines : [];
+}
+
+/** Removes the lines of the title page and of the colophon, which have little text under them. */
+function trimOuterMatter(lines: Line[], body: Body): Line[] {
+  const lengths = measureBodies(lines, body.endOffset);
+  const minLength = Math.max(
+    MIN_BODY_LENGTH / body.density,
+    getMedian(lengths) / FRONT_MATTER_RATIO,
+  );
+  const hasText = (length: number): boolean => length >= minLength;
+  return lines.slice(Math.max(0, lengths.findIndex(hasText)), lengths.findLastIndex(hasText) + 1);
+}
+
+function selectHeadings(titles: TitleLine[], body: Body): Line[] {
+  const upperCaseTitles = keepDominant(titles, (title) => title.isUpperCase);
+  const lines = keepDominant(upperCaseTitles, (title) => !title.isSentence).map(({ line }) => line);
+  return trimOuterMatter(removeRepeatedLines(lines), body);
+}
+
+function describeTitle(line: Line, level: number, body: Body): TitleLine | null {
+  const hasUpperCase = isUpperCase(line.text);
+  const isSentence = !hasUpperCase && endsSentence(line.text);
+  if (isSentence && (level === NO_LEVEL || /^["“‘«「]|。/.test(line.text))) return null;
+  if (startsLowerCase(line.text) || !/[\p{L}\d]/u.test(line.text)) return null;
+  const nextLineLength = body.text.indexOf('\n', line.nextOffset) - line.nextOffset;
+  const startsStanza =
+    !line.hasBlankAfter &&
+    nextLineLength >= 0 &&
+    nextLineLength * body.density <= MAX_SHORT_LINE_LENGTH;
+  if (startsStanza && !hasUpperCase && level > 2) return null;
+  return {
+    line,
+    level,
+    isUpperCase: hasUpperCase,
+    isSentence,
+    length: line.text.length * body.density,
+  };
+}
+
+/** Returns one series for each way in which unnumbered titles can stand out. */
+export function* findTitleSeries(
+  body: Body,
+  candidates: Candidates,
+  outline: TextOutline,
+): Task<Series[]> {
+  const levelByOffset = new Map(outline.headings.map(({ offset, level }) => [offset, level]));
+  const getLevel = (line: Line): number => levelByOffset.get(line.offset) ?? NO_LEVEL;
+  const contentsLine = candidates.named.find(({ kind }) => kind === 'contents');
+  const hasLeadingContents =
+    contentsLine && contentsLine.offset - body.startOffset < body.endOffset / FRONT_MATTER_RATIO;
+  const startOffset = hasLeadingContents ? contentsLine.nextOffset + 1 : 0;
+
+  const titles: TitleLine[] = [];
+  const describeTitles = forEachInSteps(candidates.titles, (line) => {
+    const title = line.offset >= startOffset && describeTitle(line, getLevel(line), body);
+    if (title) titles.push(title);
+  });
+  yield* scaleProgress(describeTitles, 0, 0.5);
+
+  const allSeries: Series[] = [];
+  for (const [kind, hasStyle] of TITLE_STYLES) {
+    allSeries.push({ kind, lines: selectHeadings(titles.filter(hasStyle), body) });
+    yield 0.5;
+  }
+  if (contentsLine) {
+    const findTitles = findListedTitles(body, contentsLine, candidates.titles, getLevel);
+    allSeries.push({ kind: 'listed', lines: yield* scaleProgress(findTitles, 0.5, 1) });
+  }
+  return allSeries;
+}

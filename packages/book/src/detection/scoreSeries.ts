@@ -1,0 +1,77 @@
+import { sumBy } from 'es-toolkit';
+import { getMedian } from '../getMedian';
+import type { Body } from './Body';
+import { type Line, measureBodies } from './Line';
+import type { Series, SeriesKind } from './Series';
+
+interface SeriesRule {
+  /** The score of a flawless series: how strongly the style alone suggests chapters. */
+  weight: number;
+  minCount: number;
+  /** Under this median length the sections are more likely stanzas or notes than chapters. */
+  shortLength: number;
+  isNumbered?: boolean;
+}
+
+const RULES: Record<SeriesKind, SeriesRule> = {
+  chapter: { weight: 1, minCount: 1, shortLength: 0, isNumbered: true },
+  hashMark: { weight: 0.9, minCount: 2, shortLength: 0 },
+  section: { weight: 0.85, minCount: 2, shortLength: 300, isNumbered: true },
+  numeral: { weight: 0.8, minCount: 2, shortLength: 1200, isNumbered: true },
+  listed: { weight: 0.72, minCount: 3, shortLength: 100 },
+  part: { weight: 0.7, minCount: 2, shortLength: 0, isNumbered: true },
+  unknown: { weight: 0.7, minCount: 3, shortLength: 300, isNumbered: true },
+  level1: { weight: 0.6, minCount: 3, shortLength: 200 },
+  level2: { weight: 0.56, minCount: 3, shortLength: 200 },
+  level3: { weight: 0.5, minCount: 3, shortLength: 200 },
+  level4: { weight: 0.46, minCount: 3, shortLength: 300 },
+  upperCase: { weight: 0.45, minCount: 3, shortLength: 300 },
+  shortLine: { weight: 0.3, minCount: 3, shortLength: 600 },
+};
+
+/** A series that scores less is not evidence of chapters. */
+export const MIN_SCORE = 0.24;
+
+const LONG_LENGTH = 150_000;
+const MAX_MEDIAN_MULTIPLE = 5;
+const MAX_STANZA_LENGTH = 450;
+const MIN_STANZA_LINE_COUNT = 3;
+
+/** The share of the lines whose number is 1 or follows the previous number. */
+function measureOrder(lines: Line[]): number {
+  const orderedLines = lines.filter((line, index) => {
+    const value = line.label?.value;
+    return index === 0 || value === 1 || value === (lines[index - 1]?.label?.value ?? NaN) + 1;
+  });
+  return orderedLines.length / lines.length;
+}
+
+function numbersStanzas({ kind, lines }: Series, body: Body, medianLength: number): boolean {
+  if (kind !== 'numeral' || medianLength * body.density > MAX_STANZA_LENGTH) return false;
+  const middleIndex = Math.floor((lines.length - 1) / 2);
+  const section = body.text.slice(lines[middleIndex]?.nextOffset, lines[middleIndex + 1]?.offset);
+  const verseLines = section.trim().split(/\n+/, MIN_STANZA_LINE_COUNT);
+  return !lines[middleIndex]?.label?.hasTitle && verseLines.length === MIN_STANZA_LINE_COUNT;
+}
+
+/** Rates from 0 to 1 how well `series` explains `body` as chapters. */
+export function scoreSeries(series: Series, body: Body): number {
+  const { weight, minCount, shortLength, isNumbered } = RULES[series.kind];
+  const { lines } = series;
+  const lengths = measureBodies(lines, body.endOffset);
+  const medianLength = getMedian(lengths.filter((length) => length > 0));
+  if (lines.length < minCount || numbersStanzas(series, body, medianLength)) return 0;
+
+  // Text before the first heading, or far beyond a typical section's end, is left unexplained.
+  const frontLength = (lines[0]?.offset ?? 0) - body.startOffset;
+  const excessLength = sumBy(lengths, (length) =>
+    Math.max(0, length - medianLength * MAX_MEDIAN_MULTIPLE),
+  );
+  const coverage = 1 - (frontLength + excessLength) / (body.endOffset - body.startOffset);
+
+  const typicalLength = medianLength * body.density;
+  const isPlausible =
+    lines.length > 1 && typicalLength >= shortLength && typicalLength <= LONG_LENGTH;
+  const order = isNumbered ? (1 + measureOrder(lines)) / 2 : 1;
+  return weight * coverage * order * (isPlausible ? 1 : 0.5);
+}

@@ -1,0 +1,70 @@
+import { KIND_BY_KEYWORD } from '../languages/vocabulary';
+import { endsSentence, foldText, getComparisonKey } from '../text/characters';
+import { stripDecoration } from '../text/titles';
+import type { Label } from './Label';
+import { CJK_PATTERNS, type LabelPattern, WESTERN_PATTERNS } from './labelPatterns';
+import { parseKeywordLabel } from './parseKeywordLabel';
+import { parseNumeral } from './parseNumeral';
+import { parseSpelledNumber } from './parseSpelledNumber';
+
+// Some headings summarize their chapter in several lines.
+const MAX_HEADING_LENGTH = 500;
+const MAX_SPELLED_LENGTH = 20;
+const DIALOGUE_START = /^["'“‘„«»「『—–-]/;
+const EAST_ASIAN_CHARACTER = /[\u3001-\u9fff\uac00-\ud7a3\uff01-\uff5e]/;
+
+function matchPattern(line: string, labelPattern: LabelPattern): Label | null {
+  const { name, pattern, defaultKind, maxLength } = labelPattern;
+  const groups = line.length <= maxLength && pattern.exec(line)?.groups;
+  if (!groups) return null;
+  const { number = '', title = '' } = groups;
+  const keyword = getComparisonKey(groups.keyword ?? '');
+  const numeral = parseNumeral(number);
+  const kind = KIND_BY_KEYWORD.get(keyword) ?? defaultKind;
+  if (!numeral || !kind || kind === 'caption') return null;
+  const hasTitle = /\p{L}/u.test(title);
+  return {
+    kind,
+    // Without a keyword, only their form tells chapter numbers from the numbers inside a chapter.
+    style: kind === 'numeral' ? [name, numeral.system, hasTitle].join() : `${name},${keyword}`,
+    value: numeral.value,
+    system: numeral.system,
+    hasTitle,
+    resemblesProse: keyword !== '' && /^[\p{L}，]/u.test(title),
+  };
+}
+
+function matchPatterns(line: string, labelPatterns: LabelPattern[]): Label | null {
+  for (const labelPattern of labelPatterns) {
+    const label = matchPattern(line, labelPattern);
+    if (label) return label;
+  }
+  return null;
+}
+
+/** Reads a line that is only a number: "Twenty-One". */
+function parseSpelledLabel(line: string): Label | null {
+  if (line.length > MAX_SPELLED_LENGTH) return null;
+  const words = foldText(line).split(/[ -]/);
+  const number = parseSpelledNumber(words);
+  if (number?.wordCount !== words.length) return null;
+  return {
+    kind: 'numeral',
+    style: 'spelled',
+    value: number.value,
+    system: 'spelled',
+    hasTitle: false,
+    resemblesProse: false,
+  };
+}
+
+/** Returns the numbering of `line` if the line alone could be a numbered heading. */
+export function parseLabel(line: string): Label | null {
+  if (line.length > MAX_HEADING_LENGTH) return null;
+  const text = stripDecoration(line);
+  if (DIALOGUE_START.test(text)) return null;
+  const label = EAST_ASIAN_CHARACTER.test(text.slice(0, 7))
+    ? matchPatterns(text, CJK_PATTERNS)
+    : (parseKeywordLabel(text) ?? matchPatterns(text, WESTERN_PATTERNS) ?? parseSpelledLabel(text));
+  return label?.resemblesProse && endsSentence(text) ? null : label;
+}

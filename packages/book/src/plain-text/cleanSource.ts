@@ -1,0 +1,15 @@
+import { removeInvisibleCharacters, unifyLineEnds } from '../text/characters';
+import { removeAozoraMarkup } from './aozora';
+
+// The word boundaries spare snake_case identifiers, and the first class spares "____".
+const EMPHASIS = /_(?<!\w_)([^_\s][^_]{0,2000})_(?!\w)/g;
+const INNER_SPACE_RUN = / {2}(?<=\S {2}) *|\t(?<=\S ?\t)[ \t]*/g;
+
+/** Removes markup and invisible characters. Lines and their indentation stay as they are. */
+export function cleanSource(source: string): string {
+  let text = removeAozoraMarkup(removeInvisibleCharacters(unifyLineEnds(source)));
+  // A substring search costs far less than a regular expression that finds nothing.
+  if (text.includes('_')) text = text.replace(EMPHASIS, '$1');
+  if (text.includes('  ') || text.includes('\t')) text = text.replace(INNER_SPACE_RUN, ' ');
+  return text;
+}

@@ -1,0 +1,55 @@
+import { startsLowerCase } from '../text/characters';
+import { WINDOW_LENGTH } from '../text/windows';
+import { extractAozoraHeading } from './aozora';
+
+const MAX_BATCH_LINE_COUNT = 1000;
+const FIRST_WIDE_CHARACTER = '\u2e80';
+
+/** A non-blank line of the file. */
+export interface SourceLine {
+  /** Without indentation. */
+  text: string;
+  indentLength: number;
+  /** In columns of a fixed-width font, indentation included. */
+  width: number;
+  precedingBlankCount: number;
+  hasLowerCaseStart: boolean;
+  /** The heading level that the file's own markup gives the line. */
+  annotatedLevel: number | undefined;
+}
+
+function parseLine(rawLine: string, precedingBlankCount: number): SourceLine | null {
+  const heading = extractAozoraHeading(rawLine);
+  const indentedText = (heading?.text ?? rawLine).trimEnd();
+  const text = indentedText.trimStart();
+  if (!text) return null;
+  // Sampling two characters is enough to tell a line of double-width script.
+  const isWide =
+    text.charAt(0) >= FIRST_WIDE_CHARACTER || text.charAt(text.length / 2) >= FIRST_WIDE_CHARACTER;
+  return {
+    text,
+    indentLength: indentedText.length - text.length,
+    width: indentedText.length + (isWide ? text.length : 0),
+    precedingBlankCount,
+    hasLowerCaseStart: startsLowerCase(text),
+    annotatedLevel: heading?.level,
+  };
+}
+
+/** Yields the lines of a few pages at a time, with the fraction of `source` that has been read. */
+export function* readLineBatches(source: string): Generator<[SourceLine[], number]> {
+  let offset = 0;
+  let blankCount = 0;
+  while (offset < source.length) {
+    const lineEnd = source.indexOf('\n', offset + WINDOW_LENGTH);
+    const batchText = source.slice(offset, lineEnd < 0 ? source.length : lineEnd);
+    const lines: SourceLine[] = [];
+    for (const rawLine of batchText.split('\n', MAX_BATCH_LINE_COUNT)) {
+      const line = rawLine ? parseLine(rawLine, blankCount) : null;
+      if (line) lines.push(line);
+      blankCount = line ? 0 : blankCount + 1;
+      offset += rawLine.length + 1;
+    }
+    yield [lines, Math.min(1, offset / source.length)];
+  }
+}
