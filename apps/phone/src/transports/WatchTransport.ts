@@ -35,7 +35,10 @@ export interface TransportState {
 export interface TransportListener {
   onWatchInfo(deviceId: string, message: WatchInfoMessage): void;
   onBookState(deviceId: string, message: BookStateMessage): void;
-  /** Resolves when the confirmation is durable, so that the transport can discard its copy. */
+  /**
+   * Resolves when the confirmation is durable, so that the transport can discard its copy.
+   * Rejects when the phone cannot store it.
+   */
   onSaved(deviceId: string, message: SavedMessage): Promise<void>;
   /** The watch rejected data after `deliverGroups` had resolved. */
   onTransferError(transferId: string, error: TransferError): void;
@@ -62,4 +65,13 @@ export interface WatchTransport {
   cancelDelivery(deviceId: string, transferId: string): Promise<void>;
   /** Closes the connection and deletes any pairing key. */
   forgetWatch(deviceId: string): Promise<void>;
+}
+
+export function getTransport(
+  transports: readonly WatchTransport[],
+  family: WatchFamily,
+): WatchTransport {
+  const transport = transports.find((candidate) => candidate.family === family);
+  if (!transport) throw new Error(`No transport exists for family "${family}"`);
+  return transport;
 }

@@ -38,7 +38,7 @@ const bookStateSchema = z.object({
   storedRanges: z.array(z.tuple([countSchema, countSchema])),
   readingOffset: countSchema,
   /** Unix time in seconds; 0 until the wearer opens the book. */
-  positionUpdatedAt: countSchema,
+  positionUpdatedAt: z.uint32(),
 });
 export type BookStateMessage = z.infer<typeof bookStateSchema>;
 

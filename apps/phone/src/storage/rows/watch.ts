@@ -1,4 +1,10 @@
-import { countSchema, linkKindSchema, watchFamilySchema, watchInfoSchema } from '@reader/protocol';
+import {
+  countSchema,
+  linkKindSchema,
+  type WatchFamily,
+  watchFamilySchema,
+  watchInfoSchema,
+} from '@reader/protocol';
 import { z } from 'zod';
 
 export const watchSchema = z.object({
@@ -13,5 +19,10 @@ export const watchSchema = z.object({
   chaptersPerSend: countSchema,
   /** The latest `watchInfo`; null until the reader has answered once. */
   info: watchInfoSchema.nullable(),
+  infoReceivedAt: z.iso.datetime().nullable(),
 });
 export type Watch = z.infer<typeof watchSchema>;
+
+export function getWatchId(family: WatchFamily, deviceId: string): string {
+  return `${family}-${deviceId}`;
+}

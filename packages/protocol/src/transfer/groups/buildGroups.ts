@@ -5,8 +5,8 @@ import type { PayloadEncoder, TransferGroup } from '../Delivery';
 import { hashGroupListing } from '../groupListing';
 import { intersectRanges, sumRangeLengths } from '../textRanges';
 import type { WatchChapter } from '../WatchLibrary';
-import { findPartLength, PART_LOOKAHEAD_LENGTH } from './findPartLength';
 import { type EncodedPart, GroupDraft } from './GroupDraft';
+import { readFirstPart } from './readFirstPart';
 
 export { MAX_GROUP_CHAR_COUNT } from './GroupDraft';
 
@@ -68,15 +68,11 @@ async function* encodeParts(
   for (const range of ranges ? intersectRanges([chapter], ranges) : [chapter]) {
     let startOffset = range.startOffset;
     while (startOffset < range.endOffset) {
-      const limitOffset = startOffset + encoder.maxPartCharCount + PART_LOOKAHEAD_LENGTH;
-      const text = await readText({
-        startOffset,
-        endOffset: Math.min(limitOffset, range.endOffset),
-      });
-      const partLength = findPartLength(text, encoder.maxPartCharCount);
-      const payload = encoder.encodePart(text.slice(0, partLength));
+      const remainder = { startOffset, endOffset: range.endOffset };
+      const text = await readFirstPart(readText, remainder, encoder.maxPartCharCount);
+      const payload = encoder.encodePart(text);
       const hash = await cryptoProvider.hashSha256(payload);
-      const endOffset = startOffset + partLength;
+      const endOffset = startOffset + text.length;
       yield { chapter, header: { startOffset, endOffset, len: payload.length, hash }, payload };
       startOffset = endOffset;
     }

@@ -5,9 +5,10 @@ import {
   StorageFullError,
   writeJsonFile,
 } from '@reader/platform';
-import { attempt, isEqual, limitAsync } from 'es-toolkit';
+import { attempt, isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { BookMessage, ReadingPrefs, TextRange } from '../../messages';
+import { createSerialRunner } from '../createSerialRunner';
 import type { GroupPart } from '../groups/listParts';
 import { findOverlappingRanges, getRangeLength } from '../textRanges';
 import type { WatchChapter, WatchLibrary, WatchLibraryState } from '../WatchLibrary';
@@ -37,10 +38,7 @@ export class StoredLibrary implements WatchLibrary {
   stateVersion = 0;
 
   private readonly books = new Map<string, StoredBook>();
-  private readonly runExclusively = limitAsync(
-    <Result>(action: () => Promise<Result>) => action(),
-    1,
-  );
+  private readonly runExclusively = createSerialRunner();
 
   constructor(private readonly services: LibraryServices) {}
 
@@ -48,7 +46,8 @@ export class StoredLibrary implements WatchLibrary {
     const { fileStore, cryptoProvider } = this.services;
     const deviceFile = await readValidFile(fileStore, DEVICE_PATH, deviceFileSchema);
     this.deviceId = deviceFile?.deviceId ?? createId(cryptoProvider);
-    this.stateVersion = deviceFile?.stateVersion ?? 0;
+    // The clock is a lower bound, so that a lost file does not lower the counter.
+    this.stateVersion = Math.max(deviceFile?.stateVersion ?? 0, Math.floor(Date.now() / 1_000));
     for (const bookId of await fileStore.listDirectory(BOOKS_DIRECTORY)) {
       const book = this.getOrCreateBook(bookId);
       await book.loadFiles();
