@@ -1,0 +1,83 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import type { AppLifecycle } from '@reader/common/src/services/AppLifecycle';
+import {
+  acceptGattStream,
+  ByteStream,
+  GATT_PROFILE,
+  getMaxGattWriteBytes,
+  PAIRING_DISCOVERY_ID,
+} from '@reader/protocol';
+import { PermissionsAndroid } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { watchPlatform } from '../../modules/watch-platform';
+import type { BlePeripheral } from '../services/ConnectionServices';
+
+/** Reports one stream for each subscription to the notify characteristic. */
+function addGattStreamListener(listener: (stream: ByteStream) => void): void {
+  const packetsByAddress = new Map<string, ByteStream>();
+  watchPlatform.addListener('onGattSubscribe', ({ address, mtu }) => {
+    const packets = new ByteStream({
+      maxWriteBytes: getMaxGattWriteBytes(mtu),
+      writeBytes: (bytes) => watchPlatform.sendNotification(address, toBase64(bytes)),
+      closeConnection: () => packetsByAddress.delete(address),
+    });
+    packetsByAddress.set(address, packets);
+    listener(acceptGattStream(packets));
+  });
+  watchPlatform.addListener('onGattWrite', ({ address, value }) => {
+    packetsByAddress.get(address)?.receiveBytes(fromBase64(value));
+  });
+  watchPlatform.addListener('onGattUnsubscribe', ({ address }) => {
+    packetsByAddress.get(address)?.closeStream();
+  });
+}
+
+export function createNativeBlePeripheral(lifecycle: AppLifecycle): BlePeripheral {
+  const state = createStore(() => ({ status: watchPlatform.getBluetoothStatus() }));
+  const refuseStream = (stream: ByteStream): void => stream.closeStream();
+  let handleStream = refuseStream;
+
+  function updateStatus(): void {
+    state.setState({ status: watchPlatform.getBluetoothStatus() });
+  }
+
+  /** Some watches have an advertiser that refuses to start. */
+  function handleStartFailure(error: unknown): void {
+    console.warn(error);
+    const status = watchPlatform.getBluetoothStatus();
+    state.setState({ status: status === 'ready' ? 'unsupported' : status });
+  }
+
+  addGattStreamListener((stream) => handleStream(stream));
+  watchPlatform.addListener('onBluetoothChange', updateStatus);
+  // No event reports a permission that the wearer has granted in the system settings.
+  lifecycle.subscribe(updateStatus);
+
+  return {
+    state,
+
+    async requestPermissions() {
+      // Until API 30 the permissions are granted at installation, so the status is never this.
+      if (state.getState().status !== 'permissionDenied') return;
+      await PermissionsAndroid.requestMultiple([
+        'android.permission.BLUETOOTH_ADVERTISE',
+        'android.permission.BLUETOOTH_CONNECT',
+      ]);
+      updateStatus();
+    },
+
+    startAdvertising(discoveryId, onConnection) {
+      handleStream = onConnection;
+      const { serviceUuid, writeUuid, notifyUuid } = GATT_PROFILE;
+      // The module runs calls in order, so a later `stopAdvertising` cannot overtake these.
+      Promise.all([
+        watchPlatform.openGattServer(serviceUuid, writeUuid, notifyUuid),
+        watchPlatform.startAdvertising(discoveryId, discoveryId === PAIRING_DISCOVERY_ID),
+      ]).catch(handleStartFailure);
+      return () => {
+        handleStream = refuseStream;
+        watchPlatform.stopAdvertising().catch(console.warn);
+      };
+    },
+  };
+}
