@@ -85,7 +85,12 @@ export async function startPhoneConnection(
     blePeripheral.state.subscribe(handleDeviceChange),
     lanServer.state.subscribe(handleDeviceChange),
     lifecycle.subscribe(handleDeviceChange),
-    startWifiPolicy(services, state, receiver.state),
+    startWifiPolicy({
+      lifecycle,
+      connectionState: state,
+      receiverState: receiver.state,
+      setWifiRequested: (isRequested) => lanServer.setWifiRequested(isRequested),
+    }),
   ];
   updateAdvertising();
 

@@ -1,22 +1,30 @@
+import type { AppLifecycle } from '@reader/common/src/services/AppLifecycle';
 import type { ReadableStore, Unsubscribe } from '@reader/platform';
 import type { WatchReceiver } from '@reader/protocol';
 import { debounce } from 'es-toolkit';
-import type { ConnectionServices } from '../services/ConnectionServices';
 import { isPairingOpen } from './PairingResponder';
 import type { PhoneConnectionState } from './PhoneConnection';
 
-export const WIFI_IDLE_TIMEOUT_MS = 180_000;
+const WIFI_IDLE_TIMEOUT_MS = 180_000;
+
+interface WifiPolicyOptions {
+  lifecycle: AppLifecycle;
+  connectionState: ReadableStore<PhoneConnectionState>;
+  receiverState: WatchReceiver['state'];
+  setWifiRequested: (isRequested: boolean) => void;
+}
 
 /**
  * Wi-Fi drains a watch's battery, so the reader requests it only while a transfer is likely: during
  * pairing, after the app opens and after data has arrived. Without Bluetooth it is the only link,
  * and stays requested. A transfer that starts over Bluetooth moves to Wi-Fi when that connects.
  */
-export function startWifiPolicy(
-  { lanServer, lifecycle }: ConnectionServices,
-  connectionState: ReadableStore<PhoneConnectionState>,
-  receiverState: WatchReceiver['state'],
-): Unsubscribe {
+export function startWifiPolicy({
+  lifecycle,
+  connectionState,
+  receiverState,
+  setWifiRequested,
+}: WifiPolicyOptions): Unsubscribe {
   let isIdle = false;
   let isRequested = false;
 
@@ -30,7 +38,7 @@ export function startWifiPolicy(
   function updateRequest(): void {
     if (isRequested === isWifiRequired()) return;
     isRequested = !isRequested;
-    lanServer.setWifiRequested(isRequested);
+    setWifiRequested(isRequested);
   }
 
   const restartIdleTimer = debounce(() => {
@@ -57,6 +65,6 @@ export function startWifiPolicy(
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
     restartIdleTimer.cancel();
-    lanServer.setWifiRequested(false);
+    setWifiRequested(false);
   };
 }

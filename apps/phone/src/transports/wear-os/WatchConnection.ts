@@ -62,7 +62,8 @@ export class WatchConnection {
 
   closeConnection(): void {
     this.setPolicy({ isActive: false, isBluetoothReady: false });
-    this.scheduleClose.flush();
+    this.scheduleClose.cancel();
+    this.link?.closeLink();
   }
 
   private updateSearches(): void {

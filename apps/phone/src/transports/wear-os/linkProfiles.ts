@@ -12,7 +12,8 @@ const LINK_PROFILES: Record<WearLinkKind, LinkProfile> = {
   wifi: { windowBytes: 131_072, typicalBytesPerSecond: 200_000, minBytesPerSecond: 20_000 },
   ble: { windowBytes: 32_768, typicalBytesPerSecond: 15_000, minBytesPerSecond: 1_000 },
 };
-const BASE_TIMEOUT_MS = 10_000;
+/** The sender's four attempts outlast a session's idle timeout, so an absent watch fails none. */
+const BASE_TIMEOUT_MS = 15_000;
 const SETUP_SECONDS = 1;
 
 export function getFlowControl(kind: WearLinkKind): FlowControl {
