@@ -11,7 +11,7 @@ import { readStoredText } from './testReceiver';
 export const WATCH_ID = getWatchId('fitness', DEVICE_ID);
 export const SECOND_WATCH_ID = getWatchId('openPlatform', DEVICE_ID);
 
-/** A phone on the lifetime tier with one book. `watch` takes plain text, `secondWatch` deflate. */
+/** A phone on the lifetime tier with one book and two connected watches. */
 export class TransferFixture {
   /** The id of the latest transfer that `sendChapters` queued. */
   transferId = '';
@@ -102,8 +102,11 @@ export class TransferFixture {
   }
 }
 
-export async function createTransferFixture(chapterTexts = ['One\n', 'Two\n', 'Three\n']) {
-  const watch = await MemoryWatch.openWatch('plainText');
+export async function createTransferFixture(
+  chapterTexts = ['One\n', 'Two\n', 'Three\n'],
+  payloadFormat: MemoryWatch['payloadFormat'] = 'plainText',
+) {
+  const watch = await MemoryWatch.openWatch(payloadFormat);
   const secondWatch = await MemoryWatch.openWatch('deflate');
   const phone = await startTestPhone([
     createMemoryTransport('fitness', watch),
