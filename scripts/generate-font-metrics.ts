@@ -1,10 +1,10 @@
-import { writeFileSync } from 'node:fs';
-import { openSync } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { create as createFont } from 'fontkit';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf';
 const OUTPUT_PATH = 'apps/common/src/page/literata.generated.json';
 
-const font = openSync(FONT_PATH);
+const font = createFont(readFileSync(FONT_PATH));
 if ('fonts' in font) throw new Error(`Expected one font, got a collection at "${FONT_PATH}"`);
 
 const advanceByCodePoint = Object.fromEntries(

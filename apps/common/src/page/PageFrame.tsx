@@ -20,8 +20,8 @@ export interface PageFrameProps {
   chapterFraction?: number;
   /** Remaining fraction of the auto-paging interval, in [0, 1]. Without it there is no ring. */
   countdownFraction?: number;
-  /** Drawn before the clock. */
-  clockIcon?: ReactNode;
+  beforeClock?: ReactNode;
+  afterClock?: ReactNode;
   /** Replaces the chapter progress. */
   footer?: ReactNode;
   children: ReactNode;
@@ -61,8 +61,9 @@ export function PageFrame(props: PageFrameProps): ReactElement {
     >
       {props.children}
       <StatusLine screen={screen} edge="top">
-        {props.clockIcon}
+        {props.beforeClock}
         <StatusText text={props.clockText} color={colors.secondaryText} />
+        {props.afterClock}
       </StatusLine>
       <StatusLine screen={screen} edge="bottom">
         {props.footer ?? progress}
