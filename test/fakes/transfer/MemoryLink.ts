@@ -12,7 +12,6 @@ export type Channel<Message> = (message: Message, deliver: (message: Message) =>
 
 export interface MemoryLinkOptions {
   flowControl?: FlowControl;
-  isTextOnly?: boolean;
   /** An exception from it rejects `sendMessage`. */
   toWatch?: Channel<PhoneMessage>;
   toPhone?: Channel<WatchMessage>;
@@ -43,8 +42,6 @@ export function dropMessages<Message>(
 /** Connects a sender to a real receiver. It follows later changes of `options`. */
 export class MemoryLink implements WatchLink {
   readonly kind = 'ble';
-  readonly flowControl: FlowControl;
-  readonly isTextOnly?: boolean;
   readonly sentMessages: PhoneMessage[] = [];
 
   private readonly events = new EventEmitter<{ message: [WatchMessage]; close: [] }>();
@@ -54,11 +51,6 @@ export class MemoryLink implements WatchLink {
     private readonly receiver: Pick<WatchReceiver, 'handleMessage' | 'addMessageListener'>,
     private readonly options: MemoryLinkOptions = {},
   ) {
-    this.isTextOnly = options.isTextOnly;
-    this.flowControl = options.flowControl ?? {
-      windowBytes: 32_768,
-      getTimeoutMs: () => REPLY_TIMEOUT_MS,
-    };
     const removeListener = receiver.addMessageListener((reply) => {
       const { toPhone = deliverAfterLatency } = options;
       toPhone(reply, (message) => {
@@ -66,6 +58,12 @@ export class MemoryLink implements WatchLink {
       });
     });
     this.events.once('close', removeListener);
+  }
+
+  get flowControl(): FlowControl {
+    return (
+      this.options.flowControl ?? { windowBytes: 32_768, getTimeoutMs: () => REPLY_TIMEOUT_MS }
+    );
   }
 
   async sendMessage(sentMessage: PhoneMessage) {

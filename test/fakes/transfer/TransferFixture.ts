@@ -2,7 +2,7 @@ import { getWatchId } from '@reader/phone/src/storage/rows/watch';
 import { getCopyId } from '@reader/phone/src/storage/rows/watchCopy';
 import type { PhoneMessage } from '@reader/protocol';
 import { uniq } from 'es-toolkit';
-import { createMemoryTransport, DEVICE_ID } from './createMemoryTransport';
+import { createMemoryTransport, DEVICE_ID, type MemoryTransport } from './createMemoryTransport';
 import { deliverAfterLatency, filterMessages, LATENCY_MS } from './MemoryLink';
 import { MemoryWatch } from './MemoryWatch';
 import { startTestPhone, type TestPhone } from './startTestPhone';
@@ -19,6 +19,7 @@ export class TransferFixture {
   constructor(
     public phone: TestPhone,
     readonly watch: MemoryWatch,
+    readonly transport: MemoryTransport,
     readonly secondWatch: MemoryWatch,
     readonly bookId: string,
   ) {}
@@ -61,6 +62,12 @@ export class TransferFixture {
     });
     if (result.status === 'queued') this.transferId = result.transferId;
     return result;
+  }
+
+  /** Sends, and runs the fake timers until the transfer has a result. */
+  async completeSend(chapterIds?: string[], watchId = WATCH_ID) {
+    await this.sendChapters(chapterIds, watchId);
+    await jest.runAllTimersAsync();
   }
 
   retryTransfer() {
@@ -108,10 +115,17 @@ export async function createTransferFixture(
 ) {
   const watch = await MemoryWatch.openWatch(payloadFormat);
   const secondWatch = await MemoryWatch.openWatch('deflate');
+  const transport = createMemoryTransport('fitness', watch);
   const phone = await startTestPhone([
-    createMemoryTransport('fitness', watch),
+    transport,
     createMemoryTransport('openPlatform', secondWatch),
   ]);
   phone.database.entitlement.updateValue({ tier: 'lifetime' });
-  return new TransferFixture(phone, watch, secondWatch, await phone.addBook(chapterTexts));
+  return new TransferFixture(
+    phone,
+    watch,
+    transport,
+    secondWatch,
+    await phone.addBook(chapterTexts),
+  );
 }

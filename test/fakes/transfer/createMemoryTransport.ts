@@ -1,15 +1,19 @@
 import type { TransportState, WatchTransport } from '@reader/phone/src/transports/WatchTransport';
 import { deflateEncoder, sendGroups, TransferError, type WatchFamily } from '@reader/protocol';
 import { asyncNoop } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MemoryWatch } from './MemoryWatch';
 import { plainTextEncoder } from './testGroups';
 
 export const DEVICE_ID = 'watch1';
-export const ESTIMATED_BYTES_PER_SECOND = 1_000;
+const ESTIMATED_BYTES_PER_SECOND = 1_000;
+
+export interface MemoryTransport extends WatchTransport {
+  readonly state: StoreApi<TransportState>;
+}
 
 /** Runs the real sender against one `MemoryWatch`. Plain text depends on the font size. */
-export function createMemoryTransport(family: WatchFamily, watch: MemoryWatch): WatchTransport {
+export function createMemoryTransport(family: WatchFamily, watch: MemoryWatch): MemoryTransport {
   const getLink = () => watch.connection.getState().link;
   const state = createStore(describeState);
 

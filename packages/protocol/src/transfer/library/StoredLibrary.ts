@@ -11,7 +11,7 @@ import type { BookMessage, ReadingPrefs, TextRange } from '../../messages';
 import { createSerialRunner } from '../createSerialRunner';
 import type { GroupPart } from '../groups/listParts';
 import { findOverlappingRanges, getRangeLength } from '../textRanges';
-import type { WatchChapter, WatchLibrary, WatchLibraryState } from '../WatchLibrary';
+import type { WatchBook, WatchChapter, WatchLibrary, WatchLibraryState } from '../WatchLibrary';
 import { BOOKS_DIRECTORY, StoredBook } from './StoredBook';
 import {
   type DeviceFile,
@@ -34,9 +34,11 @@ interface LibraryServices {
 export class StoredLibrary implements WatchLibrary {
   readonly state = createStore<WatchLibraryState>(() => ({ books: [], pushedPrefs: null }));
   deviceId = '';
-  /** Each write stores the new value in the file that it replaces anyway. */
+  /** The version of the books in `state`. */
   stateVersion = 0;
 
+  /** Each change takes the next version, and stores it in the file that it replaces anyway. */
+  private lastVersion = 0;
   private readonly books = new Map<string, StoredBook>();
   private readonly runExclusively = createSerialRunner();
 
@@ -47,15 +49,19 @@ export class StoredLibrary implements WatchLibrary {
     const deviceFile = await readValidFile(fileStore, DEVICE_PATH, deviceFileSchema);
     this.deviceId = deviceFile?.deviceId ?? createId(cryptoProvider);
     // The clock is a lower bound, so that a lost file does not lower the counter.
-    this.stateVersion = Math.max(deviceFile?.stateVersion ?? 0, Math.floor(Date.now() / 1_000));
+    this.lastVersion = Math.max(deviceFile?.stateVersion ?? 0, Math.floor(Date.now() / 1_000));
     for (const bookId of await fileStore.listDirectory(BOOKS_DIRECTORY)) {
       const book = this.getOrCreateBook(bookId);
       await book.loadFiles();
-      this.stateVersion = Math.max(this.stateVersion, book.stateVersion);
+      this.lastVersion = Math.max(this.lastVersion, book.stateVersion);
     }
     if (!deviceFile) await this.writeDeviceFile(null).catch(ignoreStorageFull);
     this.state.setState({ pushedPrefs: deviceFile?.pushedPrefs ?? null });
     this.publishBooks();
+  }
+
+  findBook(bookId: string): WatchBook | undefined {
+    return this.state.getState().books.find(({ id }) => id === bookId);
   }
 
   loadChapters(bookId: string): Promise<readonly WatchChapter[]> {
@@ -80,7 +86,7 @@ export class StoredLibrary implements WatchLibrary {
       const payload = await book.readPayload(part.payload);
       const payloadText = payload && this.decodeText(payload, part.payload);
       if (payloadText === null) {
-        await book.removeStoredRange(part, ++this.stateVersion);
+        await book.removeStoredRange(part, ++this.lastVersion);
         this.publishBooks();
         return null;
       }
@@ -94,7 +100,7 @@ export class StoredLibrary implements WatchLibrary {
 
   saveReadingOffset(bookId: string, offset: number): Promise<void> {
     return this.runExclusively(async () => {
-      await this.books.get(bookId)?.savePosition(offset, ++this.stateVersion);
+      await this.books.get(bookId)?.savePosition(offset, ++this.lastVersion);
       this.publishBooks();
     });
   }
@@ -103,7 +109,7 @@ export class StoredLibrary implements WatchLibrary {
     return this.runExclusively(async () => {
       await this.books.get(bookId)?.deleteFiles();
       this.books.delete(bookId);
-      this.stateVersion++;
+      this.lastVersion++;
       this.publishBooks();
       await this.services.onBookDeleted(bookId);
       await this.writeDeviceFile(this.state.getState().pushedPrefs).catch(ignoreStorageFull);
@@ -129,7 +135,7 @@ export class StoredLibrary implements WatchLibrary {
       const payload = await book.readPayload(part);
       const storedHash = payload && (await this.services.cryptoProvider.hashSha256(payload));
       if (storedHash !== part.hash) return false;
-      await book.commitPart(header, part, ++this.stateVersion);
+      await book.commitPart(header, part, ++this.lastVersion);
       this.publishBooks();
       return true;
     });
@@ -149,12 +155,13 @@ export class StoredLibrary implements WatchLibrary {
   }
 
   private publishBooks(): void {
+    this.stateVersion = this.lastVersion;
     const summaries = Array.from(this.books.values(), (book) => book.summary);
     this.state.setState({ books: summaries.filter((book) => book.storedRanges.length > 0) });
   }
 
   private writeDeviceFile(pushedPrefs: ReadingPrefs | null): Promise<void> {
-    const { deviceId, stateVersion } = this;
+    const { deviceId, lastVersion: stateVersion } = this;
     const file: DeviceFile = { version: LIBRARY_VERSION, deviceId, stateVersion, pushedPrefs };
     return writeJsonFile(this.services.fileStore, DEVICE_PATH, file);
   }

@@ -5,6 +5,7 @@ import type { BookMessage, ChunkMessage, ResumeStateMessage, WatchMessage } from
 import { hashGroupListing } from '../groupListing';
 import { type GroupPart, listParts } from '../groups/listParts';
 import type { StoredLibrary } from '../library/StoredLibrary';
+import { isRangeCovered } from '../textRanges';
 import type { IncomingTransfer } from '../WatchReceiver';
 import { hasValidRanges } from './hasValidRanges';
 import type { PartialPayloadStore } from './PartialPayloadStore';
@@ -116,8 +117,13 @@ export class IncomingGroup {
   /** Each part's hash in the listing has been computed again from its stored file. */
   private async confirmGroup(): Promise<void> {
     const { transferId, bookId, chapters } = this.header;
-    const hash = await hashGroupListing(chapters, this.services.cryptoProvider);
-    const { stateVersion } = this.services.library;
+    const { library, cryptoProvider } = this.services;
+    const hash = await hashGroupListing(chapters, cryptoProvider);
+    // The wearer can delete the book while its last part is being verified.
+    const storedRanges = library.findBook(bookId)?.storedRanges ?? [];
+    const isStored = listParts(this.header).every((part) => isRangeCovered(part, storedRanges));
+    if (!isStored) throw new RequestError('unknownRequest');
+    const { stateVersion } = library;
     this.services.sendReply({ type: 'saved', transferId, bookId, hash, stateVersion });
   }
 

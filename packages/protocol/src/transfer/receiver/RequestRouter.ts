@@ -16,13 +16,16 @@ export class RequestRouter {
   readonly state = createStore<{ incoming: IncomingTransfer | null }>(() => ({ incoming: null }));
 
   private readonly groups: IncomingGroup[] = [];
+  private readonly timerController = new AbortController();
   private readonly scheduleInactivityTimeout = debounce(
     () => this.closeRequests(() => true),
     INACTIVITY_TIMEOUT_MS,
+    { signal: this.timerController.signal },
   );
   private readonly scheduleProgressReset = debounce(
     () => this.state.setState({ incoming: null }),
     COMPLETE_GROUP_DISPLAY_MS,
+    { signal: this.timerController.signal },
   );
 
   constructor(private readonly services: GroupServices) {}
@@ -49,8 +52,7 @@ export class RequestRouter {
   }
 
   cancelTimers(): void {
-    this.scheduleInactivityTimeout.cancel();
-    this.scheduleProgressReset.cancel();
+    this.timerController.abort();
   }
 
   private getOrCreateGroup(message: BookMessage | ChunkMessage): IncomingGroup {

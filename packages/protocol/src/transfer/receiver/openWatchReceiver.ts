@@ -69,7 +69,7 @@ export async function openWatchReceiver(options: WatchReceiverOptions): Promise<
   }
 
   function reportBookState(bookId: string): void {
-    const book = library.state.getState().books.find(({ id }) => id === bookId);
+    const book = library.findBook(bookId);
     if (!book) return;
     sendReply({
       type: 'bookState',

@@ -18,8 +18,7 @@ describe('confirmation', () => {
     const states: string[] = [];
     transfers.addRowListener((id) => states.push(transfers.getRow(id).state));
 
-    await fixture.sendChapters();
-    await jest.runAllTimersAsync();
+    await fixture.completeSend();
 
     expect(uniq(states)).toEqual(['queued', 'sending', 'awaitingConfirm', 'saved']);
   });
@@ -41,8 +40,7 @@ describe('confirmation', () => {
     fixture.watch.linkOptions.toPhone = (message, deliver) =>
       deliver(message.type === 'saved' ? { ...message, hash: '0'.repeat(64) } : message);
 
-    await fixture.sendChapters();
-    await jest.runAllTimersAsync();
+    await fixture.completeSend();
 
     expect(fixture.transfer.state).toBe('failed');
   });
@@ -51,8 +49,7 @@ describe('confirmation', () => {
     const fixture = await createTransferFixture(Array<string>(6).fill('Text\n'));
     fixture.watch.linkOptions.toPhone = dropMessages(({ type }) => type === 'saved', 1);
 
-    await fixture.sendChapters();
-    await jest.runAllTimersAsync();
+    await fixture.completeSend();
 
     expect(fixture.transfer.error).toBe('noConfirmation');
   });
@@ -61,8 +58,7 @@ describe('confirmation', () => {
     const fixture = await createTransferFixture();
     fixture.watch.linkOptions.toPhone = delaySaved(90_000);
 
-    await fixture.sendChapters();
-    await jest.runAllTimersAsync();
+    await fixture.completeSend();
 
     expect(fixture.transfer).toMatchObject({ state: 'saved', error: null });
   });
@@ -83,8 +79,7 @@ describe('confirmation', () => {
   it('confirms without chunks on a retry after a lost saved', async () => {
     const fixture = await createTransferFixture();
     fixture.watch.linkOptions.toPhone = dropMessages(({ type }) => type === 'saved', 1);
-    await fixture.sendChapters();
-    await jest.runAllTimersAsync();
+    await fixture.completeSend();
     fixture.watch.clearSentMessages();
 
     await fixture.retryTransfer();
@@ -104,8 +99,7 @@ describe('failure and cancellation', () => {
         throw new TransferError(code);
       };
 
-      await fixture.sendChapters();
-      await jest.runAllTimersAsync();
+      await fixture.completeSend();
 
       expect(fixture.transfer).toMatchObject({ state: 'failed', error: code });
     },
@@ -146,8 +140,7 @@ describe('failure and cancellation', () => {
 
   it('does not cancel a saved transfer', async () => {
     const fixture = await createTransferFixture();
-    await fixture.sendChapters();
-    await jest.runAllTimersAsync();
+    await fixture.completeSend();
 
     await fixture.cancelTransfer();
 
