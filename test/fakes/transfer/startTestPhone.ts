@@ -1,22 +1,17 @@
 import { startTransferSystem } from '@reader/phone/src/features/transfer/queue/startTransferSystem';
-import { BookRepository } from '@reader/phone/src/storage/BookRepository';
-import { openDatabase } from '@reader/phone/src/storage/Database';
 import type { WatchTransport } from '@reader/phone/src/transports/WatchTransport';
 import { createStore } from 'zustand/vanilla';
 import { createParsedBook } from '../../support/generateBook';
-import { createFakeDatabaseStorage } from '../createFakeDatabaseStorage';
+import { openPhoneStorage, TEST_SOURCE } from '../../support/openPhoneStorage';
 import { MemoryFileStore } from '../MemoryFileStore';
 import { softwareCryptoProvider as cryptoProvider } from '../softwareCryptoProvider';
-
-export const TEST_BOOK_SOURCE = { fileName: 'book.txt', bytes: new Uint8Array(), hash: '' };
 
 /** One process of the phone app, reduced to its storage and its transfer system. */
 export async function startTestPhone(
   transports: WatchTransport[],
   fileStore = new MemoryFileStore(),
 ) {
-  const database = await openDatabase(createFakeDatabaseStorage(fileStore));
-  const bookRepository = new BookRepository(database, fileStore, cryptoProvider);
+  const { database, repository: bookRepository } = await openPhoneStorage(fileStore);
   const lifecycle = createStore(() => ({ isForeground: true }));
   const services = { database, bookRepository, transports, fileStore, cryptoProvider, lifecycle };
   return {
@@ -24,7 +19,7 @@ export async function startTestPhone(
     ...(await startTransferSystem(services)),
     /** The chapters get the ids `c0`, `c1` and so on. Resolves with the book's id. */
     addBook: async (chapterTexts: string[]) => {
-      const book = await bookRepository.addBook(createParsedBook(chapterTexts), TEST_BOOK_SOURCE);
+      const book = await bookRepository.addBook(createParsedBook(chapterTexts), TEST_SOURCE);
       return book.id;
     },
   };

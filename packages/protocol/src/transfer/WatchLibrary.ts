@@ -38,6 +38,7 @@ export interface WatchLibrary {
   loadChapters(bookId: string): Promise<readonly WatchChapter[]>;
   /** Returns the part that contains `offset`, or null when it is not on the watch. */
   readPart(bookId: string, offset: number): Promise<(TextPart & { chapter: WatchChapter }) | null>;
+  /** `state` has the new offset at once, also when the write fails. */
   saveReadingOffset(bookId: string, offset: number): Promise<void>;
   deleteBook(bookId: string): Promise<void>;
 }

@@ -49,7 +49,7 @@ export class StoredBook {
   }
 
   get stateVersion(): number {
-    return Math.max(this.manifest.stateVersion, this.position.stateVersion);
+    return this.manifest.stateVersion;
   }
 
   get summary(): WatchBook {
@@ -123,11 +123,13 @@ export class StoredBook {
     await this.writeManifest({ ...this.manifest, stateVersion, storedRanges });
   }
 
-  async savePosition(readingOffset: number, stateVersion: number): Promise<void> {
+  setPosition(readingOffset: number): void {
     const positionUpdatedAt = Math.floor(Date.now() / 1_000);
-    const position = { ...this.position, stateVersion, readingOffset, positionUpdatedAt };
-    await writeJsonFile(this.fileStore, this.positionPath, position);
-    this.position = position;
+    this.position = { ...this.position, readingOffset, positionUpdatedAt };
+  }
+
+  writePosition(): Promise<void> {
+    return writeJsonFile(this.fileStore, this.positionPath, this.position);
   }
 
   private async writeManifest(manifest: Manifest): Promise<void> {

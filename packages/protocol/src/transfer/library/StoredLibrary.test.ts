@@ -44,6 +44,16 @@ it('keeps the reading position across a restart', async () => {
   expect((await reopenLibrary()).state.getState().books).toMatchObject([{ readingOffset: 2 }]);
 });
 
+it('publishes the reading position at once, also on a full disk', async () => {
+  const { library, fileStore } = await openWatchWithBook(['One\n']);
+  fileStore.capacityBytes = 0;
+
+  const result = library.saveReadingOffset('b1', 2);
+
+  expect(library.state.getState().books).toMatchObject([{ readingOffset: 2 }]);
+  await expect(result).rejects.toThrow('Insufficient free space');
+});
+
 it('leaves no file when a position is saved during the deletion of its book', async () => {
   const { library, fileStore } = await openWatchWithBook(['One\n']);
 

@@ -34,7 +34,7 @@ interface LibraryServices {
 export class StoredLibrary implements WatchLibrary {
   readonly state = createStore<WatchLibraryState>(() => ({ books: [], pushedPrefs: null }));
   deviceId = '';
-  /** The version of the books in `state`. */
+  /** The version of the stored text that `state` shows. */
   stateVersion = 0;
 
   /** Each change takes the next version, and stores it in the file that it replaces anyway. */
@@ -57,7 +57,7 @@ export class StoredLibrary implements WatchLibrary {
     }
     if (!deviceFile) await this.writeDeviceFile(null).catch(ignoreStorageFull);
     this.state.setState({ pushedPrefs: deviceFile?.pushedPrefs ?? null });
-    this.publishBooks();
+    this.publishVersion();
   }
 
   findBook(bookId: string): WatchBook | undefined {
@@ -87,7 +87,7 @@ export class StoredLibrary implements WatchLibrary {
       const payloadText = payload && this.decodeText(payload, part.payload);
       if (payloadText === null) {
         await book.removeStoredRange(part, ++this.lastVersion);
-        this.publishBooks();
+        this.publishVersion();
         return null;
       }
       const startOffset = Math.max(part.startOffset, chapter.startOffset);
@@ -99,10 +99,9 @@ export class StoredLibrary implements WatchLibrary {
   }
 
   saveReadingOffset(bookId: string, offset: number): Promise<void> {
-    return this.runExclusively(async () => {
-      await this.books.get(bookId)?.savePosition(offset, ++this.lastVersion);
-      this.publishBooks();
-    });
+    this.books.get(bookId)?.setPosition(offset);
+    this.publishBooks();
+    return this.runExclusively(() => this.books.get(bookId)?.writePosition());
   }
 
   deleteBook(bookId: string): Promise<void> {
@@ -110,7 +109,7 @@ export class StoredLibrary implements WatchLibrary {
       await this.books.get(bookId)?.deleteFiles();
       this.books.delete(bookId);
       this.lastVersion++;
-      this.publishBooks();
+      this.publishVersion();
       await this.services.onBookDeleted(bookId);
       await this.writeDeviceFile(this.state.getState().pushedPrefs).catch(ignoreStorageFull);
     });
@@ -136,7 +135,7 @@ export class StoredLibrary implements WatchLibrary {
       const storedHash = payload && (await this.services.cryptoProvider.hashSha256(payload));
       if (storedHash !== part.hash) return false;
       await book.commitPart(header, part, ++this.lastVersion);
-      this.publishBooks();
+      this.publishVersion();
       return true;
     });
   }
@@ -154,8 +153,12 @@ export class StoredLibrary implements WatchLibrary {
     return book;
   }
 
-  private publishBooks(): void {
+  private publishVersion(): void {
     this.stateVersion = this.lastVersion;
+    this.publishBooks();
+  }
+
+  private publishBooks(): void {
     const summaries = Array.from(this.books.values(), (book) => book.summary);
     this.state.setState({ books: summaries.filter((book) => book.storedRanges.length > 0) });
   }

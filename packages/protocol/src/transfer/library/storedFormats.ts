@@ -70,7 +70,6 @@ export const EMPTY_MANIFEST: Manifest = {
 
 export const positionFileSchema = z.object({
   version: versionSchema,
-  stateVersion: countSchema,
   readingOffset: countSchema,
   positionUpdatedAt: countSchema,
 });
@@ -78,7 +77,6 @@ export type PositionFile = z.infer<typeof positionFileSchema>;
 
 export const INITIAL_POSITION: PositionFile = {
   version: LIBRARY_VERSION,
-  stateVersion: 0,
   readingOffset: 0,
   positionUpdatedAt: 0,
 };

@@ -100,6 +100,21 @@ describe('reports from the watch', () => {
     expect(fixture.copy?.position).toMatchObject(expectedPosition);
   });
 
+  it('keeps the later position when two reports arrive in reverse order', async () => {
+    const fixture = await createTransferFixture(['One\n', 'Two\n']);
+    const { receiver, linkOptions } = fixture.watch;
+    await fixture.completeSend();
+    linkOptions.toPhone = (message, deliver) => setTimeout(() => deliver(message), 10_000);
+    await receiver.library.saveReadingOffset(fixture.bookId, 1);
+    receiver.reportBookState(fixture.bookId);
+    jest.advanceTimersByTime(5_000);
+    linkOptions.toPhone = undefined;
+
+    await reportPosition(fixture, 5);
+
+    expect(fixture.copy?.position?.offset).toBe(5);
+  });
+
   it('finds the next chapters after the position that the watch lacks', async () => {
     const fixture = await createTransferFixture(Array<string>(8).fill('Text\n'));
     await fixture.completeSend(['c2', 'c3', 'c5']);

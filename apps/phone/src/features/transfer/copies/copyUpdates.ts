@@ -54,7 +54,11 @@ export function applySavedGroup(
 /** The chapter of a new position is filled in with the copy's summary. */
 export function applyBookState(copy: WatchCopy, message: BookStateMessage): WatchCopy {
   const { stateVersion, readingOffset, positionUpdatedAt } = message;
+  const updatedAt = new Date(positionUpdatedAt * 1_000).toISOString();
+  const hasOlderPosition = copy.position !== null && updatedAt < copy.position.updatedAt;
   if (stateVersion < copy.stateVersion) return copy;
+  if (stateVersion === copy.stateVersion && hasOlderPosition) return copy;
+
   const storedRanges = mergeRanges(
     message.storedRanges.map(([startOffset, endOffset]) => ({ startOffset, endOffset })),
   );
@@ -63,7 +67,7 @@ export function applyBookState(copy: WatchCopy, message: BookStateMessage): Watc
     chapterTitle: '',
     ...copy.position,
     offset: readingOffset,
-    updatedAt: new Date(positionUpdatedAt * 1_000).toISOString(),
+    updatedAt,
   };
   return {
     ...copy,
