@@ -4,7 +4,9 @@ import type { Unsubscribe } from '@reader/platform';
 export interface SourceDocument {
   fileName: string;
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
+  readBytes: () => Promise<Uint8Array>;
+  /** Present when the system copied the file for this app. It never throws. */
+  deleteTemporaryCopy?: () => void;
 }
 
 export interface DocumentSource {

@@ -8,14 +8,26 @@ import { type Tone, TONE_COLORS } from './tones';
 
 interface BadgeProps {
   label: string;
+  /** Read by screen readers instead of `label`, when the icon carries part of the meaning. */
+  description?: string;
   icon?: LucideIcon;
   tone?: Tone;
 }
 
-export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  description = label,
+  icon,
+  tone = 'accent',
+}: BadgeProps): ReactNode {
   const { container, content } = TONE_COLORS[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[container] }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={[styles.badge, { backgroundColor: useColors()[container] }]}
+    >
       {icon && <Icon icon={icon} size={13} color={content} strokeWidth={2.5} />}
       <AppText variant="caption" color={content} isTabular style={styles.label}>
         {label}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { MIN_TARGET_SIZE, radii, spacing, useColors } from './tokens';
 import { Touchable } from './Touchable';
@@ -24,7 +24,19 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   );
 }
 
+/** A row of chips that scrolls when they do not fit. `label` is read by screen readers. */
+export function ChipGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  return (
+    <ScrollView horizontal alwaysBounceHorizontal={false} showsHorizontalScrollIndicator={false}>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', gap: spacing.sm - 2, paddingLeft: spacing.gutter },
   target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     minHeight: 36,

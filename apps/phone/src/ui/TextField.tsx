@@ -3,12 +3,14 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { AppText } from './AppText';
 import { radii, spacing, typography, useColors } from './tokens';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
+  /** Shown below the field. */
+  hint?: string;
   error?: string;
 }
 
-export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.separator;
@@ -27,6 +29,11 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         style={[styles.input, { color: colors.text, backgroundColor: colors.surface, borderColor }]}
         {...inputProps}
       />
+      {hint !== undefined && (
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+          {hint}
+        </AppText>
+      )}
       {error !== undefined && (
         <AppText role="alert" variant="caption" color="destructive">
           {error}

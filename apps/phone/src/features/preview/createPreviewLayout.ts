@@ -12,7 +12,7 @@ const TYPICAL_SCREENS: Record<WatchFamily, WatchScreen> = {
 export interface PreviewWatch {
   family: WatchFamily;
   /** Absent until the watch has reported it; the preview then has a typical screen. */
-  watchInfo?: Pick<WatchInfoMessage, 'screen' | 'fonts'> | null;
+  watchInfo?: WatchInfoMessage | null;
 }
 
 /** Returns the layout that the watch's pages have. Only a Garmin watch reports `fonts`. */

@@ -1,1 +1,6 @@
+export { bookDetail } from './bookDetail';
+export { bookImport } from './bookImport';
+export { chapterEditor } from './chapterEditor';
 export { forms } from './forms';
+export { library } from './library';
+export { preview } from './preview';

@@ -1,0 +1,1 @@
+export { ChapterJumpScreen as default } from '../../../../features/chapters/editor/ChapterJumpScreen';

@@ -1,0 +1,1 @@
+export { DetectChaptersSheet as default } from '../../../../features/chapters/editor/DetectChaptersSheet';

@@ -1,0 +1,1 @@
+export { ChapterEditorScreen as default } from '../../../../features/chapters/editor/ChapterEditorScreen';

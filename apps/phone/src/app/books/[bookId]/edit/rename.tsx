@@ -1,0 +1,1 @@
+export { RenameChapterSheet as default } from '../../../../features/chapters/editor/RenameChapterSheet';

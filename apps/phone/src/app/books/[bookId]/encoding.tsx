@@ -1,0 +1,1 @@
+export { ChangeEncodingSheet as default } from '../../../features/import/encoding/ChangeEncodingSheet';

@@ -1,0 +1,1 @@
+export { BookOptionsSheet as default } from '../../../features/library/options/BookOptionsSheet';

@@ -1,0 +1,1 @@
+export { ChapterPreviewScreen as default } from '../../../features/preview/ChapterPreviewScreen';

@@ -1,0 +1,1 @@
+export { RangeSheet as default } from '../../../features/chapters/selection/RangeSheet';

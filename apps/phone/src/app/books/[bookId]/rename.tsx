@@ -1,0 +1,1 @@
+export { RenameBookSheet as default } from '../../../features/library/options/RenameBookSheet';

@@ -1,0 +1,1 @@
+export { SortSheet as default } from '../../features/library/list/SortSheet';

@@ -1,0 +1,1 @@
+export { RetryEncodingSheet as default } from '../../features/import/encoding/RetryEncodingSheet';

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRow } from '../../storage/databaseHooks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ScreenContent, ScreenFooter } from '../../ui/Screen';
+import { BookCover } from '../library/BookCover';
+import { useRuntime } from '../shell/RuntimeContext';
+
+export function DuplicateImport({ bookId }: { bookId: string }): ReactNode {
+  const { t } = useTranslation('bookImport');
+  const book = useRow(useRuntime().database.books, bookId);
+  if (!book) return null;
+  return (
+    <>
+      <ScreenContent>
+        <EmptyState
+          picture={<BookCover book={book} width={120} />}
+          title={t('duplicate.title')}
+          message={t('duplicate.message', { title: book.title })}
+        />
+      </ScreenContent>
+      <ScreenFooter>
+        <Button
+          label={t('duplicate.openBook')}
+          onPress={() => router.replace(`/books/${bookId}`)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+export const chapterEditor = {
+  title: 'Edit chapters',
+  undo: 'Undo',
+  chapterText: 'Chapter text',
+  cursorHint: 'Tap the text where a new chapter should start',
+  splitPreview: 'New chapter starts with “{{excerpt}}”',
+  split: 'Split here',
+  rename: 'Rename',
+  renameChapter: 'Rename chapter',
+  titleField: 'Chapter title',
+  merge: 'Merge with next',
+  detect: 'Detect again',
+  goToChapter: 'Go to chapter',
+  failures: {
+    split: 'The chapter can’t be split there.',
+    save: 'Your edits aren’t saved. Free up some space on your phone, then save again.',
+  },
+  discard: {
+    question: 'Discard your edits?',
+    explanation: 'Your changes to the chapters haven’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  detection: {
+    title: 'Detect chapters',
+    hint: 'This replaces the chapter list. You can undo it.',
+    presets: {
+      automatic: { name: 'Automatic', description: 'The best match for this book' },
+      numbered: { name: 'Numbered headings', description: 'Chapter 1, II, 第三章' },
+      markdown: { name: 'Markdown headings', description: 'Lines that start with # or ##' },
+      blankLines: { name: 'Blank lines', description: 'Blocks with gaps between them' },
+    },
+    noMatches: 'No matches',
+    apply_one: 'Use {{count, number}} chapter',
+    apply_other: 'Use {{count, number}} chapters',
+    applyNothing: 'Use these chapters',
+  },
+};

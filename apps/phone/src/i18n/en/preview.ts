@@ -1,0 +1,20 @@
+export const preview = {
+  title: 'Preview',
+  modes: { label: 'Preview as', text: 'Text', watch: 'On watch' },
+  chapterPosition: '{{chapterNumber, number}} of {{chapterCount, number}}',
+  previousChapter: 'Previous chapter',
+  nextChapter: 'Next chapter',
+  passage: {
+    prefix: 'Part',
+    suffix: 'of {{passageCount, number}}',
+    numberField: 'Part number',
+    previous: 'Previous part',
+    next: 'Next part',
+  },
+  watchChoice: 'Watch',
+  pageNumber: 'Page {{pageNumber, number}}',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  typicalScreen: 'A typical screen. Lines may break differently on your watch.',
+  readingOptions: 'Reading options',
+};
