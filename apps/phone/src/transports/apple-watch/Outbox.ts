@@ -1,6 +1,5 @@
 import type { FileStore, Unsubscribe } from '@reader/platform';
-import { TransferError } from '@reader/protocol';
-import { Mutex } from 'es-toolkit';
+import { createSerialRunner, TransferError } from '@reader/protocol';
 import type { FileProgress, FileResult, WatchSession } from '../../services/WatchSession';
 
 const OUTBOX_DIRECTORY = 'apple-watch-outbox';
@@ -18,7 +17,7 @@ function getFilePath(fileName: string): string {
 /** Keeps the files on disk and the system's queue consistent: a file exists while it is queued. */
 export class Outbox {
   /** Prevents a reconciliation between the write of a file and its enqueueing. */
-  private readonly mutex = new Mutex();
+  private readonly runExclusively = createSerialRunner();
   private readonly retryCounts = new Map<string, number>();
   private readonly resultListeners = new Set<(result: FileResult) => void>();
 
@@ -113,14 +112,5 @@ export class Outbox {
   private async deleteFile(fileName: string): Promise<void> {
     this.retryCounts.delete(fileName);
     await this.fileStore.deletePath(getFilePath(fileName));
-  }
-
-  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      this.mutex.release();
-    }
   }
 }

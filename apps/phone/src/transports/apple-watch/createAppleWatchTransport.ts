@@ -73,8 +73,8 @@ export function createAppleWatchTransport(services: AppleWatchServices): WatchTr
   /** Reports the first error of the latest attempt. Every reply can arrive twice. */
   function forwardError(deviceId: string, { requestId, code }: ErrorMessage): void {
     const fileDelivery = latestDeliveries.get(deviceId);
-    if (!requestId || !fileDelivery?.requestIds.has(requestId)) return;
-    fileDelivery.requestIds.clear();
+    if (!requestId || !fileDelivery?.files.requestIds.has(requestId)) return;
+    fileDelivery.files.requestIds.clear();
     const error = convertWatchError(code);
     if (fileDelivery.isRunning()) fileDelivery.failDelivery(error);
     else listener?.onTransferError(fileDelivery.delivery.transferId, error);
