@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { type ColorName, MIN_TARGET_SIZE, radii, spacing, useColors } from './tokens';
-import { Touchable } from './Touchable';
+import { useIsOverdue } from './useIsOverdue';
+
+const SPINNER_DELAY_MS = 300;
 
 const VARIANT_COLORS = {
   primary: { container: 'accent', content: 'onAccent' },
@@ -19,7 +21,7 @@ interface ButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
   isDisabled?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Ignores presses, and shows a spinner unless the wait is short. */
   isBusy?: boolean;
 }
 
@@ -28,25 +30,32 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  isDisabled,
-  isBusy,
+  isDisabled = false,
+  isBusy = false,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { container, content } = VARIANT_COLORS[variant];
+  const hasSpinner = useIsOverdue(isBusy, SPINNER_DELAY_MS);
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled}
-      onPress={isBusy ? undefined : onPress}
-      style={[styles.button, container && [styles.filled, { backgroundColor: colors[container] }]]}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        container && [styles.filled, { backgroundColor: colors[container] }],
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon icon={icon} size={20} color={content} />}
+      {hasSpinner && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {!hasSpinner && icon && <Icon icon={icon} size={20} color={content} />}
       <AppText variant="label" color={content} isCentered style={styles.label}>
         {label}
       </AppText>
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -65,5 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
+  pressed: { opacity: 0.75, transform: [{ scale: 0.985 }] },
+  disabled: { opacity: 0.38 },
   label: { flexShrink: 1 },
 });

@@ -1,26 +1,14 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
+import { Section, type SectionProps } from './Section';
 import { Separator } from './Separator';
 import { radii, spacing, useColors } from './tokens';
 
-interface GroupProps {
-  title?: string;
-  footer?: string;
-  /** One element for each row. */
-  children: ReactNode;
-}
-
-/** Rows on one rounded surface, with separators between them. */
-export function Group({ title, footer, children }: GroupProps): ReactNode {
+/** Rows on one rounded surface, with separators between them. Each child is one row. */
+export function Group({ children, ...sectionProps }: SectionProps): ReactNode {
   const rows = Children.toArray(children) as ReactElement[];
   return (
-    <View style={styles.group}>
-      {title !== undefined && (
-        <AppText role="heading" variant="captionLabel" color="secondaryText" style={styles.caption}>
-          {title}
-        </AppText>
-      )}
+    <Section {...sectionProps}>
       <View style={[styles.surface, { backgroundColor: useColors().surface }]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
@@ -29,17 +17,10 @@ export function Group({ title, footer, children }: GroupProps): ReactNode {
           </Fragment>
         ))}
       </View>
-      {footer !== undefined && (
-        <AppText variant="caption" color="secondaryText" style={styles.caption}>
-          {footer}
-        </AppText>
-      )}
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
-  caption: { paddingHorizontal: spacing.xs },
   surface: { borderRadius: radii.group, paddingHorizontal: spacing.lg },
 });

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { CheckCircle } from './CheckCircle';
 import { Icon } from './Icon';
-import { type ColorName, spacing } from './tokens';
+import { type ColorName, spacing, type typography } from './tokens';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
+  titleVariant?: keyof typeof typography;
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
@@ -31,12 +32,14 @@ function Trailing({ trailing, isSelected, onPress }: ListRowProps): ReactNode {
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, titleColor, subtitle, subtitleColor = 'secondaryText', value, leading } = props;
-  const { isSelected, isDisabled, onPress } = props;
+  const { titleVariant, isSelected, isDisabled, onPress } = props;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText color={titleColor}>{title}</AppText>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={3}>
+          {title}
+        </AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color={subtitleColor}>
             {subtitle}

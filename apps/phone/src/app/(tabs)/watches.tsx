@@ -1,0 +1,1 @@
+export { WatchesScreen as default } from '../../features/watches/list/WatchesScreen';

@@ -1,0 +1,1 @@
+export { WatchPickerScreen as default } from '../../../features/transfer/picker/WatchPickerScreen';

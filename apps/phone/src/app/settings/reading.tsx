@@ -1,0 +1,1 @@
+export { ReadingOptionsScreen as default } from '../../features/settings/ReadingOptionsScreen';

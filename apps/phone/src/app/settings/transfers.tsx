@@ -1,0 +1,1 @@
+export { TransferDefaultsScreen as default } from '../../features/settings/TransferDefaultsScreen';

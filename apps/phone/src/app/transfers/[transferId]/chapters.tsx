@@ -1,0 +1,1 @@
+export { TransferChaptersScreen as default } from '../../../features/transfer/status/TransferChaptersScreen';

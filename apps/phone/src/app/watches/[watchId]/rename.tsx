@@ -1,0 +1,1 @@
+export { RenameWatchScreen as default } from '../../../features/watches/detail/RenameWatchScreen';

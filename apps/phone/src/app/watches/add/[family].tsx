@@ -1,0 +1,1 @@
+export { SetupGuideScreen as default } from '../../../features/watches/setup/SetupGuideScreen';

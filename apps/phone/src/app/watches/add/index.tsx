@@ -1,0 +1,1 @@
+export { AddWatchScreen as default } from '../../../features/watches/setup/AddWatchScreen';

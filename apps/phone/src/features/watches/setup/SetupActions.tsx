@@ -1,0 +1,69 @@
+import type { WatchFamily } from '@reader/protocol';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { Footnote } from '../../../ui/Footnote';
+import { ScreenFooter } from '../../../ui/Screen';
+import { useRuntime } from '../../shell/RuntimeContext';
+import { needsSetup, type WatchEntry } from '../watchAvailability';
+import { useCloseSetup } from './useCloseSetup';
+
+interface SetupActionsProps {
+  family: WatchFamily;
+  /** The saved watches of `family`. */
+  watches: WatchEntry[];
+}
+
+export function SetupActions({ family, watches }: SetupActionsProps): ReactNode {
+  const { t } = useTranslation(['setup', 'common']);
+  const { transports, watchRegistry } = useRuntime();
+  const closeSetup = useCloseSetup();
+  const [search, setSearch] = useState<{ isRunning: boolean; initialReadyCount: number }>();
+  const readyCount = watches.filter((watch) => !needsSetup(watch)).length;
+  const garminWithoutReader = watches.find(
+    (watch) => watch.family === 'fitness' && watch.availability === 'readerMissing',
+  );
+
+  async function findWatches(): Promise<void> {
+    watchRegistry.restoreForgottenWatches(family);
+    if (family === 'openPlatform') {
+      router.push('/watches/add/pair');
+      return;
+    }
+    setSearch({ isRunning: true, initialReadyCount: readyCount });
+    if (family === 'fitness') await transports.fitness.selectWatches().catch(console.warn);
+    else await transports.phoneMaker?.refreshWatches();
+    setSearch({ isRunning: false, initialReadyCount: readyCount });
+  }
+
+  function openReaderStorePage(deviceId: string): void {
+    transports.fitness.openReaderStorePage(deviceId).catch(console.warn);
+  }
+
+  const hasOtherAction = garminWithoutReader !== undefined || readyCount > 0;
+  return (
+    <ScreenFooter>
+      {search && !search.isRunning && readyCount <= search.initialReadyCount && (
+        <Banner message={t('notFound')} />
+      )}
+      {garminWithoutReader && (
+        <Button
+          label={t('installOn', { name: garminWithoutReader.name })}
+          onPress={() => openReaderStorePage(garminWithoutReader.deviceId)}
+        />
+      )}
+      {!garminWithoutReader && readyCount > 0 && (
+        <Button label={t('common:done')} onPress={closeSetup} />
+      )}
+      <Button
+        variant={hasOtherAction ? 'text' : 'primary'}
+        label={t(readyCount > 0 ? 'findAnother' : 'findWatch')}
+        isBusy={search?.isRunning}
+        onPress={() => void findWatches()}
+      />
+      {family === 'openPlatform' && !hasOtherAction && <Footnote>{t('permissionNote')}</Footnote>}
+    </ScreenFooter>
+  );
+}

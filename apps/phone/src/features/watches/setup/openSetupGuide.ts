@@ -1,0 +1,6 @@
+import type { WatchFamily } from '@reader/protocol';
+import { router } from 'expo-router';
+
+export function openSetupGuide(family: WatchFamily): void {
+  router.push(`/watches/add/${family}`);
+}

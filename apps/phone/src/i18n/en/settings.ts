@@ -1,0 +1,46 @@
+export const settings = {
+  plan: {
+    names: {
+      free: 'Free plan',
+      monthly: 'Monthly plan',
+      yearly: 'Yearly plan',
+      lifetime: 'Lifetime plan',
+    },
+    freeSyncLeft: 'Your first sync is free',
+    freeSyncUsed: 'You’ve used your free sync',
+    unlimited: 'Unlimited sending',
+    paidUntil: 'Paid until {{date}}',
+    seePlans: 'See plans or restore',
+    manage: 'Manage subscription',
+  },
+  reading: {
+    title: 'Reading options',
+    summary: '{{theme}} · size {{fontSize}}',
+    theme: 'Theme',
+    themes: { dark: 'Dark', sepia: 'Sepia', light: 'Light' },
+    themeSample: 'Aa',
+    fontSize: 'Font size',
+    lineSpacing: 'Line spacing',
+    brightness: 'Text brightness',
+    autoPaging: 'Auto-paging',
+    autoPageModes: { off: 'Off', page: 'Page', scroll: 'Scroll' },
+    autoPageSeconds: 'Time per page',
+    seconds: '{{seconds}} s',
+    footer: 'Sent with your books. You can change them on the watch.',
+    scrollFooter: 'Sent with your books. Garmin watches turn pages instead of scrolling.',
+    sampleText:
+      'Call me Ishmael. Some years ago—never mind how long precisely—having little or no money in my purse, and nothing particular to interest me on shore, I thought I would sail about a little and see the watery part of the world. It is a way I have of driving off the spleen and regulating the circulation. Whenever I find myself growing grim about the mouth; whenever it is a damp, drizzly November in my soul;',
+  },
+  defaults: {
+    title: 'Transfer defaults',
+    summary: 'Chunk size and chapters per send',
+    intro:
+      'A watch starts with these values when you add it. To change one that you already have, open it in Watches.',
+    chunkSizeFooter: 'How much text travels in one message. Larger is faster; smaller is steadier.',
+    chaptersFooter: 'How many chapters the watch saves at a time. The rest follow by themselves.',
+  },
+  guides: 'Setup guides',
+  about: 'About',
+  version: 'Version',
+  privacyFooter: 'This app has no account and collects no data.',
+};

@@ -1,0 +1,58 @@
+import type { ChineseCatalog } from '@reader/common/src/i18n/createI18n';
+import type { watches as englishCatalog } from '../en/watches';
+
+export const watches: ChineseCatalog<typeof englishCatalog> = {
+  addWatch: '添加手表',
+  setUp: '去设置',
+  empty: {
+    title: '添加你的手表',
+    message: '只需设置一次，就能发送书库里的任何一本书。',
+    action: '添加一块手表',
+  },
+  availability: {
+    connected: '已连接',
+    background: '可在后台接收图书',
+    searching: '正在查找…',
+    unreachable: '未连接 · 靠近后自动发送',
+    readerClosed: '未连接 · 请在手表上打开阅读器',
+    readerMissing: '未安装阅读器',
+    unpaired: '已取消配对',
+  },
+  issues: {
+    bluetoothOff: { message: '蓝牙已关闭', action: '打开设置' },
+    permissionDenied: { message: '本应用没有使用蓝牙的权限', action: '打开设置' },
+    garminConnectMissing: { message: '尚未安装 Garmin Connect', action: '去安装' },
+  },
+  syncedAt: '上次同步：{{date}}',
+  neverSynced: '尚未发送过图书',
+  todayAt: '今天 {{time}}',
+  links: { ble: '蓝牙', wifi: 'Wi-Fi', nativeLink: 'iPhone 配对连接' },
+  chunkSize: '分块大小',
+  chaptersPerSend: '每批章节数',
+  detail: {
+    family: '类型',
+    link: '连接方式',
+    lastSync: '上次同步',
+    freeSpace: '可用空间',
+    unknownFreeSpace: '暂未获取',
+    books: '手表上的图书',
+    noBooks: '还没有图书',
+    chooseBook: '去书库选一本',
+    savedChapters_other: '{{savedCount, number}} / {{count, number}} 章',
+    outdated: '需要更新',
+    percentRead: '已读 {{percent}}%',
+    otherBooks_other: '{{count}} 本已不在书库中的书',
+    booksFooter: '如需移除图书，请在手表的阅读器中删除。',
+    transferSettings: '传输设置',
+    transferSettingsFooter: '数值越大，发送越快。如果发送卡住，请调小一些。',
+  },
+  rename: { action: '重命名', title: '重命名手表', label: '名称' },
+  forget: {
+    action: '移除此手表',
+    title: '要移除 {{name}} 吗？',
+    message: '未完成的传输将停止。手表上的图书会保留，你也可以重新添加这块手表。',
+    confirm: '移除',
+    failed: '无法移除这块手表，请重试。',
+  },
+  missing: { title: '这块手表已被移除', message: '你可以随时重新添加。', action: '前往手表列表' },
+};
