@@ -1,0 +1,41 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<strings>
+  <string id="AppName">电子书阅读器</string>
+  <string id="Books">书架</string>
+  <string id="NoBooks">还没有书</string>
+  <string id="NoBooksHint">请从手机发送一本书</string>
+  <string id="StartReading">开始阅读</string>
+  <string id="ContinueReading">继续阅读</string>
+  <string id="Finished">已读完</string>
+  <string id="Receiving">正在接收</string>
+  <string id="KeepOpen">请保持应用开启</string>
+  <string id="Saved">可以阅读了</string>
+  <string id="Footer">第$1$章 $2$</string>
+  <string id="TheEnd">全书完</string>
+  <string id="NotOnWatch">后文尚未发送</string>
+  <string id="NotOnWatchHint">请从手机发送后续章节</string>
+  <string id="Contents">目录</string>
+  <string id="GoTo">跳转</string>
+  <string id="Bookmark">书签</string>
+  <string id="AddBookmark">添加书签</string>
+  <string id="RemoveBookmark">移除书签</string>
+  <string id="BookmarksFull">无法添加更多书签</string>
+  <string id="StartAutoPage">开始自动翻页</string>
+  <string id="ResumeAutoPage">继续自动翻页</string>
+  <string id="StopAutoPage">关闭自动翻页</string>
+  <string id="PageInterval">翻页间隔</string>
+  <string id="PageIntervalHint">每页停留多久后翻页</string>
+  <string id="Seconds">$1$秒</string>
+  <string id="Theme">主题</string>
+  <string id="Dark">深色</string>
+  <string id="Sepia">米黄</string>
+  <string id="Light">浅色</string>
+  <string id="Brightness">文字亮度</string>
+  <string id="SampleText">灯下，她翻过一页书。</string>
+  <string id="FreeUpSpace">释放空间</string>
+  <string id="RemoveRead">移除已读章节</string>
+  <string id="RemoveReadQuestion">移除之前的章节？</string>
+  <string id="DeleteBook">删除本书</string>
+  <string id="DeleteBookQuestion">从手表删除本书？</string>
+  <string id="StorageFull">手表存储空间已满</string>
+</strings>

@@ -1,0 +1,3 @@
+<drawables>
+  <bitmap id="LauncherIcon" filename="launcher_icon.png" />
+</drawables>

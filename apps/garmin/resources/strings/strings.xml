@@ -1,0 +1,41 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<strings>
+  <string id="AppName">Ebook Reader</string>
+  <string id="Books">Books</string>
+  <string id="NoBooks">No books yet</string>
+  <string id="NoBooksHint">Send one from Ebook Reader on your phone.</string>
+  <string id="StartReading">Start reading</string>
+  <string id="ContinueReading">Continue reading</string>
+  <string id="Finished">Finished</string>
+  <string id="Receiving">Receiving</string>
+  <string id="KeepOpen">Keep this app open</string>
+  <string id="Saved">Ready to read</string>
+  <string id="Footer">Ch. $1$ · $2$</string>
+  <string id="TheEnd">The end</string>
+  <string id="NotOnWatch">Not on watch yet</string>
+  <string id="NotOnWatchHint">Send the next chapters from your phone.</string>
+  <string id="Contents">Contents</string>
+  <string id="GoTo">Go to</string>
+  <string id="Bookmark">Bookmark</string>
+  <string id="AddBookmark">Add bookmark</string>
+  <string id="RemoveBookmark">Remove bookmark</string>
+  <string id="BookmarksFull">No room for more bookmarks</string>
+  <string id="StartAutoPage">Start auto-page</string>
+  <string id="ResumeAutoPage">Resume auto-page</string>
+  <string id="StopAutoPage">Turn off auto-page</string>
+  <string id="PageInterval">Time per page</string>
+  <string id="PageIntervalHint">How long auto-page shows each page</string>
+  <string id="Seconds">$1$ s</string>
+  <string id="Theme">Theme</string>
+  <string id="Dark">Dark</string>
+  <string id="Sepia">Sepia</string>
+  <string id="Light">Light</string>
+  <string id="Brightness">Text brightness</string>
+  <string id="SampleText">The lamp was lit, and she turned the page.</string>
+  <string id="FreeUpSpace">Free up space</string>
+  <string id="RemoveRead">Remove read chapters</string>
+  <string id="RemoveReadQuestion">Remove chapters before this one?</string>
+  <string id="DeleteBook">Delete book</string>
+  <string id="DeleteBookQuestion">Delete this book from your watch?</string>
+  <string id="StorageFull">Watch storage is full</string>
+</strings>

@@ -1,0 +1,128 @@
+import Toybox.Lang;
+
+// The page of a RangeIndex that holds an offset, and the page after it.
+class IndexWindow {
+    // With these limits a page of the longest titles, and the directory, stay below 8 KB.
+    private const MAX_PAGE_ENTRY_COUNT = 20;
+    private const MAX_PAGE_COUNT = 750;
+
+    var entries as Array<RangeEntry> = [] as Array<RangeEntry>;
+    // The start of the first entry after the window.
+    var endOffset as Number = Numbers.MAX_VALUE;
+
+    private var _key as String;
+    private var _pageIds as Array<Number> = [] as Array<Number>;
+    private var _pageOffsets as Array<Number> = [] as Array<Number>;
+    private var _nextPageId as Number = 0;
+    private var _startPageIndex as Number = 0;
+    private var _endPageIndex as Number = 0;
+
+    function initialize(key as String, offset as Number) {
+        _key = key;
+        var directory = Store.readValue(key);
+        if (!(directory instanceof Lang.Dictionary)) {
+            return;
+        }
+        _pageIds = directory["pageIds"] as Array<Number>;
+        _pageOffsets = directory["pageOffsets"] as Array<Number>;
+        _nextPageId = directory["nextPageId"] as Number;
+        _startPageIndex = findPageIndex(offset);
+        _endPageIndex = Numbers.getMin(_startPageIndex + 2, _pageIds.size());
+        if (_endPageIndex < _pageOffsets.size()) {
+            endOffset = _pageOffsets[_endPageIndex];
+        }
+        for (var pageIndex = _startPageIndex; pageIndex < _endPageIndex; pageIndex++) {
+            var records = Store.readArray(getPageKey(_pageIds[pageIndex])) as Array<RangeRecord>;
+            for (var index = 0; index < records.size(); index++) {
+                entries.add(new RangeEntry(records[index]));
+            }
+        }
+    }
+
+    function isIndexFull() as Boolean {
+        return _pageIds.size() >= MAX_PAGE_COUNT;
+    }
+
+    // Atomic: new pages get new keys, and one write of the directory switches to them.
+    // Returns false, with the index unchanged, when the storage is full.
+    function tryReplaceEntries(newEntries as Array<RangeEntry>) as Boolean {
+        var newPageIds = [] as Array<Number>;
+        var newPageOffsets = [] as Array<Number>;
+        try {
+            for (var index = 0; index < newEntries.size(); index += MAX_PAGE_ENTRY_COUNT) {
+                var endIndex = Numbers.getMin(index + MAX_PAGE_ENTRY_COUNT, newEntries.size());
+                newPageIds.add(writePage(newEntries.slice(index, endIndex)));
+                newPageOffsets.add(newEntries[index].startOffset);
+            }
+            writeDirectory(newPageIds, newPageOffsets);
+        } catch (exception instanceof Lang.StorageFullException) {
+            deletePages(newPageIds);
+            return false;
+        }
+        deletePages(_pageIds.slice(_startPageIndex, _endPageIndex));
+        return true;
+    }
+
+    // Binary search for the last page that starts at or before `offset`; 0 if there is none.
+    private function findPageIndex(offset as Number) as Number {
+        var lowIndex = 0;
+        var highIndex = _pageOffsets.size() - 1;
+        while (lowIndex < highIndex) {
+            var middleIndex = (lowIndex + highIndex + 1) / 2;
+            if (_pageOffsets[middleIndex] <= offset) {
+                lowIndex = middleIndex;
+            } else {
+                highIndex = middleIndex - 1;
+            }
+        }
+        return lowIndex;
+    }
+
+    // Returns the id of the page.
+    private function writePage(pageEntries as Array<RangeEntry>) as Number {
+        var records = [] as Array<RangeRecord>;
+        for (var index = 0; index < pageEntries.size(); index++) {
+            records.add(pageEntries[index].toRecord());
+        }
+        var pageId = _nextPageId;
+        _nextPageId++;
+        Store.writeValue(getPageKey(pageId), records);
+        return pageId;
+    }
+
+    private function writeDirectory(
+        newPageIds as Array<Number>,
+        newPageOffsets as Array<Number>
+    ) as Void {
+        var pageIds = spliceWindow(_pageIds, newPageIds);
+        if (pageIds.size() == 0) {
+            Store.deleteValue(_key);
+            return;
+        }
+        Store.writeValue(_key, {
+            "pageIds" => pageIds,
+            "pageOffsets" => spliceWindow(_pageOffsets, newPageOffsets),
+            "nextPageId" => _nextPageId,
+        });
+    }
+
+    private function spliceWindow(
+        values as Array<Number>,
+        windowValues as Array<Number>
+    ) as Array<Number> {
+        var result = values.slice(0, _startPageIndex);
+        result.addAll(windowValues);
+        result.addAll(values.slice(_endPageIndex, null));
+        return result;
+    }
+
+    private function deletePages(pageIds as Array<Number>) as Void {
+        for (var index = 0; index < pageIds.size(); index++) {
+            Store.deleteValue(getPageKey(pageIds[index]));
+        }
+    }
+
+    private function getPageKey(pageId as Number) as String {
+        return _key + ":" + pageId;
+    }
+}

@@ -1,0 +1,62 @@
+import Toybox.Lang;
+
+// Inserts an entry into one window of a RangeIndex. The highest revision wins at each offset.
+class RangeInsertion {
+    // A trimmed entry counts as removed, and its remaining pieces as added.
+    var addedEntries as Array<RangeEntry> = [] as Array<RangeEntry>;
+    var removedEntries as Array<RangeEntry> = [] as Array<RangeEntry>;
+    // What to insert next when the entry extends beyond the window.
+    var remainder as RangeEntry? = null;
+
+    private var _window as IndexWindow;
+    private var _newEntries as Array<RangeEntry> = [] as Array<RangeEntry>;
+
+    function initialize(rangeIndex as RangeIndex, entry as RangeEntry) {
+        _window = rangeIndex.loadWindow(entry.startOffset);
+        // The piece of `entry` that has not been added yet.
+        var startOffset = entry.startOffset;
+        var endOffset = Numbers.getMin(entry.endOffset, _window.endOffset);
+
+        for (var index = 0; index < _window.entries.size(); index++) {
+            var oldEntry = _window.entries[index];
+            if (oldEntry.endOffset <= startOffset) {
+                _newEntries.add(oldEntry);
+            } else if (oldEntry.startOffset >= endOffset || oldEntry.revision > entry.revision) {
+                addPiece(entry, startOffset, Numbers.getMin(oldEntry.startOffset, endOffset));
+                _newEntries.add(oldEntry);
+                startOffset = oldEntry.endOffset;
+            } else {
+                removedEntries.add(oldEntry);
+                addPiece(oldEntry, oldEntry.startOffset, startOffset);
+                if (oldEntry.endOffset > endOffset) {
+                    addPiece(entry, startOffset, endOffset);
+                    addPiece(oldEntry, endOffset, oldEntry.endOffset);
+                    startOffset = endOffset;
+                }
+            }
+        }
+        addPiece(entry, startOffset, endOffset);
+
+        if (endOffset < entry.endOffset) {
+            // It replaces the last piece, so that window boundaries do not fragment the entry.
+            remainder = entry.copyWithRange(startOffset, entry.endOffset);
+        }
+    }
+
+    // Returns false when the storage or the index is full.
+    function tryCommit() as Boolean {
+        return !_window.isIndexFull() && _window.tryReplaceEntries(_newEntries);
+    }
+
+    private function addPiece(
+        entry as RangeEntry,
+        startOffset as Number,
+        endOffset as Number
+    ) as Void {
+        if (startOffset < endOffset) {
+            var piece = entry.copyWithRange(startOffset, endOffset);
+            _newEntries.add(piece);
+            addedEntries.add(piece);
+        }
+    }
+}
