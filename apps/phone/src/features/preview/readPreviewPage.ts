@@ -4,7 +4,7 @@ import { getRangeLength, type TextRange } from '@reader/protocol';
 import {
   findPartLength,
   PART_LOOKAHEAD_LENGTH,
-} from '@reader/protocol/src/transfer/groups/findPartLength';
+} from '../../../../../packages/protocol/src/transfer/groups/findPartLength';
 
 export interface PageSource {
   chapter: TextRange;

@@ -1,5 +1,5 @@
 import type { TextRange } from '@reader/protocol';
-import { findPartLength } from '@reader/protocol/src/transfer/groups/findPartLength';
+import { findPartLength } from '../../../../../../packages/protocol/src/transfer/groups/findPartLength';
 import type { Passage } from '../text/passages';
 
 const MAX_EXCERPT_LENGTH = 28;

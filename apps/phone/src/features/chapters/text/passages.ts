@@ -3,7 +3,7 @@ import { getRangeLength, type TextRange } from '@reader/protocol';
 import {
   findPartLength,
   PART_LOOKAHEAD_LENGTH,
-} from '@reader/protocol/src/transfer/groups/findPartLength';
+} from '../../../../../../packages/protocol/src/transfer/groups/findPartLength';
 
 /** A native text view lays out all of its text at once, so a long chapter is shown in passages. */
 const PASSAGE_LENGTH = 16_000;
