@@ -1,0 +1,6 @@
+export const BOOK_MIME_TYPES = [
+  'text/plain',
+  'text/markdown',
+  'text/x-markdown',
+  'application/epub+zip',
+];
