@@ -1,4 +1,4 @@
-import { isGarminReturnUrl } from '../../transports/garmin/isGarminReturnUrl';
+import { isGarminReturnUrl } from '../../services/isGarminReturnUrl';
 
 const DOCUMENT_URL_PATTERN = /^(?:file|content):/i;
 

@@ -3,7 +3,7 @@ export const chapterEditor = {
   undo: 'Undo',
   chapterText: 'Chapter text',
   cursorHint: 'Tap the text where a new chapter should start',
-  splitPreview: 'New chapter starts with “{{excerpt}}”',
+  splitPreview: 'New chapter starts with “{{excerpt}}…”',
   split: 'Split here',
   rename: 'Rename',
   renameChapter: 'Rename chapter',

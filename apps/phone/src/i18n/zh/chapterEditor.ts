@@ -6,7 +6,7 @@ export const chapterEditor: ChineseCatalog<typeof englishCatalog> = {
   undo: '撤销',
   chapterText: '章节正文',
   cursorHint: '轻点正文，选择新章节开始的位置',
-  splitPreview: '新章节从“{{excerpt}}”开始',
+  splitPreview: '新章节从“{{excerpt}}…”开始',
   split: '在此拆分',
   rename: '重命名',
   renameChapter: '重命名章节',

@@ -1,8 +1,8 @@
 import type { TextRange } from '@reader/protocol';
-import { findPartLength } from '../../../../../../packages/protocol/src/transfer/groups/findPartLength';
 import type { Passage } from '../text/passages';
 
-const MAX_EXCERPT_LENGTH = 28;
+/** Four words, or 14 characters of a script that has no spaces. */
+const EXCERPT_PATTERN = /^\S{1,14}(?: \S{1,14}){0,3}/u;
 
 export interface SplitPoint {
   /** The book offset at which the new chapter starts. */
@@ -23,12 +23,7 @@ export function findSplitPoint(
   const hasTextBefore =
     passage.startOffset > chapter.startOffset || passage.text.slice(0, cursorIndex).trim() !== '';
   const textAfter = passage.text.slice(cursorIndex).trimStart();
-  if (!hasTextBefore || textAfter === '') return null;
-
-  const [firstLine = ''] = textAfter.split('\n', 1);
-  const opening = firstLine.slice(0, findPartLength(firstLine, MAX_EXCERPT_LENGTH));
-  return {
-    offset: passage.endOffset - textAfter.length,
-    excerpt: opening === firstLine ? opening : `${opening.trimEnd()}…`,
-  };
+  const excerpt = EXCERPT_PATTERN.exec(textAfter)?.[0];
+  if (!hasTextBefore || excerpt === undefined) return null;
+  return { offset: passage.endOffset - textAfter.length, excerpt };
 }

@@ -1,9 +1,5 @@
 import type { TextReader } from '@reader/book';
-import { getRangeLength, type TextRange } from '@reader/protocol';
-import {
-  findPartLength,
-  PART_LOOKAHEAD_LENGTH,
-} from '../../../../../../packages/protocol/src/transfer/groups/findPartLength';
+import { getRangeLength, readFirstPart, type TextRange } from '@reader/protocol';
 
 /** A native text view lays out all of its text at once, so a long chapter is shown in passages. */
 const PASSAGE_LENGTH = 16_000;
@@ -30,8 +26,8 @@ async function findPassageStart(
   const evenOffset =
     chapter.startOffset + Math.floor((getRangeLength(chapter) * passageIndex) / passageCount);
   const startOffset = evenOffset - BOUNDARY_WINDOW_LENGTH;
-  const text = await readText({ startOffset, endOffset: evenOffset + PART_LOOKAHEAD_LENGTH });
-  return startOffset + findPartLength(text, BOUNDARY_WINDOW_LENGTH);
+  const text = await readFirstPart(readText, { ...chapter, startOffset }, BOUNDARY_WINDOW_LENGTH);
+  return startOffset + text.length;
 }
 
 /** The passages of a chapter cover it exactly, and reading one never reads the others. */
