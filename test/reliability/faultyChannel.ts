@@ -4,6 +4,8 @@ import type { Channel } from '../fakes/transfer/MemoryLink';
 /** Longer than the reply timeout and the confirm timeout. */
 const MAX_DELAY_MS = 70_000;
 
+export const DAMAGED_TITLE = 'Damaged';
+
 /** The probability of each fault for one message. */
 export interface FaultRates {
   loss: number;
@@ -23,7 +25,11 @@ export function createFaultyChannel<Message>(
       if (getRandom() < rates.loss) continue;
       const copy = getRandom() < rates.corruption ? corruptMessage(message, getRandom()) : message;
       const delayMs = getRandom() < rates.delay ? MAX_DELAY_MS ** getRandom() : 10;
-      setTimeout(() => deliver(copy), delayMs);
+      setTimeout(() => {
+        deliver(copy);
+        // This duplicate arrives while the original is still being processed.
+        if (getRandom() < rates.duplication) deliver(copy);
+      }, delayMs);
     }
   };
 }
@@ -38,7 +44,7 @@ export function corruptPhoneMessage(message: PhoneMessage, fraction: number): Ph
   }
   if (message.type === 'book') {
     if (fraction < 0.3) return { ...message, bookId: '../damaged' };
-    const damage = fraction < 0.6 ? { title: 'Damaged' } : { endOffset: 1 };
+    const damage = fraction < 0.6 ? { title: DAMAGED_TITLE } : { endOffset: 1 };
     return { ...message, chapters: message.chapters.map((chapter) => ({ ...chapter, ...damage })) };
   }
   return message;

@@ -19,7 +19,7 @@ export const scenarioArbitrary = fc.record({
   chunkSizeBytes: fc.constantFrom(256, 1_024, 8_192),
   chaptersPerSend: fc.integer({ min: 1, max: 5 }),
   /** What happens to the first chapter after the watch has stored it. */
-  edit: fc.constantFrom('none', 'rename', 'merge'),
+  edit: fc.constantFrom('none', 'rename', 'merge', 'split'),
   rates: fc.record({
     loss: faultRate,
     duplication: faultRate,

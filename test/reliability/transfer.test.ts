@@ -1,4 +1,4 @@
-import { mergeWithNextChapter } from '@reader/book';
+import { mergeWithNextChapter, renameChapter, splitChapter } from '@reader/book';
 import fc from 'fast-check';
 import { REPLY_TIMEOUT_MS } from '../fakes/transfer/MemoryLink';
 import { readStoredText } from '../fakes/transfer/testReceiver';
@@ -8,6 +8,7 @@ import {
   WATCH_ID,
 } from '../fakes/transfer/TransferFixture';
 import { createRandom } from '../support/generateBook';
+import { DAMAGED_TITLE } from './faultyChannel';
 import { type Scenario, scenarioArbitrary } from './scenarioArbitrary';
 import { Simulation } from './Simulation';
 
@@ -16,19 +17,26 @@ const TIMEOUT_PER_SEED_MS = 1_000;
 
 jest.useFakeTimers();
 
+async function editFirstChapter({ phone, bookId }: TransferFixture, edit: Scenario['edit']) {
+  const { bookRepository } = phone;
+  const chapters = await bookRepository.loadChapters(bookId);
+  const editChapters = {
+    none: () => chapters,
+    rename: () => renameChapter(chapters, 'c0', 'Renamed'),
+    merge: () => mergeWithNextChapter(chapters, 'c0'),
+    split: () => splitChapter(chapters, 'c0', 3, (range) => bookRepository.readText(bookId, range)),
+  }[edit];
+  await bookRepository.saveChapters(bookId, await editChapters());
+}
+
 /** The watch holds the first chapter, possibly in an older version, and one sync is counted. */
 async function prepareFixture(scenario: Scenario) {
   const { chapterTexts, payloadFormat, windowBytes, chunkSizeBytes, chaptersPerSend } = scenario;
   const fixture = await createTransferFixture(chapterTexts, payloadFormat);
-  const { bookRepository, watchRegistry } = fixture.phone;
   await fixture.completeSend(['c0']);
 
-  if (scenario.edit === 'rename') await fixture.renameChapter('c0', 'Renamed');
-  if (scenario.edit === 'merge') {
-    const chapters = await bookRepository.loadChapters(fixture.bookId);
-    await bookRepository.saveChapters(fixture.bookId, mergeWithNextChapter(chapters, 'c0'));
-  }
-  watchRegistry.updateTransferSettings(WATCH_ID, { chunkSizeBytes, chaptersPerSend });
+  await editFirstChapter(fixture, scenario.edit);
+  fixture.phone.watchRegistry.updateTransferSettings(WATCH_ID, { chunkSizeBytes, chaptersPerSend });
   fixture.watch.linkOptions.flowControl = { windowBytes, getTimeoutMs: () => REPLY_TIMEOUT_MS };
   return fixture;
 }
@@ -42,6 +50,8 @@ async function expectUndamagedBook({ watch, bookId }: TransferFixture, chapterTe
   );
   expect(await readStoredText(library, bookId)).toBe(expectedTexts.join(''));
   expect(expectedTexts[0]).toContain(chapterTexts[0]);
+  const chapters = await library.loadChapters(bookId);
+  expect(chapters.map(({ title }) => title)).not.toContain(DAMAGED_TITLE);
 }
 
 async function expectCompleteBook(fixture: TransferFixture, chapterTexts: string[]) {
