@@ -18,6 +18,7 @@ function getFilePath(fileName: string): string {
 export class Outbox {
   /** Prevents a reconciliation between the write of a file and its enqueueing. */
   private readonly runExclusively = createSerialRunner();
+  /** Has an entry for each file that this process enqueued, until the file finishes. */
   private readonly retryCounts = new Map<string, number>();
   private readonly resultListeners = new Set<(result: FileResult) => void>();
 
@@ -36,6 +37,7 @@ export class Outbox {
     const path = getFilePath(fileName);
     return this.runExclusively(async () => {
       await this.fileStore.writeFile(path, content);
+      this.retryCounts.set(fileName, 0);
       try {
         await this.watchSession.transferFile(deviceId, path);
       } catch (cause) {
@@ -62,7 +64,8 @@ export class Outbox {
       const queuedNames = queuedFiles.map(({ fileName }) => fileName);
       const storedNames = await this.listFileNames(getFilePrefix(watch.deviceId));
       for (const fileName of storedNames) {
-        if (!queuedNames.includes(fileName)) await this.deleteFile(fileName);
+        const isResultExpected = queuedNames.includes(fileName) || this.retryCounts.has(fileName);
+        if (!isResultExpected) await this.deleteFile(fileName);
       }
       for (const fileName of queuedNames) {
         if (!storedNames.includes(fileName)) await this.watchSession.cancelFile(fileName);

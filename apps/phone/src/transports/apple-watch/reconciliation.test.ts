@@ -1,4 +1,5 @@
 import {
+  APPLE_WATCH_ID,
   type AppleTransferFixture,
   createAppleTransferFixture,
 } from '../../../../../test/fakes/apple-watch/AppleTransferFixture';
@@ -43,6 +44,16 @@ describe('after a termination of the app', () => {
     await fixture.receiveReplies(createErrorReplies(sentFiles, 'hashMismatch'));
 
     expect(fixture.transfer.error).toBe('dataCorrupted');
+  });
+
+  it('replaces the outstanding files when the group size has changed', async () => {
+    fixture.phone.database.watches.updateRow(APPLE_WATCH_ID, { chaptersPerSend: 3 });
+    await fixture.phone.database.flushChanges();
+
+    await fixture.launchApp();
+
+    expect(fixture.session.getQueuedFiles()).toHaveLength(1);
+    expect(fixture.transfer.state).toBe('sending');
   });
 
   it('resends files that finished without a confirmation', async () => {
