@@ -1,4 +1,5 @@
 import type { ReadableStore } from '@reader/platform';
+import type { BlePeripheral } from '../services/ConnectionServices';
 
 export type WatchPairingState =
   | { step: 'closed' | 'waiting' | 'paired' }
@@ -19,7 +20,7 @@ export interface PhoneConnectionState {
 /** The watch's link to the phone, as its screens see it. */
 export interface PhoneConnection {
   readonly state: ReadableStore<PhoneConnectionState>;
-  requestPermissions(): Promise<void>;
+  requestPermissions: BlePeripheral['requestPermissions'];
   /** Accepts pairing attempts until `closePairing`. */
   openPairing(): void;
   closePairing(): void;

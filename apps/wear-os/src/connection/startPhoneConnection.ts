@@ -96,7 +96,7 @@ export async function startPhoneConnection(
 
   return {
     state,
-    requestPermissions: () => blePeripheral.requestPermissions(),
+    requestPermissions: (options) => blePeripheral.requestPermissions(options),
     openPairing: () => responder.openPairing(),
     closePairing: () => responder.closePairing(),
     confirmCode: () => responder.confirmCode(),

@@ -1,6 +1,6 @@
 import type { ByteStream } from '@reader/protocol';
 import { delay, noop } from 'es-toolkit';
-import { PermissionsAndroid } from 'react-native';
+import { Linking, PermissionsAndroid } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import {
   watchPlatform,
@@ -8,7 +8,7 @@ import {
 } from '../../../../test/fakes/wear-os/fakeWatchPlatform';
 import { createNativeBlePeripheral } from './createNativeBlePeripheral';
 
-jest.mock('react-native', () => ({ PermissionsAndroid: {} }));
+jest.mock('react-native', () => ({ Linking: {}, PermissionsAndroid: {} }));
 jest.mock('../../modules/watch-platform', () =>
   jest.requireActual<object>('../../../../test/fakes/wear-os/fakeWatchPlatform'),
 );
@@ -43,6 +43,25 @@ it('becomes ready when the wearer grants the permissions', async () => {
 
   expect(peripheral.state.getState().status).toBe('ready');
 });
+
+it.each([
+  { canOpenSettings: true, expectedCallCount: 1 },
+  { canOpenSettings: false, expectedCallCount: 0 },
+])(
+  'follows canOpenSettings $canOpenSettings when the system no longer prompts',
+  async ({ canOpenSettings, expectedCallCount }) => {
+    watchPlatform.getBluetoothStatus.mockReturnValue('permissionDenied');
+    const openSettings = jest.fn();
+    Object.assign(Linking, { openSettings });
+    Object.assign(PermissionsAndroid, {
+      requestMultiple: async () => ({ 'android.permission.BLUETOOTH_CONNECT': 'never_ask_again' }),
+    });
+
+    await createPeripheral().requestPermissions({ canOpenSettings });
+
+    expect(openSettings).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
 
 it('reports a watch that refuses to advertise as unsupported', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(noop);

@@ -7,7 +7,7 @@ import {
   getMaxGattWriteBytes,
   PAIRING_DISCOVERY_ID,
 } from '@reader/protocol';
-import { PermissionsAndroid } from 'react-native';
+import { Linking, PermissionsAndroid } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { watchPlatform } from '../../modules/watch-platform';
 import type { BlePeripheral } from '../services/ConnectionServices';
@@ -56,14 +56,16 @@ export function createNativeBlePeripheral(lifecycle: AppLifecycle): BlePeriphera
   return {
     state,
 
-    async requestPermissions() {
+    async requestPermissions(options) {
       // Until API 30 the permissions are granted at installation, so the status is never this.
       if (state.getState().status !== 'permissionDenied') return;
-      await PermissionsAndroid.requestMultiple([
+      const results = await PermissionsAndroid.requestMultiple([
         'android.permission.BLUETOOTH_ADVERTISE',
         'android.permission.BLUETOOTH_CONNECT',
       ]);
       updateStatus();
+      const isBlocked = Object.values(results).includes('never_ask_again');
+      if (isBlocked && options?.canOpenSettings) await Linking.openSettings();
     },
 
     startAdvertising(discoveryId, onConnection) {

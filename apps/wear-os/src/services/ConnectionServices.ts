@@ -10,7 +10,8 @@ export interface LinkServer {
 /** The GATT server. Advertising requires the status `ready`. */
 export interface BlePeripheral extends LinkServer {
   readonly state: ReadableStore<{ status: BluetoothStatus }>;
-  requestPermissions(): Promise<void>;
+  /** With `canOpenSettings`, opens the app's settings when the system no longer prompts. */
+  requestPermissions(options?: { canOpenSettings: boolean }): Promise<void>;
 }
 
 /** The TCP server and its mDNS record. Advertising requires a Wi-Fi connection. */
