@@ -1,7 +1,7 @@
 import type { BookFormat, Chapter, ParsedBook } from './book';
 import type { BookContent } from './BookContent';
 import { buildChapters } from './chapters/buildChapters';
-import { type BookText, findChapterStarts } from './chapters/findChapterStarts';
+import { findChapterStarts } from './chapters/findChapterStarts';
 import { checkBookFile } from './checkBookFile';
 import { cleanFileName } from './cleanFileName';
 import { decodeFile } from './encoding/decodeFile';
@@ -12,6 +12,7 @@ import { ImportError } from './ImportError';
 import { readMarkdown } from './markdown/readMarkdown';
 import { readPlainText } from './plain-text/readPlainText';
 import { runTask, scaleProgress, type Task, type TaskOptions } from './Task';
+import { getComparisonKey } from './text/characters';
 import { formatTitle } from './text/titles';
 
 export const IMPORT_STEPS = ['detectEncoding', 'parse', 'splitChapters'] as const;
@@ -60,9 +61,14 @@ async function readContent(
   return { content: await runStep('parse', readSource(source), options), encoding };
 }
 
-function* splitChapters(book: BookText, title: string): Task<Chapter[]> {
+function* splitChapters(book: Omit<ParsedBook, 'chapters'>): Task<Chapter[]> {
   const starts = yield* scaleProgress(findChapterStarts(book, 'automatic'), 0, 0.5);
-  return yield* scaleProgress(buildChapters(book.text, starts, title), 0.5, 1);
+  // A collection is often named after its first story, and two rows should not have that name.
+  const repeatsTitle = getComparisonKey(book.title).startsWith(
+    getComparisonKey(starts[0]?.title ?? ''),
+  );
+  const frontTitle = repeatsTitle && book.author ? book.author : book.title;
+  return yield* scaleProgress(buildChapters(book.text, starts, frontTitle), 0.5, 1);
 }
 
 /** Imports a file in time slices. Rejects with an `ImportError` for bad input or cancellation. */
@@ -76,10 +82,6 @@ export async function parseBook(
   if (!text) throw new ImportError('emptyFile', 'File is empty');
   const title = formatTitle(content.title ?? '') || cleanFileName(fileName);
   const author = formatTitle(content.author ?? '') || null;
-  const chapters = await runStep(
-    'splitChapters',
-    splitChapters({ text, outline, format }, title),
-    options,
-  );
-  return { title, author, format, encoding, text, chapters, outline, cover };
+  const book = { title, author, format, encoding, text, outline, cover };
+  return { ...book, chapters: await runStep('splitChapters', splitChapters(book), options) };
 }

@@ -33,6 +33,7 @@ export function* mergeEmptySections(
     const nextHeading = headings[index + 1];
     const section = text.slice(heading.offset, nextHeading?.offset);
     const isParent = heading.level < (nextHeading?.level ?? 0);
+
     if (hasOnlyTitle(section, heading.title) || (isParent && section.length <= maxIntroLength)) {
       emptyHeadings.push(heading);
       return;

@@ -5,10 +5,8 @@ import { forEachInSteps, type Task } from '../Task';
 import { type ChapterStart, createUntitledStart } from './ChapterStart';
 
 export const BLOCK_LENGTH = 8000;
-const MIN_BLOCK_LENGTH = 5000;
-const MAX_BLOCK_LENGTH = 8400;
-// Long enough that cutting it again leaves no fragment.
-const MAX_LAST_BLOCK_LENGTH = MIN_BLOCK_LENGTH + MAX_BLOCK_LENGTH;
+const MAX_BLOCK_SHORTFALL = 1800;
+const MAX_BLOCK_EXCESS = 400;
 /** Blank lines that are closer together than this, on average, only separate paragraphs. */
 const MIN_MEAN_SECTION_LENGTH = 1000;
 const MAX_SHORT_SECTION_COUNT = 50;
@@ -17,8 +15,15 @@ const MAX_SHORT_SECTION_COUNT = 50;
 export function* splitIntoBlocks(text: string): Task<ChapterStart[]> {
   const starts = [createUntitledStart(text, 0)];
   let offset = 0;
-  while (text.length - offset > MAX_LAST_BLOCK_LENGTH) {
-    offset = findBreakOffset(text, offset + MIN_BLOCK_LENGTH, offset + MAX_BLOCK_LENGTH);
+  while (text.length - offset >= 1.5 * BLOCK_LENGTH) {
+    // Dividing the rest evenly leaves no fragment at the end.
+    const restLength = text.length - offset;
+    const targetOffset = offset + Math.floor(restLength / Math.round(restLength / BLOCK_LENGTH));
+    offset = findBreakOffset(
+      text,
+      targetOffset - MAX_BLOCK_SHORTFALL,
+      targetOffset + MAX_BLOCK_EXCESS,
+    );
     starts.push(createUntitledStart(text, offset));
     yield offset / text.length;
   }

@@ -1,6 +1,6 @@
 import type { Heading } from '../BookContent';
 import { containsCjk } from '../text/characters';
-import { createExcerptTitle } from '../text/titles';
+import { createExcerptTitle, stripDecoration } from '../text/titles';
 
 const SEARCH_LENGTH = 40_000;
 const MIN_LICENCE_LENGTH = 500;
@@ -26,7 +26,7 @@ function findLicence(text: string): Heading | null {
   const tail = text.slice(-SEARCH_LENGTH);
   const index = tail.search(LICENCE_START);
   if (index < 0 || tail.length - index < MIN_LICENCE_LENGTH) return null;
-  const title = LICENCE_TITLE.exec(tail)?.[0] ?? createExcerptTitle(tail, index);
+  const title = LICENCE_TITLE.exec(tail)?.[0] ?? stripDecoration(createExcerptTitle(tail, index));
   return { offset: text.length - tail.length + index, level: 1, title };
 }
 

@@ -1,7 +1,7 @@
 import { parseLabel } from '../labels/parseLabel';
 import { KIND_BY_TITLE, type TitleKind } from '../languages/vocabulary';
 import type { Task } from '../Task';
-import { endsSentence, getComparisonKey, isUpperCase } from '../text/characters';
+import { endsSentence, getComparisonKey, isUpperCase, startsLowerCase } from '../text/characters';
 import { stripDecoration } from '../text/titles';
 import type { Body } from './Body';
 import { isNumbered, type Line, type NumberedLine, readLine } from './Line';
@@ -10,6 +10,7 @@ export const MAX_TITLE_LINE_LENGTH = 100;
 const LINES_PER_STEP = 256;
 // Bounds the memory and the slice length for a file that is a list rather than a book.
 const MAX_CANDIDATE_COUNT = 100_000;
+const DOT_LEADER = '.....';
 const NON_TITLE_START = /^[[({（—–-]/;
 const NON_TITLE_END = /[,;:，；：、—–-]/;
 // What precedes a subtitle or a number: "Epilogue: Home", "Appendix B", "番外二 重逢".
@@ -17,6 +18,8 @@ const TITLE_NAME_END =
   /[.:：—–(（[·、\d]| -|--| [A-Z]$| [IVX]+\b|(?<=[^\0-\u2fff])[\s一二三四五六七八九十之]/;
 
 export interface NamedLine extends Line {
+  /** The title without its subtitle or number, as a key of `KIND_BY_TITLE`. */
+  name: string;
   kind: TitleKind;
 }
 
@@ -29,20 +32,22 @@ export interface Candidates {
   named: NamedLine[];
 }
 
-function getTitleKind(line: Line): TitleKind | undefined {
+function parseNamedLine(line: Line): NamedLine | null {
   const title = stripDecoration(line.text);
-  const [name = ''] = title.split(TITLE_NAME_END, 1);
-  // A one-character name is the start of a letter-spaced title: "楔　子".
-  const kind = KIND_BY_TITLE.get(getComparisonKey(title.length <= 5 ? title : name));
-  if (!kind) return undefined;
-  const isSentence = title.length > name.length + 1 && endsSentence(title) && !isUpperCase(title);
-  return isSentence ? undefined : kind;
+  const [prefix = ''] = title.split(TITLE_NAME_END, 1);
+  // A prefix of one character can be the start of a letter-spaced title.
+  const name = getComparisonKey(prefix.length === 1 && title.length <= 4 ? title : prefix);
+  const kind = KIND_BY_TITLE.get(name);
+  if (!kind) return null;
+  const isSentence = title.length > prefix.length + 1 && endsSentence(title) && !isUpperCase(title);
+  return isSentence ? null : { ...line, name, kind };
 }
 
 function standsApart(line: Line, previousLine: Line | undefined): boolean {
   // The line under a bare "Chapter 3" is the title of that chapter.
   if (previousLine?.label?.hasTitle === false && previousLine.label.kind !== 'part') return false;
   if (NON_TITLE_START.test(line.text) || NON_TITLE_END.test(line.text.slice(-1))) return false;
+  if (startsLowerCase(line.text) || line.text.includes(DOT_LEADER)) return false;
   if (line.hasBlankBefore) return true;
   return !endsSentence(line.text) && endsSentence(previousLine?.text ?? '');
 }
@@ -57,8 +62,8 @@ export function* collectCandidates({ text, startOffset, endOffset }: Body): Task
     if (isNumbered(line) && numbered.length < MAX_CANDIDATE_COUNT) numbered.push(line);
     if (line.text.length <= MAX_TITLE_LINE_LENGTH) {
       if (titles.length < MAX_CANDIDATE_COUNT && standsApart(line, previousLine)) titles.push(line);
-      const kind = getTitleKind(line);
-      if (kind && named.length < MAX_CANDIDATE_COUNT) named.push({ ...line, kind });
+      const namedLine = parseNamedLine(line);
+      if (namedLine && named.length < MAX_CANDIDATE_COUNT) named.push(namedLine);
     }
     previousLine = line;
     offset = line.nextOffset;

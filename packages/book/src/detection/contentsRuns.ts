@@ -1,4 +1,4 @@
-import { getMedian } from '../getMedian';
+import { getMedian } from '../quantiles';
 import { measureBodies, type NumberedLine } from './Line';
 
 // The text between entries can be a chapter summary, or the entries of a part's chapters.

@@ -1,3 +1,4 @@
+import { hasKnownKeyword } from '../labels/Label';
 import { findIndexAfter, type Line } from './Line';
 import type { Series, SeriesKind } from './Series';
 
@@ -5,12 +6,12 @@ import type { Series, SeriesKind } from './Series';
 export const MAX_PART_INTRO_LENGTH = 500;
 const MIN_ALIGNED_SHARE = 0.5;
 const MIN_LEADING_SECTION_LENGTH = 1000;
-const KEYWORD_KINDS: SeriesKind[] = ['part', 'chapter', 'section'];
+
 const TITLE_KINDS: SeriesKind[] = ['listed', 'level1', 'numeral', 'unknown'];
 
 /** A series groups the chapters if its headings stand where chapters start or restart. */
 function selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Line[] {
-  const hasKeyword = KEYWORD_KINDS.includes(kind);
+  const hasKeyword = hasKnownKeyword(kind);
   if (!hasKeyword && !TITLE_KINDS.includes(kind)) return [];
   const firstOffset = (chapterLines[0]?.offset ?? 0) - MAX_PART_INTRO_LENGTH;
   const partLines: Line[] = [];

@@ -1,11 +1,14 @@
+import { intersection, union } from 'es-toolkit';
 import { forEachInSteps, type Task } from '../Task';
 import { getComparisonKey } from '../text/characters';
 import type { Body } from './Body';
 import { type Line, readLine, sortByOffset } from './Line';
+import type { Series } from './Series';
 
 const MAX_ENTRY_COUNT = 1000;
 const MAX_ENTRY_LENGTH = 200;
 const MIN_FOUND_SHARE = 0.5;
+const MIN_OVERLAP_SHARE = 0.7;
 const ENTRY_NUMBER = /^(?:\d+[.:)]?|[IVXLC]+[.:)]|[IVXLC]{2,})[ —–-]+/;
 const PAGE_NUMBER = /[ .…]+(?:\d+|[ivx]+)$|\[\w+\]/;
 const ARTICLE = /^(?:the|an?) /i;
@@ -45,16 +48,25 @@ export function* findListedTitles(
   getLevel: (line: Line) => number,
 ): Task<Line[]> {
   const { keys, endOffset } = readEntries(body, contentsLine);
+  const isLeading = contentsLine.offset < (body.startOffset + body.endOffset) / 2;
   const matchesByKey = new Map<string, Line[]>(keys.map((key) => [key, []]));
   yield* forEachInSteps(titles, (line) => {
-    const isEntry = line.offset >= contentsLine.offset && line.offset < endOffset;
-    if (!isEntry) matchesByKey.get(getEntryKey(line))?.push(line);
+    const isInBook = isLeading ? line.offset >= endOffset : line.offset < contentsLine.offset;
+    if (isInBook) matchesByKey.get(getEntryKey(line))?.push(line);
   });
-  // A title can recur on the title page or as a line of verse. Layout decides, then position.
-  const getRank = (line: Line): number => getLevel(line) + (line.offset < endOffset ? 10 : 0);
+  // A title can recur as a running head or a line of verse. Layout decides, then position.
   for (const matches of matchesByKey.values()) {
-    matches.sort((first, second) => getRank(first) - getRank(second));
+    matches.sort((first, second) => getLevel(first) - getLevel(second));
   }
   const listedTitles = keys.flatMap((key) => matchesByKey.get(key)?.shift() ?? []);
   return listedTitles.length >= keys.length * MIN_FOUND_SHARE ? sortByOffset(listedTitles) : [];
+}
+
+/** Entries are often worded differently from titles, so a style that is mostly listed counts in full. */
+export function completeListedTitles(listedLines: Line[], styleSeries: Series[]): Line[] {
+  const listedSeries = styleSeries.find(({ lines }) => {
+    const sharedCount = intersection(lines, listedLines).length;
+    return sharedCount >= Math.max(lines.length, listedLines.length, 1) * MIN_OVERLAP_SHARE;
+  });
+  return sortByOffset(union(listedLines, listedSeries?.lines ?? []));
 }

@@ -1,3 +1,4 @@
+import { groupBy, uniqBy } from 'es-toolkit';
 import { endsSentence, isUpperCase } from '../text/characters';
 import type { Body } from './Body';
 import { MAX_TITLE_LINE_LENGTH, type NamedLine } from './collectCandidates';
@@ -21,6 +22,19 @@ function isInPosition(line: NamedLine, chapterLines: Line[]): boolean {
   return nextIndex === (line.kind === 'front' ? 0 : chapterLines.length);
 }
 
+/** Removes contents entries, whose titles recur later, and notes that several chapters have. */
+function removeRepeatedTitles(lines: NamedLine[], chaptersOffset: number): NamedLine[] {
+  const groups = Object.values(groupBy(lines, (line) => line.name));
+  return groups.flatMap((group) => {
+    const innerLines = group.filter((line) => line.offset > chaptersOffset);
+    const lastFrontLines = group.filter((line) => line.offset < chaptersOffset).slice(-1);
+    const kind = group[0]?.kind;
+    if (kind === 'front' || innerLines.length === 0) return lastFrontLines;
+    const isRecurring = uniqBy(innerLines, (line) => line.text).length < innerLines.length;
+    return kind === 'back' && isRecurring ? [] : innerLines;
+  });
+}
+
 /** Returns the prefaces, epilogues and the like that have their own text, unlike a contents entry. */
 export function findNamedHeadings(
   body: Body,
@@ -29,29 +43,20 @@ export function findNamedHeadings(
   contentsEntries: Line[],
 ): Line[] {
   const boundaries = sortByOffset([...namedLines, ...contentsEntries]);
-  // "Notes" after the last chapter belongs to that chapter if other chapters have notes too.
-  const innerTitles = new Set<string>();
-  return namedLines.filter((line) => {
+  const hasOwnText = (line: NamedLine): boolean => {
     const nextIndex = findIndexAfter(chapterLines, line.offset);
-    if (!isInPosition(line, chapterLines)) {
-      if (nextIndex > 0) innerTitles.add(line.text);
-      return false;
-    }
-    if (innerTitles.has(line.text)) return false;
-    if (
-      !line.hasBlankBefore &&
-      chapterLines.at(-1)?.hasBlankBefore &&
-      chapterLines.at(-1)?.hasBlankAfter
-    )
-      return false;
-    if (line.kind === 'contents') return true;
-    const nextChapter = chapterLines[nextIndex];
-    const hasOwnChapters = nextIndex > 0 && nextChapter?.offset === line.nextOffset;
-    const nextBoundary = boundaries[findIndexAfter(boundaries, line.offset)];
-    const endOffset = Math.min(
-      nextBoundary?.offset ?? Infinity,
-      nextChapter?.offset ?? body.endOffset,
+    const chapterOffset = chapterLines[nextIndex]?.offset ?? body.endOffset;
+    const boundaryOffset = boundaries[findIndexAfter(boundaries, line.offset)]?.offset ?? Infinity;
+    const hasOwnChapters = nextIndex > 0 && chapterOffset === line.nextOffset;
+    return (
+      hasOwnChapters ||
+      containsProse(body.text.slice(line.nextOffset, Math.min(chapterOffset, boundaryOffset)))
     );
-    return hasOwnChapters || containsProse(body.text.slice(line.nextOffset, endOffset));
-  });
+  };
+  const lastChapter = chapterLines.at(-1);
+  const needsBlankLine = lastChapter?.hasBlankBefore && lastChapter.hasBlankAfter;
+  return removeRepeatedTitles(namedLines, chapterLines[0]?.offset ?? 0)
+    .filter((line) => isInPosition(line, chapterLines))
+    .filter((line) => line.hasBlankBefore || !needsBlankLine)
+    .filter((line) => line.kind === 'contents' || hasOwnText(line));
 }

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { hasKnownKeyword } from '../labels/Label';
 import { scaleProgress, type Task } from '../Task';
 import { removeListItems, separateContents } from './contentsRuns';
 import { findSequence } from './findSequence';
@@ -12,7 +13,7 @@ export interface NumberedSeries extends Series {
 
 function* buildSeries(styleLines: NumberedLine[], allLines: NumberedLine[]): Task<NumberedSeries> {
   const kind = styleLines[0]?.label.kind ?? 'unknown';
-  const hasKeyword = kind !== 'numeral' && kind !== 'unknown';
+  const hasKeyword = hasKnownKeyword(kind);
   const sequence = yield* findSequence(hasKeyword ? styleLines : removeListItems(styleLines));
   yield 1;
   const { headings, contentsEntries } = separateContents(sequence);

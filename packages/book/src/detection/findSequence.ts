@@ -1,11 +1,12 @@
+import { hasKnownKeyword, type Label } from '../labels/Label';
 import { forEachInSteps, type Task } from '../Task';
 import type { NumberedLine } from './Line';
 
 /** The cost of following the number that is 1, 2 or 3 lower. */
 const STEP_COSTS = [0, 0.6, 0.9];
-const KEYWORD_RESTART_COST = 0.5;
-// More than one line gains, so that a lone "I" is not a sequence.
-const NUMERAL_RESTART_COST = 1.1;
+const START_COST = 0.5;
+// More than one line gains, so that a lone "I" or "Chapter 9" is not a sequence.
+const DOUBTFUL_START_COST = 1.1;
 const JUMP_COST = 2.5;
 const FIRST_YEAR = 1000;
 
@@ -19,11 +20,13 @@ function getGain({ label, hasBlankBefore }: NumberedLine): number {
   return 1 - (label.resemblesProse ? 0.4 : 0) - (hasBlankBefore ? 0 : 0.2);
 }
 
-function getStartCost({ kind }: NumberedLine['label'], value: number, isFirst: boolean): number {
-  const hasKeyword = kind !== 'numeral' && kind !== 'unknown';
-  if (hasKeyword) return value <= 1 || isFirst ? KEYWORD_RESTART_COST : JUMP_COST;
-  if (value >= FIRST_YEAR) return Infinity;
-  return value <= 1 ? NUMERAL_RESTART_COST : JUMP_COST;
+function getStartCost(label: Label, value: number, isFirst: boolean): number {
+  if (!hasKnownKeyword(label.kind)) {
+    if (value >= FIRST_YEAR) return Infinity;
+    return value <= 1 ? DOUBTFUL_START_COST : JUMP_COST;
+  }
+  if (value <= 1) return START_COST;
+  return isFirst ? DOUBTFUL_START_COST : JUMP_COST;
 }
 
 /**

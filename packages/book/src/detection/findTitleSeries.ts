@@ -1,19 +1,21 @@
 import type { TextOutline } from '../book';
-import { getMedian } from '../getMedian';
+import { getMedian } from '../quantiles';
 import { forEachInSteps, scaleProgress, type Task } from '../Task';
-import { endsSentence, isUpperCase, startsLowerCase } from '../text/characters';
+import { endsSentence, isUpperCase } from '../text/characters';
 import type { Body } from './Body';
 import type { Candidates } from './collectCandidates';
-import { findListedTitles } from './findListedTitles';
+import { completeListedTitles, findListedTitles } from './findListedTitles';
 import { type Line, measureBodies } from './Line';
 import type { Series, SeriesKind } from './Series';
 
 const NO_LEVEL = 5;
 const MAX_REPEAT_COUNT = 4;
 const MIN_BODY_LENGTH = 80;
+const MAX_TITLE_PAGE_LENGTH = 1500;
 const MAX_SHORT_LINE_LENGTH = 60;
 const FRONT_MATTER_RATIO = 10;
 const DOMINANT_SHARE = 0.7;
+const BRIEF_EXCLAMATION = /^\p{L}[\p{L} ]{0,15}[!?]$/u;
 
 interface TitleLine {
   line: Line;
@@ -54,21 +56,26 @@ function trimOuterMatter(lines: Line[], body: Body): Line[] {
     MIN_BODY_LENGTH / body.density,
     getMedian(lengths) / FRONT_MATTER_RATIO,
   );
-  const hasText = (length: number): boolean => length >= minLength;
+  const hasText = (length: number): boolean => length >= Math.min(minLength, MAX_TITLE_PAGE_LENGTH);
   return lines.slice(Math.max(0, lengths.findIndex(hasText)), lengths.findLastIndex(hasText) + 1);
 }
 
 function selectHeadings(titles: TitleLine[], body: Body): Line[] {
   const upperCaseTitles = keepDominant(titles, (title) => title.isUpperCase);
-  const lines = keepDominant(upperCaseTitles, (title) => !title.isSentence).map(({ line }) => line);
+  const lines = keepDominant(
+    upperCaseTitles,
+    (title) => !title.isSentence || title.level === 1,
+  ).map(({ line }) => line);
   return trimOuterMatter(removeRepeatedLines(lines), body);
 }
 
 function describeTitle(line: Line, level: number, body: Body): TitleLine | null {
   const hasUpperCase = isUpperCase(line.text);
-  const isSentence = !hasUpperCase && endsSentence(line.text);
-  if (isSentence && (level === NO_LEVEL || /^["“‘«「]|。/.test(line.text))) return null;
-  if (startsLowerCase(line.text) || !/[\p{L}\d]/u.test(line.text)) return null;
+  const isExclamation = level !== NO_LEVEL && BRIEF_EXCLAMATION.test(line.text);
+  const isSentence = !hasUpperCase && !isExclamation && endsSentence(line.text);
+  if (isSentence && (level === NO_LEVEL || (level > 2 && /^["“‘«「]|。/.test(line.text))))
+    return null;
+  if (!/[\p{L}\d]/u.test(line.text)) return null;
   const nextLineLength = body.text.indexOf('\n', line.nextOffset) - line.nextOffset;
   const startsStanza =
     !line.hasBlankAfter &&
@@ -111,7 +118,11 @@ export function* findTitleSeries(
   }
   if (contentsLine) {
     const findTitles = findListedTitles(body, contentsLine, candidates.titles, getLevel);
-    allSeries.push({ kind: 'listed', lines: yield* scaleProgress(findTitles, 0.5, 1) });
+    const listedLines = yield* scaleProgress(findTitles, 0.5, 1);
+    allSeries.push({
+      kind: 'listed',
+      lines: trimOuterMatter(completeListedTitles(listedLines, allSeries), body),
+    });
   }
   return allSeries;
 }

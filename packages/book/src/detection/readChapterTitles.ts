@@ -1,4 +1,5 @@
 import type { Heading } from '../BookContent';
+import { parseLabel } from '../labels/parseLabel';
 import { forEachInSteps, scaleProgress, type Task } from '../Task';
 import { endsSentence, isUpperCase } from '../text/characters';
 import { stripDecoration } from '../text/titles';
@@ -8,6 +9,8 @@ import { type Line, readLine } from './Line';
 
 const MAX_SUBTITLE_LENGTH = 300;
 const MIN_SUBTITLED_SHARE = 0.5;
+const BRIEF_STATEMENT = /^.{1,50}\.$/;
+const MIN_TITLED_LENGTH = 800;
 
 export const PART_LEVEL = 1;
 export const CHAPTER_LEVEL = 2;
@@ -16,14 +19,25 @@ export function createHeading(line: Line, level: number): Heading {
   return { offset: line.offset, level, title: stripDecoration(line.text) };
 }
 
-/** Returns the line under a heading that is only a number, unless it is verse or the whole text. */
+/** Returns the line under a heading, unless it is verse or the whole text. */
 function readSubtitle(body: Body, line: Line, endOffset: number): Line | null {
-  if (line.label?.hasTitle !== false) return null;
+  if (line.label?.hasTitle) return null;
   const subtitle = readLine(body.text, line.nextOffset);
   if (subtitle.nextOffset >= endOffset || subtitle.text.length > MAX_SUBTITLE_LENGTH) return null;
   if (/^[[(—–-]/.test(subtitle.text) || /[,;:，：]/.test(subtitle.text.slice(-1))) return null;
+  if (!line.label)
+    return subtitle.hasBlankAfter && isUpperCase(subtitle.text) && !parseLabel(subtitle.text)
+      ? subtitle
+      : null;
+  if (isUpperCase(subtitle.text) && !line.hasBlankAfter) return subtitle;
   const nextLength = readLine(body.text, subtitle.nextOffset).text.length * body.density;
   return subtitle.hasBlankAfter || nextLength > MAX_TITLE_LINE_LENGTH ? subtitle : null;
+}
+
+/** A sentence is a title only if it is brief and much text follows it. */
+function resemblesTitle({ text, nextOffset }: Line, endOffset: number): boolean {
+  if (!endsSentence(text) || isUpperCase(text)) return true;
+  return BRIEF_STATEMENT.test(text) && endOffset - nextOffset >= MIN_TITLED_LENGTH;
 }
 
 /** Appends the following line to bare numbers if the book as a whole puts its titles there. */
@@ -34,21 +48,23 @@ export function* readChapterTitles(
 ): Task<Heading[]> {
   const blankRuns = new Set(blankRunOffsets);
   const subtitleByLine = new Map<Line, string>();
-  let evidentCount = 0;
+  const evidentTitles = new Set<string>();
   const readSubtitles = forEachInSteps(lines, (line, index) => {
-    const subtitle = readSubtitle(body, line, lines[index + 1]?.offset ?? body.endOffset);
+    const endOffset = lines[index + 1]?.offset ?? body.endOffset;
+    const subtitle = readSubtitle(body, line, endOffset);
     if (!subtitle) return;
-    const { text, nextOffset } = subtitle;
-    subtitleByLine.set(line, text);
-    if (!endsSentence(text) || isUpperCase(text) || blankRuns.has(nextOffset)) evidentCount++;
+    subtitleByLine.set(line, subtitle.text);
+    if (blankRuns.has(subtitle.nextOffset) || resemblesTitle(subtitle, endOffset))
+      evidentTitles.add(subtitle.text);
   });
   yield* scaleProgress(readSubtitles, 0, 0.5);
-  if (evidentCount < lines.length * MIN_SUBTITLED_SHARE) subtitleByLine.clear();
+  const hasSubtitles = evidentTitles.size >= lines.length * MIN_SUBTITLED_SHARE;
 
   const headings: Heading[] = [];
-  const createHeadings = forEachInSteps(lines, (line) => {
-    const heading = createHeading(line, CHAPTER_LEVEL);
-    const subtitle = subtitleByLine.get(line);
+  const createHeadings = forEachInSteps(lines, (line, index) => {
+    const isGroupTitle = !line.label && line.nextOffset === lines[index + 1]?.offset;
+    const heading = createHeading(line, isGroupTitle ? PART_LEVEL : CHAPTER_LEVEL);
+    const subtitle = (hasSubtitles || !line.label) && subtitleByLine.get(line);
     if (subtitle) heading.title += `${/[.:]$/.test(heading.title) ? '' : ':'} ${subtitle}`;
     headings.push(heading);
   });

@@ -1,5 +1,5 @@
-import { sumBy } from 'es-toolkit';
-import { getMedian } from '../getMedian';
+import { clamp, mean, sumBy } from 'es-toolkit';
+import { getMedian, getQuantile } from '../quantiles';
 import type { Body } from './Body';
 import { type Line, measureBodies } from './Line';
 import type { Series, SeriesKind } from './Series';
@@ -10,6 +10,8 @@ interface SeriesRule {
   minCount: number;
   /** Under this median length the sections are more likely stanzas or notes than chapters. */
   shortLength: number;
+  /** Beyond this median length they are more and more likely to be groups of chapters. */
+  longLength?: number;
   isNumbered?: boolean;
 }
 
@@ -19,7 +21,7 @@ const RULES: Record<SeriesKind, SeriesRule> = {
   section: { weight: 0.85, minCount: 2, shortLength: 300, isNumbered: true },
   numeral: { weight: 0.8, minCount: 2, shortLength: 1200, isNumbered: true },
   listed: { weight: 0.72, minCount: 3, shortLength: 100 },
-  part: { weight: 0.7, minCount: 2, shortLength: 0, isNumbered: true },
+  part: { weight: 0.7, minCount: 2, shortLength: 0, longLength: 30_000, isNumbered: true },
   unknown: { weight: 0.7, minCount: 3, shortLength: 300, isNumbered: true },
   level1: { weight: 0.6, minCount: 3, shortLength: 200 },
   level2: { weight: 0.56, minCount: 3, shortLength: 200 },
@@ -32,18 +34,30 @@ const RULES: Record<SeriesKind, SeriesRule> = {
 /** A series that scores less is not evidence of chapters. */
 export const MIN_SCORE = 0.24;
 
-const LONG_LENGTH = 150_000;
-const MAX_MEDIAN_MULTIPLE = 5;
+const LONG_LENGTH = 60_000;
+const MAX_QUARTILE_MULTIPLE = 4;
+// In a shorter text, a title page alone can outweigh the chapters.
+const MIN_BODY_LENGTH = 2000;
+const MAX_NUMBERED_SHARE = 0.8;
 const MAX_STANZA_LENGTH = 450;
 const MIN_STANZA_LINE_COUNT = 3;
 
-/** The share of the lines whose number is 1 or follows the previous number. */
-function measureOrder(lines: Line[]): number {
+/** Falls to 0.5 as fewer numbers are 1 or follow the previous number. */
+function rateOrder(lines: Line[]): number {
+  if (lines.length === 1) return 0.5;
   const orderedLines = lines.filter((line, index) => {
     const value = line.label?.value;
     return index === 0 || value === 1 || value === (lines[index - 1]?.label?.value ?? NaN) + 1;
   });
-  return orderedLines.length / lines.length;
+  return (1 + orderedLines.length / lines.length) / 2;
+}
+
+/** Titles have no order to check, so sections of similar length are their evidence. */
+function rateTitles(lines: Line[], medianLength: number, meanLength: number): number {
+  const numberedCount = lines.filter((line) => line.label).length;
+  // Lines that are mostly numbered are better judged as a numbered series.
+  const factor = numberedCount > lines.length * MAX_NUMBERED_SHARE ? 0.5 : 1;
+  return factor * clamp((medianLength / meanLength) ** 0.25, 0.7, 1);
 }
 
 function numbersStanzas({ kind, lines }: Series, body: Body, medianLength: number): boolean {
@@ -54,24 +68,30 @@ function numbersStanzas({ kind, lines }: Series, body: Body, medianLength: numbe
   return !lines[middleIndex]?.label?.hasTitle && verseLines.length === MIN_STANZA_LINE_COUNT;
 }
 
+function rateLength(
+  typicalLength: number,
+  { shortLength, longLength = LONG_LENGTH }: SeriesRule,
+): number {
+  return typicalLength < shortLength ? 0.5 : clamp(Math.cbrt(longLength / typicalLength), 0.6, 1);
+}
+
 /** Rates from 0 to 1 how well `series` explains `body` as chapters. */
 export function scoreSeries(series: Series, body: Body): number {
-  const { weight, minCount, shortLength, isNumbered } = RULES[series.kind];
+  const rule = RULES[series.kind];
   const { lines } = series;
   const lengths = measureBodies(lines, body.endOffset);
   const medianLength = getMedian(lengths.filter((length) => length > 0));
-  if (lines.length < minCount || numbersStanzas(series, body, medianLength)) return 0;
+  if (lines.length < rule.minCount || numbersStanzas(series, body, medianLength)) return 0;
 
   // Text before the first heading, or far beyond a typical section's end, is left unexplained.
   const frontLength = (lines[0]?.offset ?? 0) - body.startOffset;
-  const excessLength = sumBy(lengths, (length) =>
-    Math.max(0, length - medianLength * MAX_MEDIAN_MULTIPLE),
-  );
-  const coverage = 1 - (frontLength + excessLength) / (body.endOffset - body.startOffset);
+  const maxLength = getQuantile(lengths, 0.75) * MAX_QUARTILE_MULTIPLE;
+  const excessLength = sumBy(lengths, (length) => Math.max(0, length - maxLength));
+  const bodyLength = Math.max(MIN_BODY_LENGTH, body.endOffset - body.startOffset);
+  const coverage = 1 - (frontLength + excessLength) / bodyLength;
 
-  const typicalLength = medianLength * body.density;
-  const isPlausible =
-    lines.length > 1 && typicalLength >= shortLength && typicalLength <= LONG_LENGTH;
-  const order = isNumbered ? (1 + measureOrder(lines)) / 2 : 1;
-  return weight * coverage * order * (isPlausible ? 1 : 0.5);
+  const regularity = rule.isNumbered
+    ? rateOrder(lines)
+    : rateTitles(lines, medianLength, mean(lengths));
+  return rule.weight * coverage * regularity * rateLength(medianLength * body.density, rule);
 }

@@ -21,3 +21,7 @@ export interface Label {
   /** The text runs on from the number as a sentence would. */
   resemblesProse: boolean;
 }
+
+export function hasKnownKeyword(kind: string): boolean {
+  return kind === 'chapter' || kind === 'part' || kind === 'section';
+}

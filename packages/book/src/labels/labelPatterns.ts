@@ -37,10 +37,12 @@ export const CJK_PATTERNS = [
   definePattern('counter', `【?[第제]\\s*${CJK_NUMBER}\\s*${COUNTER}(?<title>.*)`, 80, 'unknown'),
   // 3화; 三章
   definePattern('counter', `${CJK_NUMBER} ?${COUNTER}${SEPARATED_TITLE}`, 50),
-  // 卷三; 史记卷之三
+  // 卷三; 卷第三天瑞
+  definePattern('volume', `(?<keyword>[卷巻])[之第]?${CJK_NUMBER}(?<title>[^。]*)`, 50),
+  // 史记卷之三
   definePattern(
     'volume',
-    `[^，。]{0,10}?(?<keyword>[卷巻])[之第]?${CJK_NUMBER}${SEPARATED_TITLE}`,
+    `[^，。]{1,10}?(?<keyword>[卷巻])[之第]?${CJK_NUMBER}${SEPARATED_TITLE}`,
     50,
   ),
   // 学而第一

@@ -1,15 +1,16 @@
 import { KIND_BY_KEYWORD } from '../languages/vocabulary';
 import { foldText, startsLowerCase } from '../text/characters';
 import type { Label } from './Label';
-import { type Numeral, parseNumeral } from './parseNumeral';
+import { parseNumeral } from './parseNumeral';
 import { parseSpelledNumber } from './parseSpelledNumber';
 
 const MAX_LABEL_LENGTH = 48;
-const MAX_NUMBER_WORD_COUNT = 4;
-const WORD = /[\u0300-\u036fa-zA-ZªºÀ-ɏЀ-ӿⅠ-ⅿ]+|\d+(?:st|nd|rd|th|er|e|-?я)?/g;
+const MAX_COMPOUND_LENGTH = 120;
+const MAX_KEYWORD_INDEX = 4;
+const WORD = /[\u0300-\u036fa-zA-ZÀ-ɏЀ-ӿⅠ-ⅿ'’]+|\d+(?:st|nd|rd|th|er|e|-?я)?/g;
 const FILLER_WORDS = new Set(['the', 'no', 'nr', 'number']);
 
-interface NumberMatch extends Numeral {
+interface NumberMatch extends Pick<Label, 'value' | 'system'> {
   /** The index of the first word after the number. */
   endIndex: number;
 }
@@ -30,51 +31,62 @@ function skipWords(line: string, wordCount: number): string {
   return line.slice(WORD.lastIndex);
 }
 
-/** Reads "Chapter 3", "Book the Third", "Drittes Kapitel" and "3. Kapitel". */
-export function parseKeywordLabel(line: string): Label | null {
-  const words: string[] = foldText(line.slice(0, MAX_LABEL_LENGTH)).match(WORD) ?? [];
-  const keywordIndex = words
-    .slice(0, MAX_NUMBER_WORD_COUNT + 1)
-    .findIndex((word) => KIND_BY_KEYWORD.has(word));
-  if (keywordIndex < 0) return null;
+/** "Chapter 3" and "Book the Third", also after the name of a part: "Act I, Scene 3". */
+function readNumberAfter(line: string, words: string[], keywordIndex: number): NumberMatch | null {
+  if (keywordIndex > 0) {
+    if (line.length > MAX_COMPOUND_LENGTH) return null;
+    const label = skipWords(line, keywordIndex);
+    const followsName =
+      /^ ?[.,:•·/|—–-]/.test(label) || KIND_BY_KEYWORD.get(words[0] ?? '') === 'part';
+    const isChapter = KIND_BY_KEYWORD.get(words[keywordIndex] ?? '') === 'chapter';
+    if (!followsName || !isChapter || /^\P{L}*\p{Ll}/u.test(label)) return null;
+  }
+  return readNumber(words, keywordIndex + 1);
+}
+
+/** "Drittes Kapitel", "3. Kapitel" and "The Third Book". */
+function readNumberBefore(line: string, words: string[], keywordIndex: number): NumberMatch | null {
+  const number = readNumber(words.slice(0, keywordIndex), 0);
+  if (number?.endIndex !== keywordIndex) return null;
+  // "IV. Story of a Door" is a numeral and a title that happens to start with a keyword.
+  const startsTitle =
+    number.system !== 'spelled' && /^ \p{L}/u.test(skipWords(line, keywordIndex + 1));
+  const isChapter = KIND_BY_KEYWORD.get(words[keywordIndex] ?? '') === 'chapter';
+  return startsTitle && !isChapter ? null : { ...number, endIndex: keywordIndex + 1 };
+}
+
+/** "Chapter the Last", or a misspelled number. */
+function readUnknownNumber(words: string[]): NumberMatch | null {
+  const isWordPair = words.filter((word) => !FILLER_WORDS.has(word)).length === 2;
+  return isWordPair ? { value: null, system: 'spelled', endIndex: words.length } : null;
+}
+
+function readLabel(line: string, words: string[], keywordIndex: number): Label | null {
   const keyword = words[keywordIndex] ?? '';
   const kind = KIND_BY_KEYWORD.get(keyword);
   if (!kind || kind === 'caption') return null;
-
   const number =
-    keywordIndex === 0 ? readNumber(words, 1) : readNumber(words.slice(0, keywordIndex), 0);
-  if (!number) {
-    const isWordPair = words.filter((word) => !FILLER_WORDS.has(word)).length === 2;
-    if (!isWordPair) return null;
-    return {
-      kind,
-      style: keyword,
-      value: null,
-      system: 'spelled',
-      hasTitle: false,
-      resemblesProse: false,
-    };
-  }
-  if (number.endIndex < keywordIndex) return null;
-
-  const remainder = skipWords(line, Math.max(number.endIndex, keywordIndex + 1));
-  const hasTitle = /\p{L}/u.test(remainder);
-  // "IV. Story of the Door" is a numeral and a title that happens to start with a keyword.
-  if (
-    keywordIndex > 0 &&
-    number.system !== 'spelled' &&
-    kind !== 'chapter' &&
-    /^ \p{L}/u.test(remainder)
-  )
-    return null;
-  const resemblesProse =
-    /^[,;'’]|^[.:]\d/.test(remainder) || startsLowerCase(remainder.trimStart());
+    readNumberAfter(line, words, keywordIndex) ??
+    readNumberBefore(line, words, keywordIndex) ??
+    (kind === 'chapter' ? readUnknownNumber(words) : null);
+  if (!number) return null;
+  const remainder = skipWords(line, number.endIndex);
   return {
     kind,
     style: keyword,
     value: number.value,
     system: number.system,
-    hasTitle,
-    resemblesProse,
+    hasTitle: /\p{L}/u.test(remainder),
+    resemblesProse: /^[,;]|^[.:]\d/.test(remainder) || startsLowerCase(remainder.trimStart()),
   };
+}
+
+/** The last keyword of a line names the smallest unit, so it is tried first. */
+export function parseKeywordLabel(line: string): Label | null {
+  const words: string[] = foldText(line.slice(0, MAX_LABEL_LENGTH)).match(WORD) ?? [];
+  for (let index = Math.min(MAX_KEYWORD_INDEX, words.length - 1); index >= 0; index--) {
+    const label = readLabel(line, words, index);
+    if (label) return label;
+  }
+  return null;
 }

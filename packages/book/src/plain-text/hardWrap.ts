@@ -1,4 +1,4 @@
-import { getMedian } from '../getMedian';
+import { getMedian } from '../quantiles';
 import { parseLabel } from '../labels/parseLabel';
 import { endsSentence } from '../text/characters';
 import type { SourceLine } from './sourceLines';
@@ -12,6 +12,7 @@ const MIN_DOUBLE_SPACED_LINE_COUNT = 10;
 
 const UNCASED_LETTER = /[\u0590-\u06ff\u3040-\u9fff\uac00-\ud7a3]/;
 const LIST_MARKER = /^(?:[-*•·+]|\d{1,3}[.)]|[IVXL]{2,7}\.) /;
+const RULE = /^[-=*_~—─]{4}/;
 const FIRST_WORD = /^[^ \u2e80-\uffff]{0,30}/;
 
 export interface HardWrap {
@@ -52,6 +53,7 @@ export function measureHardWrap(lines: SourceLine[]): HardWrap | null {
 
 function startsOwnBlock(line: SourceLine, previousLine: SourceLine): boolean {
   if (line.indentLength > previousLine.indentLength + 1 || LIST_MARKER.test(line.text)) return true;
+  if (RULE.test(line.text) || RULE.test(previousLine.text)) return true;
   if (!endsSentence(previousLine.text)) return false;
   return line.indentLength > previousLine.indentLength || parseLabel(line.text)?.kind === 'chapter';
 }

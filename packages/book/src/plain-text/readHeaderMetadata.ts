@@ -3,8 +3,7 @@ import { unifyLineEnds } from '../text/characters';
 import { hasAozoraMarkup, removeAozoraMarkup } from './aozora';
 
 const HEADER_LENGTH = 2000;
-// An indented line continues a Project Gutenberg title.
-const TITLE_FIELD = /^\s*(?:title|书名|書名) *[:：] *(\S.*(?:\n {4,}[^\s:][^\n:]*$)*)/im;
+const TITLE_FIELD = /^\s*(?:title|书名|書名) *[:：] *(\S.*)/im;
 const AUTHOR_FIELD = /^\s*(?:author|作者|著者|저자) *[:：] *(\S.*)/im;
 const BRACKETED_TITLE = /^\s*《([^》\n]+)》 *(?:\n|作者)/;
 // Aozora Bunko starts with the title, an optional subtitle, the author and a blank line.

@@ -11,13 +11,21 @@ import { readLineBatches, type SourceLine } from './sourceLines';
 
 const CENTERED_INDENT_LENGTH = 10;
 
+/** Where fewer lines than this follow a blank line, a blank line is more than a paragraph break. */
+const RARE_BLANK_SHARE = 0.1;
+
+function hasRareBlankLines(lines: SourceLine[]): boolean {
+  const spacedLines = lines.filter((line) => line.precedingBlankCount > 0);
+  return spacedLines.length < lines.length * RARE_BLANK_SHARE;
+}
+
 /** The more space sets a short line apart, the higher its level: 1 after four blank lines. */
-function getLayoutLevel(line: SourceLine): number | undefined {
-  if (line.text.length > MAX_TITLE_LENGTH) return undefined;
-  if (line.annotatedLevel) return line.annotatedLevel;
-  const isCentered = line.precedingBlankCount > 0 && line.indentLength >= CENTERED_INDENT_LENGTH;
-  if (line.precedingBlankCount < 2 && !isCentered) return undefined;
-  return Math.max(1, 5 - line.precedingBlankCount);
+function getLayoutLevel(line: SourceLine, isCompact: boolean): number | undefined {
+  const { text, annotatedLevel, precedingBlankCount, indentLength } = line;
+  if (text.length > MAX_TITLE_LENGTH) return undefined;
+  if (annotatedLevel) return annotatedLevel;
+  const minBlankCount = isCompact || indentLength >= CENTERED_INDENT_LENGTH ? 1 : 2;
+  return precedingBlankCount >= minBlankCount ? Math.max(1, 5 - precedingBlankCount) : undefined;
 }
 
 function* joinParagraphs(source: string): Task<BookContent> {
@@ -28,13 +36,14 @@ function* joinParagraphs(source: string): Task<BookContent> {
   for (const [lines, fraction] of readLineBatches(source)) {
     // Measured for each batch, because a preface or a licence is often wrapped differently.
     const wrap = measureHardWrap(lines);
+    const isCompact = !wrap && hasRareBlankLines(lines);
     for (const line of lines) {
       if (wrap && previousLine && continuesParagraph(line, previousLine, wrap, isInParagraph)) {
         builder.appendText(getLineJoiner(previousLine.text, line.text) + line.text);
         isInParagraph = true;
       } else {
         builder.endLine(line.precedingBlankCount);
-        const level = getLayoutLevel(line);
+        const level = getLayoutLevel(line, isCompact);
         if (level) headings.push({ offset: builder.nextOffset, level, title: line.text });
         builder.appendText(line.text);
         isInParagraph = false;

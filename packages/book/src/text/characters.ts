@@ -4,7 +4,7 @@ export const CJK_PUNCTUATION =
   '\\u3001-\\u303f\\ufe30-\\ufe6f\\uff01-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65';
 
 const CJK_CHARACTER = new RegExp(`[${CJK_LETTERS}${CJK_PUNCTUATION}]`);
-const SENTENCE_END = /[.!?…。！？][ "'”’»«)\]」』）]*$/;
+const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
 // C0 and C1 controls other than whitespace; soft hyphen, zero-width space, word joiner and BOM.
 const INVISIBLE_CHARACTERS =
   /[^\t\n -~\xa0-\xac\xae-\u200a\u200c-\u205f\u2061-\ufefe\uff00-\ufffd]/g;
