@@ -17,7 +17,10 @@ export interface Chapter {
 
 /** Source structure that normalization removes from the text and that re-detection needs. */
 export interface TextOutline {
-  /** Markdown headings or EPUB navigation entries, by ascending `offset`. Level 1 is outermost. */
+  /**
+   * Markdown headings, EPUB navigation entries, or the short lines that the layout of a plain-text
+   * file sets apart, by ascending `offset`. Level 1 is outermost.
+   */
   headings: { offset: number; level: number; title: string }[];
   /** Ascending offsets of the text that followed a run of blank lines in the source. */
   blankRunOffsets: number[];

@@ -8,7 +8,7 @@ export { renameChapter } from './edits/renameChapter';
 export { splitChapter, type TextReader } from './edits/splitChapter';
 export { type Encoding, getEncodingName, SUPPORTED_ENCODINGS } from './encoding/encodings';
 export { type EncodingPreview, previewEncodings } from './encoding/previewEncodings';
-export { MAX_INFLATED_BYTES } from './epub/EpubArchive';
+export { MAX_INFLATED_BYTES } from './epub/extractFiles';
 export { ImportError, type ImportErrorCode } from './ImportError';
 export {
   type BookFile,

@@ -25,7 +25,7 @@ export interface Body {
 function findLicence(text: string): Heading | null {
   const tail = text.slice(-SEARCH_LENGTH);
   const index = tail.search(LICENCE_START);
-  if (index < 0 || tail.length - index < MIN_LICENCE_LENGTH) return null;
+  if (index <= 0 || tail.length - index < MIN_LICENCE_LENGTH) return null;
   const title = LICENCE_TITLE.exec(tail)?.[0] ?? stripDecoration(createExcerptTitle(tail, index));
   return { offset: text.length - tail.length + index, level: 1, title };
 }

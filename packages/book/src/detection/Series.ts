@@ -3,6 +3,8 @@ import type { Line } from './Line';
 
 export type SeriesKind =
   | LabelKind
+  /** Numerals of which only some have a title. */
+  | 'mixedNumeral'
   /** `#` or `##` in a plain-text file. */
   | 'hashMark'
   /** Titles that a printed table of contents lists. */

@@ -7,6 +7,7 @@ import type { Body } from './Body';
 import { isNumbered, type Line, type NumberedLine, readLine } from './Line';
 
 export const MAX_TITLE_LINE_LENGTH = 100;
+const MAX_NAME_LENGTH = 21;
 const LINES_PER_STEP = 256;
 // Bounds the memory and the slice length for a file that is a list rather than a book.
 const MAX_CANDIDATE_COUNT = 100_000;
@@ -34,7 +35,8 @@ export interface Candidates {
 
 function parseNamedLine(line: Line): NamedLine | null {
   const title = stripDecoration(line.text);
-  const [prefix = ''] = title.split(TITLE_NAME_END, 1);
+  const [prefix = ''] = title.slice(0, MAX_NAME_LENGTH + 1).split(TITLE_NAME_END, 1);
+  if (prefix.length > MAX_NAME_LENGTH) return null;
   // A prefix of one character can be the start of a letter-spaced title.
   const name = getComparisonKey(prefix.length === 1 && title.length <= 4 ? title : prefix);
   const kind = KIND_BY_TITLE.get(name);
@@ -45,7 +47,8 @@ function parseNamedLine(line: Line): NamedLine | null {
 
 function standsApart(line: Line, previousLine: Line | undefined): boolean {
   // The line under a bare "Chapter 3" is the title of that chapter.
-  if (previousLine?.label?.hasTitle === false && previousLine.label.kind !== 'part') return false;
+  const label = previousLine?.label;
+  if (label?.hasTitle === false && label.kind !== 'part' && label.kind !== 'unknown') return false;
   if (NON_TITLE_START.test(line.text) || NON_TITLE_END.test(line.text.slice(-1))) return false;
   if (startsLowerCase(line.text) || line.text.includes(DOT_LEADER)) return false;
   if (line.hasBlankBefore) return true;

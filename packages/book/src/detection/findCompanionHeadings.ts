@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { hasKnownKeyword } from '../labels/Label';
 import { findIndexAfter, type Line } from './Line';
 import type { Series, SeriesKind } from './Series';
@@ -30,7 +31,10 @@ function selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Line[] 
 
 /** Returns the headings of the parts, acts or stories that contain `chapterLines`. */
 export function findPartLines(otherSeries: Series[], chapterLines: Line[]): Line[] {
-  return otherSeries.flatMap((series) => selectPartLines(series, chapterLines));
+  const [keywordSeries, titleSeries] = partition(otherSeries, ({ kind }) => hasKnownKeyword(kind));
+  const selectLines = (series: Series): Line[] => selectPartLines(series, chapterLines);
+  const keywordLines = keywordSeries.flatMap(selectLines);
+  return keywordLines.length > 0 ? keywordLines : titleSeries.flatMap(selectLines);
 }
 
 /** Returns the numbered sections that all precede the chapters, such as a frame of letters. */

@@ -64,7 +64,8 @@ export function* findListedTitles(
 
 /** Entries are often worded differently from titles, so a style that is mostly listed counts in full. */
 export function completeListedTitles(listedLines: Line[], styleSeries: Series[]): Line[] {
-  const listedSeries = styleSeries.find(({ lines }) => {
+  const listedSeries = styleSeries.find(({ kind, lines }) => {
+    if (kind === 'shortLine') return false;
     const sharedCount = intersection(lines, listedLines).length;
     return sharedCount >= Math.max(lines.length, listedLines.length, 1) * MIN_OVERLAP_SHARE;
   });

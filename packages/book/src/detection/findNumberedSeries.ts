@@ -5,14 +5,17 @@ import { removeListItems, separateContents } from './contentsRuns';
 import { findSequence } from './findSequence';
 import { type NumberedLine, sortByOffset } from './Line';
 import { findMisnumberedHeadings, findSkippedHeadings } from './recoverHeadings';
-import type { Series } from './Series';
+import type { Series, SeriesKind } from './Series';
 
 export interface NumberedSeries extends Series {
   contentsEntries: NumberedLine[];
 }
 
-function* buildSeries(styleLines: NumberedLine[], allLines: NumberedLine[]): Task<NumberedSeries> {
-  const kind = styleLines[0]?.label.kind ?? 'unknown';
+function* buildSeries(
+  kind: SeriesKind,
+  styleLines: NumberedLine[],
+  allLines: NumberedLine[],
+): Task<NumberedSeries> {
   const hasKeyword = hasKnownKeyword(kind);
   const sequence = yield* findSequence(hasKeyword ? styleLines : removeListItems(styleLines));
   yield 1;
@@ -29,14 +32,34 @@ function* buildSeries(styleLines: NumberedLine[], allLines: NumberedLine[]): Tas
   return { kind, lines: sortByOffset([...headings, ...recoveredLines]), contentsEntries };
 }
 
+function groupByStyle(lines: NumberedLine[]): [SeriesKind, NumberedLine[]][] {
+  const groups = Object.values(groupBy(lines, (line) => line.label.style));
+  const romanNumerals = lines.filter(({ label }) => label.style.startsWith('numeral,roman'));
+  return [
+    ...groups.map((group): [SeriesKind, NumberedLine[]] => [
+      group[0]?.label.kind ?? 'unknown',
+      group,
+    ]),
+    ['mixedNumeral', romanNumerals],
+  ];
+}
+
+/** Mixing bare and titled numerals is justified only by a longer sequence than either has alone. */
+function isRedundantMix({ kind, lines }: Series, allSeries: Series[]): boolean {
+  const isAsLong = (series: Series): boolean =>
+    series.kind === 'numeral' &&
+    series.lines[0]?.label?.system === 'roman' &&
+    series.lines.length >= lines.length;
+  return kind === 'mixedNumeral' && allSeries.some(isAsLong);
+}
+
 /** Returns one series for each style of numbering among `lines`. */
 export function* findNumberedSeries(lines: NumberedLine[]): Task<NumberedSeries[]> {
+  const groups = groupByStyle(lines);
   const allSeries: NumberedSeries[] = [];
-  let fraction = 0;
-  for (const styleLines of Object.values(groupBy(lines, (line) => line.label.style))) {
-    const endFraction = fraction + styleLines.length / lines.length;
-    allSeries.push(yield* scaleProgress(buildSeries(styleLines, lines), fraction, endFraction));
-    fraction = endFraction;
+  for (const [index, [kind, styleLines]] of groups.entries()) {
+    const task = buildSeries(kind, styleLines, lines);
+    allSeries.push(yield* scaleProgress(task, index / groups.length, (index + 1) / groups.length));
   }
-  return allSeries;
+  return allSeries.filter((series) => !isRedundantMix(series, allSeries));
 }

@@ -61,7 +61,11 @@ function trimOuterMatter(lines: Line[], body: Body): Line[] {
 }
 
 function selectHeadings(titles: TitleLine[], body: Body): Line[] {
-  const upperCaseTitles = keepDominant(titles, (title) => title.isUpperCase);
+  const wordTitles = keepDominant(
+    titles,
+    ({ line }) => line.label?.kind !== 'numeral' || line.label.hasTitle,
+  );
+  const upperCaseTitles = keepDominant(wordTitles, (title) => title.isUpperCase);
   const lines = keepDominant(
     upperCaseTitles,
     (title) => !title.isSentence || title.level === 1,

@@ -1,8 +1,8 @@
 import type { Heading } from '../BookContent';
 import { parseLabel } from '../labels/parseLabel';
 import { forEachInSteps, scaleProgress, type Task } from '../Task';
-import { endsSentence, isUpperCase } from '../text/characters';
-import { stripDecoration } from '../text/titles';
+import { containsCjk, endsSentence, isUpperCase } from '../text/characters';
+import { createExcerptTitle, stripDecoration } from '../text/titles';
 import type { Body } from './Body';
 import { MAX_TITLE_LINE_LENGTH } from './collectCandidates';
 import { type Line, readLine } from './Line';
@@ -16,7 +16,8 @@ export const PART_LEVEL = 1;
 export const CHAPTER_LEVEL = 2;
 
 export function createHeading(line: Line, level: number): Heading {
-  return { offset: line.offset, level, title: stripDecoration(line.text) };
+  const title = line.label?.resemblesProse ? createExcerptTitle(line.text, 0) : line.text;
+  return { offset: line.offset, level, title: stripDecoration(title) };
 }
 
 /** Returns the line under a heading, unless it is verse or the whole text. */
@@ -30,8 +31,11 @@ function readSubtitle(body: Body, line: Line, endOffset: number): Line | null {
       ? subtitle
       : null;
   if (isUpperCase(subtitle.text) && !line.hasBlankAfter) return subtitle;
-  const nextLength = readLine(body.text, subtitle.nextOffset).text.length * body.density;
-  return subtitle.hasBlankAfter || nextLength > MAX_TITLE_LINE_LENGTH ? subtitle : null;
+  const nextLength = readLine(body.text, subtitle.nextOffset).text.length;
+  // Chinese verse ends in punctuation, so it is not mistaken for a title.
+  return subtitle.hasBlankAfter || containsCjk(subtitle.text) || nextLength > MAX_TITLE_LINE_LENGTH
+    ? subtitle
+    : null;
 }
 
 /** A sentence is a title only if it is brief and much text follows it. */
@@ -65,7 +69,7 @@ export function* readChapterTitles(
     const isGroupTitle = !line.label && line.nextOffset === lines[index + 1]?.offset;
     const heading = createHeading(line, isGroupTitle ? PART_LEVEL : CHAPTER_LEVEL);
     const subtitle = (hasSubtitles || !line.label) && subtitleByLine.get(line);
-    if (subtitle) heading.title += `${/[.:]$/.test(heading.title) ? '' : ':'} ${subtitle}`;
+    if (subtitle) heading.title += `${/[.,:]$/.test(heading.title) ? '' : ':'} ${subtitle}`;
     headings.push(heading);
   });
   yield* scaleProgress(createHeadings, 0.5, 1);

@@ -19,16 +19,18 @@ const RULES: Record<SeriesKind, SeriesRule> = {
   chapter: { weight: 1, minCount: 1, shortLength: 0, isNumbered: true },
   hashMark: { weight: 0.9, minCount: 2, shortLength: 0 },
   section: { weight: 0.85, minCount: 2, shortLength: 300, isNumbered: true },
+  mixedNumeral: { weight: 0.81, minCount: 3, shortLength: 1200, isNumbered: true },
   numeral: { weight: 0.8, minCount: 2, shortLength: 1200, isNumbered: true },
   listed: { weight: 0.72, minCount: 3, shortLength: 100 },
+
   part: { weight: 0.7, minCount: 2, shortLength: 0, longLength: 30_000, isNumbered: true },
   unknown: { weight: 0.7, minCount: 3, shortLength: 300, isNumbered: true },
   level1: { weight: 0.6, minCount: 3, shortLength: 200 },
   level2: { weight: 0.56, minCount: 3, shortLength: 200 },
   level3: { weight: 0.5, minCount: 3, shortLength: 200 },
-  level4: { weight: 0.46, minCount: 3, shortLength: 300 },
+  level4: { weight: 0.46, minCount: 4, shortLength: 300 },
   upperCase: { weight: 0.45, minCount: 3, shortLength: 300 },
-  shortLine: { weight: 0.3, minCount: 3, shortLength: 600 },
+  shortLine: { weight: 0.3, minCount: 4, shortLength: 600 },
 };
 
 /** A series that scores less is not evidence of chapters. */
@@ -61,7 +63,8 @@ function rateTitles(lines: Line[], medianLength: number, meanLength: number): nu
 }
 
 function numbersStanzas({ kind, lines }: Series, body: Body, medianLength: number): boolean {
-  if (kind !== 'numeral' || medianLength * body.density > MAX_STANZA_LENGTH) return false;
+  if (!RULES[kind].isNumbered || lines[0]?.label?.kind !== 'numeral') return false;
+  if (medianLength * body.density > MAX_STANZA_LENGTH) return false;
   const middleIndex = Math.floor((lines.length - 1) / 2);
   const section = body.text.slice(lines[middleIndex]?.nextOffset, lines[middleIndex + 1]?.offset);
   const verseLines = section.trim().split(/\n+/, MIN_STANZA_LINE_COUNT);

@@ -1,7 +1,7 @@
 import type { Chapter } from '../book';
 import { createChapter } from '../chapters/createChapter';
 import { runTask } from '../Task';
-import { countCutWords, countWordsInSteps } from '../text/countWords';
+import { countWords, countWordsInSteps } from '../text/countWords';
 import { snapToGrapheme } from '../text/graphemes';
 import { createExcerptTitle } from '../text/titles';
 import { ChapterEditError } from './ChapterEditError';
@@ -9,14 +9,15 @@ import { getChapter } from './getChapter';
 
 const CONTEXT_LENGTH = 512;
 
+type TextRange = Pick<Chapter, 'startOffset' | 'endOffset'>;
+
 /** Resolves to `[startOffset, endOffset)` of the book's text. */
-export type TextReader = (range: { startOffset: number; endOffset: number }) => Promise<string>;
+export type TextReader = (range: TextRange) => Promise<string>;
 
 interface Cut {
   offset: number;
   /** The title of the text after the cut. */
   title: string;
-  cutWordCount: number;
 }
 
 async function locateCut(
@@ -35,8 +36,17 @@ async function locateCut(
   return {
     offset: startOffset + index,
     title: createExcerptTitle(context, index),
-    cutWordCount: countCutWords(context, index),
   };
+}
+
+/** A word that a split has cut counts where it starts, so that a merge can add the counts. */
+async function countWordStarts(
+  { startOffset, endOffset }: TextRange,
+  readText: TextReader,
+): Promise<number> {
+  const overlapLength = Math.min(1, startOffset);
+  const text = await readText({ startOffset: startOffset - overlapLength, endOffset });
+  return (await runTask(countWordsInSteps(text))) - countWords(text.slice(0, overlapLength));
 }
 
 /**
@@ -60,8 +70,8 @@ export async function splitChapter(
   const first = { title: chapter.title, startOffset: chapter.startOffset, endOffset: cut.offset };
   const second = { title: cut.title, startOffset: cut.offset, endOffset: chapter.endOffset };
   const shorter = cut.offset < (chapter.startOffset + chapter.endOffset) / 2 ? first : second;
-  const shorterWordCount = await runTask(countWordsInSteps(await readText(shorter)));
-  const longerWordCount = chapter.wordCount + cut.cutWordCount - shorterWordCount;
+  const shorterWordCount = await countWordStarts(shorter, readText);
+  const longerWordCount = chapter.wordCount - shorterWordCount;
   const halves = [first, second].map((half) => {
     const wordCount = half === shorter ? shorterWordCount : longerWordCount;
     return createChapter({ ...half, wordCount, manuallyEdited: true });

@@ -1,12 +1,15 @@
 import { getBOMEncoding, isomorphicDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
+import { maxBy } from 'es-toolkit';
 import type { Task } from '../Task';
 import { DECODE_STEP_BYTES, decodeSample } from './decodeText';
-import { type Encoding, isSupportedEncoding } from './encodings';
+import { type Encoding, SUPPORTED_ENCODINGS } from './encodings';
 
 // chardet takes about 10 ms per KB on Hermes, in one call.
 const SAMPLE_BYTES = 4096;
 const CONTEXT_BYTES = 32;
+/** chardet's rating of UTF-8 with a few invalid bytes, which a single-byte encoding can exceed. */
+const CORRUPT_UTF8_CONFIDENCE = 25;
 
 /** Returns the bytes from just before the first non-ASCII one, where encodings start to differ. */
 export function* selectSample(bytes: Uint8Array): Task<Uint8Array> {
@@ -29,6 +32,12 @@ export function* detectEncoding(bytes: Uint8Array): Task<Encoding> {
   const sample = yield* selectSample(bytes);
   // chardet reports UTF-8 with few non-ASCII characters as Latin-1. Text contains no NUL.
   if (!/[\0\uFFFD]/.test(decodeSample(sample, 'utf-8'))) return 'utf-8';
-  const labels = analyse(sample).map((match) => normalizeEncoding(match.name));
-  return labels.find(isSupportedEncoding) ?? 'windows-1252';
+  const matches = analyse(sample);
+  const utf8Match = matches.find(({ name }) => name === 'UTF-8');
+  if (utf8Match && utf8Match.confidence >= CORRUPT_UTF8_CONFIDENCE) return 'utf-8';
+  const supportedMatches = SUPPORTED_ENCODINGS.flatMap((encoding) => {
+    const match = matches.find(({ name }) => normalizeEncoding(name) === encoding);
+    return match ? [{ encoding, confidence: match.confidence }] : [];
+  });
+  return maxBy(supportedMatches, (match) => match.confidence)?.encoding ?? 'windows-1252';
 }

@@ -6,7 +6,7 @@ const NAME_BY_ENCODING = {
   gb18030: 'GBK',
   big5: 'Big5',
   shift_jis: 'Shift JIS',
-  'euc-jp': 'EUC-JP',
+
   'euc-kr': 'EUC-KR',
   'windows-1251': 'Windows-1251',
   'koi8-r': 'KOI8-R',
@@ -15,9 +15,10 @@ const NAME_BY_ENCODING = {
 
 export type Encoding = keyof typeof NAME_BY_ENCODING;
 
+/** In order of preference, which decides between equally likely encodings. */
 export const SUPPORTED_ENCODINGS = Object.keys(NAME_BY_ENCODING) as Encoding[];
 
-export function isSupportedEncoding(label: string | null): label is Encoding {
+function isSupportedEncoding(label: string): label is Encoding {
   return SUPPORTED_ENCODINGS.some((encoding) => encoding === label);
 }
 

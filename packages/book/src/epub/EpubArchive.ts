@@ -1,98 +1,49 @@
-import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { sumBy } from 'es-toolkit';
-import { Unzip, type UnzipFile, UnzipInflate, unzipSync } from 'fflate';
+import { decodeText } from '../encoding/decodeText';
 import { ImportError } from '../ImportError';
 import type { Task } from '../Task';
+import { extractFiles } from './extractFiles';
 
-/** Counts the text, the metadata and the cover. Other images, fonts and media are not inflated. */
-export const MAX_INFLATED_BYTES = 50 * 1024 * 1024;
+const MEDIA_NAME = /\.(?:jpe?g|png|gif|webp|[ot]tf|woff2?|mp[34]|m4a|ogg|webm|smil|css|js)$/i;
 
-const STEP_BYTES = 8 * 1024;
-const MEDIA_PATH = /\.(?:jpe?g|png|gif|webp|[ot]tf|woff2?|mp[34]|m4a|ogg|webm|css|js)$/i;
-
-function toImportError(cause: unknown): ImportError {
-  if (cause instanceof ImportError) return cause;
-  return new ImportError('damagedArchive', `EPUB is not a valid zip archive: ${String(cause)}`, {
-    cause,
-  });
+/** fflate reads a UTF-8 name as Latin-1 if the archive omits its UTF-8 flag. */
+function listEntryNames(path: string): string[] {
+  return [path, isomorphicDecode(utf8fromStringLoose(path))];
 }
 
-/** The files of an EPUB. The limit applies to the inflated bytes, not to the sizes that it declares. */
+/** The files of an EPUB, whose text is UTF-8 or UTF-16 by specification. */
 export class EpubArchive {
-  private readonly chunksByPath = new Map<string, Uint8Array[]>();
-  private readonly mediaFileByPath = new Map<string, UnzipFile>();
-  private inflatedByteCount = 0;
+  private constructor(
+    private readonly zipBytes: Uint8Array,
+    private readonly documentByName: Map<string, Uint8Array>,
+  ) {}
 
-  static *open(bytes: Uint8Array): Task<EpubArchive> {
-    const archive = new EpubArchive();
-    const unzip = new Unzip((file) => {
-      if (MEDIA_PATH.test(file.name)) archive.mediaFileByPath.set(file.name, file);
-      else archive.inflateFile(file);
-    });
-    unzip.register(UnzipInflate);
-    try {
-      // Reading the central directory rejects a truncated file, which streaming would accept.
-      unzipSync(bytes, { filter: () => false });
-      for (let offset = 0; offset < bytes.length; offset += STEP_BYTES) {
-        const endOffset = offset + STEP_BYTES;
-        unzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
-        yield offset / bytes.length;
-      }
-    } catch (error) {
-      throw toImportError(error);
-    }
-    return archive;
+  static *open(zipBytes: Uint8Array): Task<EpubArchive> {
+    const documentByName = yield* extractFiles(zipBytes, (name) => !MEDIA_NAME.test(name));
+    return new EpubArchive(zipBytes, documentByName);
   }
 
-  findBytes(path: string): Uint8Array | null {
-    // fflate reads a UTF-8 name as Latin-1 if the archive omits the UTF-8 flag.
-    const names = [path, isomorphicDecode(utf8fromStringLoose(path))];
-    for (const name of names) {
-      const mediaFile = this.mediaFileByPath.get(name);
-      if (mediaFile && !this.chunksByPath.has(name)) this.inflateFile(mediaFile);
-      const chunks = this.chunksByPath.get(name);
-      if (chunks) return concatenateChunks(chunks);
-    }
-    return null;
+  /** For metadata files, which are small. A missing file reads as empty. */
+  readMetadata(path: string): string {
+    return legacyHookDecode(this.findDocument(path) ?? new Uint8Array());
   }
 
-  /** The EPUB specification allows only UTF-8 and UTF-16. */
-  findText(path: string): string | null {
-    const bytes = this.findBytes(path);
-    return bytes && legacyHookDecode(bytes);
+  readContentDocument(path: string): Task<string> {
+    const bytes = this.findDocument(path);
+    if (!bytes) throw new ImportError('damagedArchive', `EPUB has no file "${path}"`);
+    return decodeText(bytes, getBOMEncoding(bytes) ?? 'utf-8');
   }
 
-  getText(path: string): string {
-    const text = this.findText(path);
-    if (text === null) throw new ImportError('damagedArchive', `EPUB has no file "${path}"`);
-    return text;
+  *readImage(path: string): Task<Uint8Array | undefined> {
+    const names = listEntryNames(path);
+    const [bytes] = (yield* extractFiles(this.zipBytes, (name) => names.includes(name))).values();
+    return bytes;
   }
 
-  private inflateFile(file: UnzipFile): void {
-    const chunks: Uint8Array[] = [];
-    this.chunksByPath.set(file.name, chunks);
-    file.ondata = (error, chunk) => {
-      if (error) throw toImportError(error);
-      chunks.push(chunk);
-      this.inflatedByteCount += chunk.length;
-      if (this.inflatedByteCount > MAX_INFLATED_BYTES) {
-        throw new ImportError(
-          'archiveTooLarge',
-          `EPUB inflates to more than ${MAX_INFLATED_BYTES} bytes (50 MB)`,
-        );
-      }
-    };
-    file.start();
+  private findDocument(path: string): Uint8Array | undefined {
+    return listEntryNames(path)
+      .map((name) => this.documentByName.get(name))
+      .find(Boolean);
   }
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

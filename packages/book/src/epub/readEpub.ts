@@ -1,7 +1,7 @@
 import type { BookContent, Heading } from '../BookContent';
 import { sortByOffset } from '../detection/Line';
 import { HtmlTextExtractor } from '../html/HtmlTextExtractor';
-import type { Task } from '../Task';
+import { scaleProgress, type Task } from '../Task';
 import { unifyLineEnds } from '../text/characters';
 import { formatTitle } from '../text/titles';
 import { splitIntoWindows } from '../text/windows';
@@ -12,9 +12,11 @@ import { readPackage } from './readPackage';
 /** The formats that an image view shows on both phone platforms. */
 const COVER_EXTENSION = /\.(jpe?g|png|gif|webp)$/i;
 
-function readCover(archive: EpubArchive, path = ''): BookContent['cover'] {
+const TEXT_FRACTION = 0.9;
+
+function* readCover(archive: EpubArchive, path = ''): Task<BookContent['cover']> {
   const fileExtension = COVER_EXTENSION.exec(path)?.[1]?.toLowerCase();
-  const bytes = fileExtension && archive.findBytes(path);
+  const bytes = fileExtension && (yield* archive.readImage(path));
   return bytes ? { bytes, fileExtension } : null;
 }
 
@@ -26,33 +28,43 @@ function locateEntries(entries: NavigationEntry[], offsetByTarget: Map<string, n
   return sortByOffset(headings);
 }
 
-export function* readEpub(archive: EpubArchive): Task<BookContent> {
-  const epubPackage = readPackage(archive);
-  const { title, author, spinePaths, coverPath } = epubPackage;
+/** Records the text offset of each document and each of its fragments in `offsetByTarget`. */
+function* readSpine(
+  archive: EpubArchive,
+  paths: string[],
+  offsetByTarget: Map<string, number>,
+): Task<BookContent> {
   // An EPUB's alternative text is often a file name, and the watch shows no images.
   const extractor = new HtmlTextExtractor({ includesImageText: false });
-  const offsetByTarget = new Map<string, number>();
-  for (const [index, path] of spinePaths.entries()) {
+  for (const [index, path] of paths.entries()) {
+    const startFraction = index / paths.length;
+    const source = yield* scaleProgress(
+      archive.readContentDocument(path),
+      startFraction,
+      startFraction,
+    );
     const parser = extractor.createParser((id) =>
       offsetByTarget.set(`${path}#${id}`, extractor.nextOffset),
     );
     offsetByTarget.set(path, extractor.nextOffset);
-    for (const [html, fraction] of splitIntoWindows(archive.getText(path))) {
+    for (const [html, fraction] of splitIntoWindows(source)) {
       parser.write(unifyLineEnds(html));
-      yield (index + fraction) / spinePaths.length;
+      yield (index + fraction) / paths.length;
     }
     parser.end();
   }
-  const { text, outline } = extractor.buildContent();
-  yield 1;
+  return extractor.buildContent();
+}
+
+export function* readEpub(archive: EpubArchive): Task<BookContent> {
+  const epubPackage = readPackage(archive);
+  const { title, author, spinePaths, coverPath } = epubPackage;
+  const offsetByTarget = new Map<string, number>();
+  const readText = readSpine(archive, spinePaths, offsetByTarget);
+  const { text, outline } = yield* scaleProgress(readText, 0, TEXT_FRACTION);
+  const cover = yield* scaleProgress(readCover(archive, coverPath), TEXT_FRACTION, 1);
   const entries = locateEntries(readNavigation(archive, epubPackage), offsetByTarget);
   // Converters write a single "Start" entry when they find no chapters.
   const headings = entries.length > 1 || outline.headings.length <= 1 ? entries : outline.headings;
-  return {
-    title,
-    author,
-    text,
-    outline: { ...outline, headings },
-    cover: readCover(archive, coverPath),
-  };
+  return { title, author, text, outline: { ...outline, headings }, cover };
 }

@@ -52,8 +52,8 @@ export function readNavigation(
   archive: EpubArchive,
   { navPath, ncxPath }: EpubPackage,
 ): NavigationEntry[] {
-  const entries = navPath ? readNavDocument(archive.findText(navPath) ?? '', navPath) : [];
+  const entries = navPath ? readNavDocument(archive.readMetadata(navPath), navPath) : [];
   return entries.length === 0 && ncxPath
-    ? readNcx(archive.findText(ncxPath) ?? '', ncxPath)
+    ? readNcx(archive.readMetadata(ncxPath), ncxPath)
     : entries;
 }

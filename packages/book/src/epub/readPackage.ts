@@ -27,7 +27,7 @@ export interface EpubPackage extends BookMetadata {
 /** Books without DRM also list their obfuscated fonts as encrypted, so only the text counts. */
 function checkEncryption(archive: EpubArchive, spinePaths: string[]): void {
   const references = findElements(
-    parseXml(archive.findText(ENCRYPTION_PATH) ?? ''),
+    parseXml(archive.readMetadata(ENCRYPTION_PATH)),
     'cipherreference',
   );
   const encryptedPaths = new Set(
@@ -39,9 +39,9 @@ function checkEncryption(archive: EpubArchive, spinePaths: string[]): void {
 }
 
 export function readPackage(archive: EpubArchive): EpubPackage {
-  const rootFile = findElement(parseXml(archive.getText(CONTAINER_PATH)), 'rootfile');
+  const rootFile = findElement(parseXml(archive.readMetadata(CONTAINER_PATH)), 'rootfile');
   const packagePath = rootFile?.attribs['full-path'] ?? '';
-  const root = parseXml(archive.getText(packagePath));
+  const root = parseXml(archive.readMetadata(packagePath));
   const items = findElements(root, 'item');
   const itemById = new Map(items.map((item) => [item.attribs.id, item]));
   const getPath = (item: XmlElement | undefined): string | undefined =>
@@ -55,7 +55,10 @@ export function readPackage(archive: EpubArchive): EpubPackage {
   );
   const spinePaths = [...new Set(textItems.flatMap((item) => getPath(item) ?? []))];
   if (spineItems.length === 0) {
-    throw new ImportError('damagedArchive', `EPUB package "${packagePath}" has no spine`);
+    throw new ImportError(
+      'damagedArchive',
+      `EPUB package "${packagePath}" is missing or has no spine`,
+    );
   }
   checkEncryption(archive, spinePaths);
 

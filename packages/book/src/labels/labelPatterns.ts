@@ -12,7 +12,7 @@ export interface LabelPattern {
 
 const CJK_NUMBER = `(?<number>[${CJK_NUMERAL_CHARACTERS}]{1,9}|[\\d０-９]{1,5})`;
 const WESTERN_NUMBER = '(?<number>\\d{1,5}|[IVXLCDХІⅠ-Ⅻ]{1,12}|[ivxlc]{1,12})';
-const COUNTER = '(?<keyword>部分|[\\u4e00-\\u9fff\\uac00-\\ud7a3])';
+const COUNTER = `(?![${CJK_NUMERAL_CHARACTERS}])(?<keyword>部分|[\\u4e00-\\u9fff\\uac00-\\ud7a3])`;
 const SEPARATED_TITLE = '(?<title>[\\s、，,.．:：·・—（(【「].*)?';
 const FOOTNOTE_MARKER = '(?: ?\\[\\w+\\])?';
 
@@ -34,7 +34,11 @@ export const CJK_PATTERNS = [
     80,
   ),
   // 第三章 夜雨; 제3장
-  definePattern('counter', `【?[第제]\\s*${CJK_NUMBER}\\s*${COUNTER}(?<title>.*)`, 80, 'unknown'),
+  definePattern('counter', `【?[第제]\\s*${CJK_NUMBER}\\s*${COUNTER}(?<title>.*)`, 80),
+  // 第三景, with a counter that no language lists
+  definePattern('counter', `第${CJK_NUMBER}${COUNTER}(?<title>.*)`, 80, 'unknown'),
+  // 山海记第三卷 夜雨
+  definePattern('counter', `[^，。“「]{2,10}第${CJK_NUMBER}${COUNTER}(?<title>\\s.*)?`, 60),
   // 3화; 三章
   definePattern('counter', `${CJK_NUMBER} ?${COUNTER}${SEPARATED_TITLE}`, 50),
   // 卷三; 卷第三天瑞

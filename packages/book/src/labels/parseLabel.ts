@@ -9,7 +9,10 @@ import { parseSpelledNumber } from './parseSpelledNumber';
 
 // Some headings summarize their chapter in several lines.
 const MAX_HEADING_LENGTH = 500;
+const MAX_CJK_HEADING_LENGTH = 80;
 const MAX_SPELLED_LENGTH = 20;
+const RUN_IN_START = /^(?:第|[A-ZА-Я]{3})/;
+const RUN_IN_LABEL_LENGTH = 20;
 const DIALOGUE_START = /^["'“‘„«»「『—–-]/;
 const EAST_ASIAN_CHARACTER = /[\u3001-\u9fff\uac00-\ud7a3\uff01-\uff5e]/;
 
@@ -58,12 +61,24 @@ function parseSpelledLabel(line: string): Label | null {
   };
 }
 
+/** Reads the chapter number at the start of a paragraph into which its heading runs. */
+function parseRunInLabel(line: string, isEastAsian: boolean): Label | null {
+  if (!RUN_IN_START.test(line)) return null;
+  const start = line.slice(0, RUN_IN_LABEL_LENGTH);
+  const label = isEastAsian ? matchPatterns(start, CJK_PATTERNS) : parseKeywordLabel(start);
+  return label?.kind === 'chapter' && !label.resemblesProse
+    ? { ...label, resemblesProse: true }
+    : null;
+}
+
 /** Returns the numbering of `line` if the line alone could be a numbered heading. */
 export function parseLabel(line: string): Label | null {
-  if (line.length > MAX_HEADING_LENGTH) return null;
+  const isEastAsian = EAST_ASIAN_CHARACTER.test(line.slice(0, 7));
+  const maxLength = isEastAsian ? MAX_CJK_HEADING_LENGTH : MAX_HEADING_LENGTH;
+  if (line.length > maxLength) return parseRunInLabel(line, isEastAsian);
   const text = stripDecoration(line);
   if (DIALOGUE_START.test(text)) return null;
-  const label = EAST_ASIAN_CHARACTER.test(text.slice(0, 7))
+  const label = isEastAsian
     ? matchPatterns(text, CJK_PATTERNS)
     : (parseKeywordLabel(text) ?? matchPatterns(text, WESTERN_PATTERNS) ?? parseSpelledLabel(text));
   return label?.resemblesProse && endsSentence(text) ? null : label;

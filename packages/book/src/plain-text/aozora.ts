@@ -28,8 +28,12 @@ export function removeAozoraMarkup(source: string): string {
     .replace(NON_HEADING_ANNOTATION, '');
 }
 
+export function hasAozoraHeading(text: string): boolean {
+  return text.includes('見出し］');
+}
+
 export function extractAozoraHeading(line: string): { text: string; level: number } | null {
-  if (!line.includes('見出し］')) return null;
+  if (!hasAozoraHeading(line)) return null;
   const [annotation] = line.matchAll(HEADING_ANNOTATION);
   if (!annotation?.[1]) return null;
   const level = HEADING_SIZES.indexOf(annotation[1]) + 1;

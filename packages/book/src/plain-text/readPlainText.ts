@@ -4,6 +4,7 @@ import { getLineJoiner } from '../text/getLineJoiner';
 import { TextBuilder } from '../text/TextBuilder';
 import { MAX_TITLE_LENGTH } from '../text/titles';
 import { mapWindows } from '../text/windows';
+import { hasAozoraHeading } from './aozora';
 import { cleanSource } from './cleanSource';
 import { continuesParagraph, measureHardWrap } from './hardWrap';
 import { readHeaderMetadata } from './readHeaderMetadata';
@@ -21,14 +22,14 @@ function hasRareBlankLines(lines: SourceLine[]): boolean {
 
 /** The more space sets a short line apart, the higher its level: 1 after four blank lines. */
 function getLayoutLevel(line: SourceLine, isCompact: boolean): number | undefined {
-  const { text, annotatedLevel, precedingBlankCount, indentLength } = line;
-  if (text.length > MAX_TITLE_LENGTH) return undefined;
-  if (annotatedLevel) return annotatedLevel;
+  const { precedingBlankCount, indentLength } = line;
+
   const minBlankCount = isCompact || indentLength >= CENTERED_INDENT_LENGTH ? 1 : 2;
   return precedingBlankCount >= minBlankCount ? Math.max(1, 5 - precedingBlankCount) : undefined;
 }
 
 function* joinParagraphs(source: string): Task<BookContent> {
+  const isAnnotated = hasAozoraHeading(source);
   const builder = new TextBuilder();
   const headings: Heading[] = [];
   let previousLine: SourceLine | undefined;
@@ -43,8 +44,10 @@ function* joinParagraphs(source: string): Task<BookContent> {
         isInParagraph = true;
       } else {
         builder.endLine(line.precedingBlankCount);
-        const level = getLayoutLevel(line, isCompact);
-        if (level) headings.push({ offset: builder.nextOffset, level, title: line.text });
+        const level = isAnnotated ? line.annotatedLevel : getLayoutLevel(line, isCompact);
+        if (level && line.text.length <= MAX_TITLE_LENGTH) {
+          headings.push({ offset: builder.nextOffset, level, title: line.text });
+        }
         builder.appendText(line.text);
         isInParagraph = false;
       }

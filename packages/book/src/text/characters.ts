@@ -1,7 +1,7 @@
 /** Character class contents: kana and the ideographs of the Basic Multilingual Plane. */
 export const CJK_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff';
 export const CJK_PUNCTUATION =
-  '\\u3001-\\u303f\\ufe30-\\ufe6f\\uff01-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65';
+  '\\u3000-\\u303f\\ufe30-\\ufe6f\\uff01-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65';
 
 const CJK_CHARACTER = new RegExp(`[${CJK_LETTERS}${CJK_PUNCTUATION}]`);
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;

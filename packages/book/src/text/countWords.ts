@@ -1,12 +1,22 @@
+import { sumBy } from 'es-toolkit';
 import type { Task } from '../Task';
-import { CJK_LETTERS, CJK_PUNCTUATION } from './characters';
+import { CJK_LETTERS, CJK_PUNCTUATION, containsCjk } from './characters';
 import { WINDOW_LENGTH } from './windows';
 
-const WORD = new RegExp(`[^\\s${CJK_LETTERS}${CJK_PUNCTUATION}]+|[${CJK_LETTERS}]`, 'g');
+const CJK_RUN = new RegExp(`[${CJK_LETTERS}]+`, 'g');
+const SPACED_WORD = new RegExp(`[^ \\n${CJK_LETTERS}${CJK_PUNCTUATION}]+`, 'g');
+
+/** Without a JIT, `split` is several times faster than a regular expression. */
+function countSpacedWords(line: string): number {
+  const words = line.split(' ');
+  return words.includes('') ? words.filter(Boolean).length : words.length;
+}
 
 /** Each Chinese or Japanese character is one word, as in those languages' own word counts. */
 export function countWords(text: string): number {
-  return text.match(WORD)?.length ?? 0;
+  if (!containsCjk(text)) return sumBy(text.split('\n').filter(Boolean), countSpacedWords);
+  const cjkLetterCount = text.match(CJK_RUN)?.join('').length ?? 0;
+  return cjkLetterCount + (text.match(SPACED_WORD)?.length ?? 0);
 }
 
 /** Returns 1 if a cut at `offset` turns one word into two, otherwise 0. */

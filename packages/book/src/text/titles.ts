@@ -7,7 +7,9 @@ const EXCERPT_LENGTH = 40;
 const DECORATED_START = /^[*#=~◆◇●○■□★☆〓[(<（【〔—–-]/;
 const LEADING_ORNAMENTS = /^[*#=~◆◇●○■□★☆〓、\s]+/;
 const TRAILING_ORNAMENTS = /(?:\s#+|[*=~◆◇●○■□★☆〓\s]+)$/;
-const ENCLOSED_TITLE = /^(?:[[(<（【〔]+([^\])>）】〕]+)[\])>）】〕]+|[—–-]+([^—–-]+)[—–-]+)$/;
+const BRACKETED_TITLE = /^[[(<（【〔]+([^\])>）】〕]+)[\])>）】〕]+$/;
+// Dialogue also starts with a dash, but it ends with punctuation.
+const DASHED_TITLE = /^(?:[—–-]+([^—–-]+)[—–-]+|-- ([^.,!?…]+))$/;
 
 function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
@@ -37,5 +39,5 @@ export function createExcerptTitle(text: string, offset: number): string {
 export function stripDecoration(line: string): string {
   if (!DECORATED_START.test(line)) return line;
   const title = line.replace(LEADING_ORNAMENTS, '').replace(TRAILING_ORNAMENTS, '');
-  return title.replace(ENCLOSED_TITLE, '$1$2').trim();
+  return title.replace(BRACKETED_TITLE, '$1').replace(DASHED_TITLE, '$1$2').trim();
 }

@@ -1,0 +1,157 @@
+import { range } from 'es-toolkit';
+import {
+  getChapterTexts,
+  importText,
+  importTitles,
+  joinSections,
+  PROSE,
+} from '../../test/importText';
+
+const STANZA = 'The wind is up,\nThe sail is torn,\nThe night is long,\nAnd we go on.';
+
+describe('numbered headings', () => {
+  it.each([
+    [['I', 'II', 'III']],
+    [['1. Fog', '2. Wind', '3. Rain']],
+    [['I. Fog', 'II. Wind', 'III', 'IV']],
+    [['One', 'Two', 'Three']],
+    [['Letter 1', 'Letter 2', ...range(1, 7).map((number) => `Chapter ${number}`)]],
+    [['Rozdział 1', 'Rozdział 2', 'Rozdział 3']],
+    [['Prologue', 'Chapter 1', 'Chapter 2', 'Epilogue: Home']],
+    [['楔子', '第一章 风', '第二章 雨', '番外一 晴']],
+    [['第301章 风', '第302章 雨', '第303章 雪']],
+  ])('finds %j', async (headings) => {
+    expect(await importTitles(joinSections(headings))).toEqual(headings);
+  });
+
+  it.each([
+    ['a repeated number', ['Chapter 1', 'Chapter 2', 'Chapter 2', 'Chapter 3']],
+    ['a misspelled number', ['Erstes Kapitel', 'Zweiets Kapitel', 'Drittes Kapitel']],
+    ['a misspelled keyword', ['CHAPTER I', 'CHAPTEK II', 'CHAPTER III']],
+    ['a misprinted numeral', ['I', 'II', 'III', 'VI', 'V', 'VI']],
+  ])('keeps a heading with %s', async (_, headings) => {
+    expect(await importTitles(joinSections(headings))).toEqual(headings);
+  });
+
+  it.each(['', 'The Salt Road\n\n'])('finds exactly 30 chapters after %j', async (titleLine) => {
+    const headings = range(1, 31).map((number) => `Chapter ${number}`);
+
+    expect(await importTitles(titleLine + joinSections(headings))).toEqual(headings);
+  });
+
+  it('finds 2,001 chapters of one sentence each', async () => {
+    const headings = range(1, 2002).map((number) => `第${number}章`);
+
+    expect(await importTitles(headings.map((heading) => `${heading}\n风起。\n`).join(''))).toEqual(
+      headings,
+    );
+  });
+
+  it('appends the titles on the following lines', async () => {
+    const source = joinSections(['CHAPTER I\nFog', 'CHAPTER II.\n\nWind']);
+
+    expect(await importTitles(source)).toEqual(['CHAPTER I: Fog', 'CHAPTER II. Wind']);
+  });
+
+  it('joins a part heading to its first chapter', async () => {
+    const source = joinSections(['ACT I\n\nSCENE I', 'SCENE II', 'ACT II\n\nSCENE I']);
+
+    expect(await importTitles(source)).toEqual(['ACT I · SCENE I', 'SCENE II', 'ACT II · SCENE I']);
+  });
+
+  it('finds a heading that runs into its first paragraph', async () => {
+    const source = `第一章 风\n风起。\n第二章 雨${'雨下了一夜。'.repeat(30)}\n雨停。\n第三章 雪\n雪落。`;
+
+    expect(await importTitles(source)).toHaveLength(3);
+  });
+});
+
+describe('lines that only resemble headings', () => {
+  it('ignores Chinese prose that starts with an ordinal', async () => {
+    const source = '第一章 开学\n第二节课迟到了。\n第三回合他输了。\n第二章 放学\n天黑了。';
+
+    expect(await importTitles(source)).toEqual(['第一章 开学', '第二章 放学']);
+  });
+
+  it.each([
+    ['years', joinSections(['1914', '1915', '1916'])],
+    ['stanza numbers', joinSections(['1', '2', '3', '4'], STANZA)],
+    ['a numbered list', `1. Rope\n2. Lamp\n3. Bread\n\n${PROSE}`],
+    ['speaker names', joinSections(['GUARD', 'KING'], PROSE.slice(0, 449)).repeat(6)],
+  ])('does not split at %s', async (_, source) => {
+    expect(await importTitles(source)).toHaveLength(1);
+  });
+
+  it('leaves numbered sections inside their chapters', async () => {
+    const source = joinSections(['Chapter 1', 'I', 'II', 'Chapter 2', 'I', 'II']);
+
+    expect(await importTitles(source)).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+});
+
+describe('a printed table of contents', () => {
+  it('is not a run of chapters', async () => {
+    const book = await importText(
+      'Contents\nChapter 1\nChapter 2\n\n  Chapter 1\nFog.\n\n  Chapter 2\nWind.',
+    );
+
+    expect(getChapterTexts(book)).toEqual([
+      'Contents\nChapter 1\nChapter 2\n\nChapter 1\nFog.\n\n',
+      'Chapter 2\nWind.',
+    ]);
+  });
+
+  it('loses to headings in another style', async () => {
+    const contents = 'Chapter 1\nChapter 2\nChapter 3\n\n';
+
+    expect(await importTitles(contents + joinSections(['I', 'II', 'III']))).toEqual([
+      'I',
+      'II',
+      'III',
+    ]);
+  });
+
+  it('is one chapter at the end of the book', async () => {
+    const source = `${joinSections(['Chapter 1', 'Chapter 2'])}Contents\n\nChapter 1\nChapter 2`;
+
+    expect(await importTitles(source)).toEqual(['Chapter 1', 'Chapter 2', 'Contents']);
+  });
+
+  it('tells titles from other short lines', async () => {
+    const contents = 'Contents\n\nFog 1\nWind 9\nRain 17\n\n';
+
+    expect(
+      await importTitles(contents + joinSections(['Fog', 'Wind', 'No Entry', 'Rain'])),
+    ).toEqual(['Fog', 'Wind', 'Rain']);
+  });
+});
+
+describe('unnumbered titles', () => {
+  it('finds titles in capitals', async () => {
+    expect(await importTitles(joinSections(['FOG', 'WIND', 'RAIN']))).toEqual([
+      'FOG',
+      'WIND',
+      'RAIN',
+    ]);
+  });
+
+  it('prefers the lines with the most space above them', async () => {
+    const source = joinSections(['\n\n\n\nFOG', 'THE HARBOR MASTER', '\n\n\nWIND', '\n\n\nRAIN']);
+
+    expect(await importTitles(source)).toEqual(['FOG', 'WIND', 'RAIN']);
+  });
+
+  it('finds Aozora heading annotations', async () => {
+    const headings = ['霧', '風', '雨'].map((title) => `${title}［＃「${title}」は中見出し］`);
+
+    expect(await importTitles(joinSections(headings, '雪が降った。'.repeat(50)))).toEqual([
+      '霧',
+      '風',
+      '雨',
+    ]);
+  });
+
+  it('finds Markdown headings in a .txt file', async () => {
+    expect(await importTitles('# Fog\nGrey.\n## Wind\nCold.')).toEqual(['Fog', 'Wind']);
+  });
+});

@@ -1,0 +1,71 @@
+import { importText } from '../../test/importText';
+
+const WRAPPED_LINES = [
+  'The ferry left before dawn, and by the time that the sun had cleared',
+  'the hills we were far out on the water with nothing to look at except',
+  'Norway and the long wake that followed us all the way across the grey',
+  'sea.',
+];
+
+async function normalizeText(source: string) {
+  return (await importText(source)).text;
+}
+
+it.each([
+  ['collapses blank runs', '\n\nFog.\n\n \n\n\nWind.\n\n', 'Fog.\n\nWind.'],
+  ['drops control characters', 'Fo\u0007g and\u200b wind.\u001a', 'Fog and wind.'],
+  ['collapses runs of spaces', '   Fog.   Wind.\tRain.', 'Fog. Wind. Rain.'],
+  ['removes emphasis underscores', 'It was _not_ my _own fault_.', 'It was not my own fault.'],
+  ['keeps other underscores', 'Set max_line_count to ____.', 'Set max_line_count to ____.'],
+  ['removes ruby', '夕方｜折戸《おりど》の蔭《かげ》に', '夕方折戸の蔭に'],
+  ['keeps Chinese book titles', '他读《论语》。', '他读《论语》。'],
+  ['removes Aozora annotations', '雪だ［＃「雪だ」に傍点］。', '雪だ。'],
+  ['decodes an annotated character', '※［＃「口＋世」、U+546D、1-2］だ', '呭だ'],
+  ['keeps emoji sequences', '👩‍👩‍👧', '👩‍👩‍👧'],
+])('%s', async (_, source, expectedText) => {
+  expect(await normalizeText(source)).toBe(expectedText);
+});
+
+it('joins wrapped prose and keeps the lines of verse', async () => {
+  const source = `${WRAPPED_LINES.join('\n')}\n\n    The wind is up,\n    the sail is torn,\n    And we go on.`;
+
+  expect(await normalizeText(source)).toBe(
+    `${WRAPPED_LINES.join(' ')}\n\nThe wind is up,\nthe sail is torn,\nAnd we go on.`,
+  );
+});
+
+it('keeps the items of a list apart in a wrapped file', async () => {
+  const list = '- A coil of rope that was long enough to reach the bottom of the well\n- A lamp';
+
+  expect(await normalizeText(`${WRAPPED_LINES.join('\n')}\n\n${list}`)).toContain(list);
+});
+
+it('starts a paragraph at an indented line of a wrapped file', async () => {
+  const fullLines = WRAPPED_LINES.slice(0, 3);
+
+  expect(await normalizeText(`${fullLines.join('\n')}\n   Night fell.`)).toBe(
+    `${fullLines.join(' ')}\nNight fell.`,
+  );
+});
+
+it('joins wrapped Chinese without spaces', async () => {
+  const line = '山外青山楼外楼'.repeat(5);
+
+  expect(await normalizeText(`${line}\n${line}\n完。`)).toBe(`${line}${line}完。`);
+});
+
+it('joins the lines of a double-spaced file', async () => {
+  const lines = Array<string>(12).fill(
+    'and the long wake followed us all the way across the grey sea',
+  );
+
+  expect(await normalizeText(lines.join('\n\n'))).toBe(lines.join(' '));
+});
+
+it('keeps unwrapped paragraphs on their own lines', async () => {
+  const source = 'The ferry left before dawn, and we were soon far out on the water.\n'
+    .repeat(5)
+    .trim();
+
+  expect(await normalizeText(source)).toBe(source);
+});
