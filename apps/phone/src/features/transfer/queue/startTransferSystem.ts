@@ -66,7 +66,7 @@ export async function startTransferSystem(
     database,
     transports,
     cancelTransfer: (transferId) => transferQueue.cancelTransfer(transferId),
-    onWatchReachable: (watchId) => void scheduler.resumeWatch(watchId),
+    onStatusChange: (watchId) => void scheduler.resumeWatch(watchId),
   });
   const handleChange = (): void => void cleanUpRecords();
   const stopFunctions = [

@@ -12,14 +12,15 @@ interface RegistryDependencies {
   database: Database;
   transports: readonly WatchTransport[];
   cancelTransfer: (transferId: string) => Promise<void>;
-  onWatchReachable: (watchId: string) => void;
+  /** Also called for `unreachable`, in which an Apple Watch still receives files. */
+  onStatusChange: (watchId: string) => void;
 }
 
 export function startWatchRegistry({
   database,
   transports,
   cancelTransfer,
-  onWatchReachable,
+  onStatusChange,
 }: RegistryDependencies): { watchRegistry: WatchRegistry; stopWatchRegistry: Unsubscribe } {
   const { watches, settings } = database;
   const state = createStore<WatchRegistryState>(() => ({
@@ -34,10 +35,12 @@ export function startWatchRegistry({
     if (isEqual(oldState, newState)) return;
     state.setState(newState);
     for (const [watchId, status] of Object.entries(newState.statuses)) {
-      const oldStatus = oldState.statuses[watchId] ?? 'unreachable';
+      const oldStatus = oldState.statuses[watchId];
       if (status === oldStatus) continue;
-      watches.updateRow(watchId, { lastSeenAt: new Date().toISOString() });
-      if (status !== 'unreachable') onWatchReachable(watchId);
+      if (status !== 'unreachable' || oldStatus === 'connected') {
+        watches.updateRow(watchId, { lastSeenAt: new Date().toISOString() });
+      }
+      onStatusChange(watchId);
     }
   }
 
