@@ -10,6 +10,8 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
+const TAG_BYTES = 16;
+
 export const nativeCryptoProvider: CryptoProvider = {
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
 
@@ -27,6 +29,8 @@ export const nativeCryptoProvider: CryptoProvider = {
 
   async decryptAesGcm(key, nonce, ciphertext) {
     const sealedData = AESSealedData.fromParts(nonce, ciphertext);
-    return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+    const plaintext = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+    // On Android, the result is the cipher's whole output buffer, which can be longer.
+    return plaintext.subarray(0, ciphertext.length - TAG_BYTES);
   },
 };
