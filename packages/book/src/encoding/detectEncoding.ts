@@ -8,8 +8,7 @@ import { type Encoding, SUPPORTED_ENCODINGS } from './encodings';
 // chardet takes about 10 ms per KB on Hermes, in one call.
 const SAMPLE_BYTES = 4096;
 const CONTEXT_BYTES = 32;
-/** chardet's rating of UTF-8 with a few invalid bytes, which a single-byte encoding can exceed. */
-const CORRUPT_UTF8_CONFIDENCE = 25;
+const MAX_CORRUPT_SHARE = 0.1;
 
 /** Returns the bytes from just before the first non-ASCII one, where encodings start to differ. */
 export function* selectSample(bytes: Uint8Array): Task<Uint8Array> {
@@ -26,15 +25,20 @@ export function* selectSample(bytes: Uint8Array): Task<Uint8Array> {
   return bytes.subarray(0, SAMPLE_BYTES);
 }
 
+/** chardet misjudges UTF-8 that has few accents or one corrupt byte, so the decoder is asked. */
+function decodesAsUtf8(sample: Uint8Array): boolean {
+  const text = decodeSample(sample, 'utf-8');
+  const corruptCount = text.match(/[\0\uFFFD]/g)?.length ?? 0;
+  const nonAsciiCount = text.match(/[\x80-\uFFFF]/g)?.length ?? 0;
+  return corruptCount <= nonAsciiCount * MAX_CORRUPT_SHARE;
+}
+
 export function* detectEncoding(bytes: Uint8Array): Task<Encoding> {
   const bomEncoding = getBOMEncoding(bytes);
   if (bomEncoding) return bomEncoding;
   const sample = yield* selectSample(bytes);
-  // chardet reports UTF-8 with few non-ASCII characters as Latin-1. Text contains no NUL.
-  if (!/[\0\uFFFD]/.test(decodeSample(sample, 'utf-8'))) return 'utf-8';
+  if (decodesAsUtf8(sample)) return 'utf-8';
   const matches = analyse(sample);
-  const utf8Match = matches.find(({ name }) => name === 'UTF-8');
-  if (utf8Match && utf8Match.confidence >= CORRUPT_UTF8_CONFIDENCE) return 'utf-8';
   const supportedMatches = SUPPORTED_ENCODINGS.flatMap((encoding) => {
     const match = matches.find(({ name }) => normalizeEncoding(name) === encoding);
     return match ? [{ encoding, confidence: match.confidence }] : [];
