@@ -2,6 +2,10 @@ import 'tsx/cjs';
 import { withNoAndroidBackup } from '@reader/common/plugins/withNoAndroidBackup';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withPlugins } from 'expo/config-plugins';
+import { withAppleWatch } from './plugins/withAppleWatch';
+import { withBookDocuments } from './plugins/withBookDocuments';
+import { withGarmin } from './plugins/withGarmin';
+import { withWearOs } from './plugins/withWearOs';
 
 const APPLICATION_ID = 'com.example.ebookreader';
 
@@ -65,5 +69,11 @@ const appConfig: ExpoConfig = {
 };
 
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
-  return withPlugins({ ...config, ...appConfig }, [withNoAndroidBackup]);
+  return withPlugins({ ...config, ...appConfig }, [
+    withNoAndroidBackup,
+    withBookDocuments,
+    withAppleWatch,
+    withGarmin,
+    withWearOs,
+  ]);
 }

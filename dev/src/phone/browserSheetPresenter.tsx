@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 function SheetContainer({ children }: PropsWithChildren): ReactNode {
   return (
-    <div className="sheet-overlay">
+    <div className="sheet-overlay" role="dialog" aria-modal aria-label="Sheet">
       <button className="sheet-scrim" aria-label="Close sheet" onClick={closeScreen} />
       <div className="sheet">{children}</div>
     </div>
