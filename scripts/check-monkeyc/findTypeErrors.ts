@@ -45,6 +45,7 @@ export async function findTypeErrors(sources: Record<string, string>): Promise<s
       checkInvalidSymbols: 'ERROR',
       checkTypes: 'ERROR',
       typeCheckLevel: 'Strict',
+      strictTypeCheck: 'On',
       trustDeclaredTypes: true,
       propagateTypes: true,
     });

@@ -45,15 +45,18 @@ export function launchReader(device: Device) {
   });
   const globals = new Scope(toybox);
 
-  const app: Scope = watchdog.runCallback(() => {
-    loadPrograms(parseReader(), { scope: globals, watchdog });
-    return asScope(callValue((globals.getMember('ReaderApp') as Class).construct, []));
-  });
+  function createInstance(className: string, ...args: Value[]) {
+    const { construct } = globals.getMember(className) as Class;
+    return asScope(watchdog.runCallback(() => callValue(construct, args)));
+  }
+
+  watchdog.runCallback(() => loadPrograms(parseReader(), { scope: globals, watchdog }));
+  const app: Scope = createInstance('ReaderApp');
   watchdog.runCallback(() => {
     app.callMember('onStart', null);
     const [view, delegate] = app.callMember('getInitialView') as Value[];
     viewStack.entries.push({ view: asScope(view), delegate: asScope(delegate) });
     viewStack.showTopView();
   });
-  return { app, globals, eventLoop, viewStack };
+  return { app, globals, eventLoop, viewStack, createInstance };
 }

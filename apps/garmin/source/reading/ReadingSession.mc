@@ -59,7 +59,7 @@ class ReadingSession {
     }
 
     function toggleBookmark() as Void {
-        if (page != null && !bookmarks.tryToggleBookmark(page)) {
+        if (page != null && !bookmarks.tryToggleBookmark(page, book.storedRanges[0][0])) {
             WatchUi.showToast(Rez.Strings.BookmarksFull, null);
         }
     }

@@ -32,8 +32,9 @@ class Bookmarks {
         return countBookmarksBefore(page.startOffset) < countBookmarksBefore(page.endOffset);
     }
 
-    // Returns false when there is no space for another bookmark.
-    function tryToggleBookmark(page as Page) as Boolean {
+    // Returns false when there is no space for another bookmark. A full list gives up a bookmark
+    // before `firstStoredOffset`, which the wearer can neither open nor remove.
+    function tryToggleBookmark(page as Page, firstStoredOffset as Number) as Boolean {
         var startIndex = countBookmarksBefore(page.startOffset);
         var endIndex = countBookmarksBefore(page.endOffset);
         var newOffsets = offsets.slice(0, startIndex);
@@ -44,6 +45,10 @@ class Bookmarks {
         }
         newOffsets.addAll(offsets.slice(endIndex, null));
         newExcerpts.addAll(excerpts.slice(endIndex, null));
+        if (newOffsets.size() > MAX_COUNT && newOffsets[0] < firstStoredOffset) {
+            newOffsets = newOffsets.slice(1, null);
+            newExcerpts = newExcerpts.slice(1, null);
+        }
 
         var record = { "offsets" => newOffsets, "excerpts" => newExcerpts };
         if (newOffsets.size() > MAX_COUNT || !Store.tryWriteValue(_key, record)) {

@@ -38,7 +38,7 @@ module Cleanup {
         endOffset as Number
     ) as Array<RangeEntry> {
         var window = rangeIndex.loadWindow(0);
-        var entries = window.entries;
+        var entries = window.getEntries();
         var count = 0;
         while (count < entries.size() && entries[count].endOffset <= endOffset) {
             count++;

@@ -6,11 +6,11 @@ class IndexWindow {
     private const MAX_PAGE_ENTRY_COUNT = 20;
     private const MAX_PAGE_COUNT = 750;
 
-    var entries as Array<RangeEntry> = [] as Array<RangeEntry>;
     // The start of the first entry after the window.
     var endOffset as Number = Numbers.MAX_VALUE;
 
     private var _key as String;
+    private var _records as Array<RangeRecord> = [] as Array<RangeRecord>;
     private var _pageIds as Array<Number> = [] as Array<Number>;
     private var _pageOffsets as Array<Number> = [] as Array<Number>;
     private var _nextPageId as Number = 0;
@@ -32,11 +32,30 @@ class IndexWindow {
             endOffset = _pageOffsets[_endPageIndex];
         }
         for (var pageIndex = _startPageIndex; pageIndex < _endPageIndex; pageIndex++) {
-            var records = Store.readArray(getPageKey(_pageIds[pageIndex])) as Array<RangeRecord>;
-            for (var index = 0; index < records.size(); index++) {
-                entries.add(new RangeEntry(records[index]));
-            }
+            _records.addAll(Store.readArray(getPageKey(_pageIds[pageIndex])) as Array<RangeRecord>);
         }
+    }
+
+    function getEntries() as Array<RangeEntry> {
+        var entries = [] as Array<RangeEntry>;
+        for (var index = 0; index < _records.size(); index++) {
+            entries.add(new RangeEntry(_records[index]));
+        }
+        return entries;
+    }
+
+    // Returns null for an `index` outside the window.
+    function getEntry(index as Number) as RangeEntry? {
+        return index >= 0 && index < _records.size() ? new RangeEntry(_records[index]) : null;
+    }
+
+    // Returns the index of the last entry that starts at or before `offset`, or -1.
+    function findEntryIndex(offset as Number) as Number {
+        var count = 0;
+        while (count < _records.size() && _records[count][0] <= offset) {
+            count++;
+        }
+        return count - 1;
     }
 
     function isIndexFull() as Boolean {

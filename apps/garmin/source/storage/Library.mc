@@ -39,6 +39,7 @@ module Library {
     function prepareStorage() as Void {
         if (Store.readValue("formatVersion") == null) {
             raiseStateVersion();
+            Quota.addUsedBytes(0);
             Store.writeValue("formatVersion", FORMAT_VERSION);
         }
         Quota.allocateReserve();

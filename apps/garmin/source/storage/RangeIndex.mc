@@ -21,26 +21,18 @@ class RangeIndex {
     // Prefers an earlier entry to a later one. The index must not be empty.
     function findNearestEntry(offset as Number) as RangeEntry {
         var entry = findEntryAtOrBefore(offset);
-        return entry != null ? entry : loadWindow(0).entries[0];
+        return entry != null ? entry : loadWindow(0).getEntry(0) as RangeEntry;
     }
 
     function findEntryAtOrBefore(offset as Number) as RangeEntry? {
-        var entries = loadWindow(offset).entries;
-        for (var index = entries.size() - 1; index >= 0; index--) {
-            if (entries[index].startOffset <= offset) {
-                return entries[index];
-            }
-        }
-        return null;
+        var window = loadWindow(offset);
+        return window.getEntry(window.findEntryIndex(offset));
     }
 
     function findEntryAtOrAfter(offset as Number) as RangeEntry? {
-        var entries = loadWindow(offset).entries;
-        for (var index = 0; index < entries.size(); index++) {
-            if (entries[index].endOffset > offset) {
-                return entries[index];
-            }
-        }
-        return null;
+        var window = loadWindow(offset);
+        var index = window.findEntryIndex(offset);
+        var entry = window.getEntry(index);
+        return entry != null && entry.containsOffset(offset) ? entry : window.getEntry(index + 1);
     }
 }

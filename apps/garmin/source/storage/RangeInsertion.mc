@@ -17,8 +17,9 @@ class RangeInsertion {
         var startOffset = entry.startOffset;
         var endOffset = Numbers.getMin(entry.endOffset, _window.endOffset);
 
-        for (var index = 0; index < _window.entries.size(); index++) {
-            var oldEntry = _window.entries[index];
+        var oldEntries = _window.getEntries();
+        for (var index = 0; index < oldEntries.size(); index++) {
+            var oldEntry = oldEntries[index];
             if (oldEntry.endOffset <= startOffset) {
                 _newEntries.add(oldEntry);
             } else if (oldEntry.startOffset >= endOffset || oldEntry.revision > entry.revision) {

@@ -1,10 +1,4 @@
-import {
-  DEFAULT_CHUNK_SIZE_BYTES,
-  type Delivery,
-  parseWatchMessage,
-  sendGroups,
-  TransferError,
-} from '@reader/protocol';
+import { parseWatchMessage, sendGroups, TransferError } from '@reader/protocol';
 import { noop, withTimeout } from 'es-toolkit';
 import type { OpenReaderResult } from '../../services/FitnessTransport';
 import type { PhoneServices } from '../../services/PhoneServices';
@@ -27,19 +21,6 @@ function forwardMessage(listener: TransportListener, deviceId: string, data: unk
   if (message?.type === 'saved') listener.onSaved(deviceId, message).catch(console.warn);
 }
 
-/** A delivery without groups ends after the exchange of `hello` and `watchInfo`. */
-function createEmptyDelivery(signal: AbortSignal): Delivery {
-  return {
-    transferId: '',
-    signal,
-    async *readGroups() {},
-    getChunkSizeBytes: () => DEFAULT_CHUNK_SIZE_BYTES.fitness,
-    onWaitingForReader: noop,
-    onStart: noop,
-    onProgress: noop,
-  };
-}
-
 export function createGarminTransport({
   fitnessTransport,
 }: Pick<PhoneServices, 'fitnessTransport'>): GarminTransport {
@@ -58,12 +39,6 @@ export function createGarminTransport({
       .catch(() => 'requested' as const);
     setReaderInstalled(deviceId, result !== 'notInstalled');
     return result;
-  }
-
-  async function deliverGroups(deviceId: string, delivery: Delivery): Promise<void> {
-    const link = createGarminLink(fitnessTransport, deviceId, state);
-    await waitForReader(() => openReader(deviceId), link, delivery);
-    await sendGroups(link, delivery);
   }
 
   return {
@@ -96,10 +71,11 @@ export function createGarminTransport({
       Math.ceil(payloadBytes / chunkSizeBytes) * SECONDS_PER_CHUNK +
       payloadBytes / BYTES_PER_SECOND,
 
-    deliverGroups,
-
-    requestWatchInfo: (deviceId, signal = new AbortController().signal) =>
-      deliverGroups(deviceId, createEmptyDelivery(signal)),
+    async deliverGroups(deviceId, delivery) {
+      const link = createGarminLink(fitnessTransport, deviceId, state);
+      await waitForReader(() => openReader(deviceId), link, delivery);
+      await sendGroups(link, delivery);
+    },
 
     async cancelDelivery(deviceId, transferId) {
       // The send may never settle, and the reader has an inactivity timeout for a lost `cancel`.

@@ -1,0 +1,286 @@
+import { getCoverColor } from '@reader/common/src/design/coverColors';
+import { READING_THEMES } from '@reader/common/src/design/readingThemes';
+import { paginateText } from '@reader/pagination';
+import {
+  createGarminPageLayout,
+  type GarminDisplay,
+} from '@reader/phone/src/transports/garmin/pages/createGarminPageLayout';
+import { DEFAULT_READING_PREFS, type ReadingPrefs } from '@reader/protocol';
+import { generateProse } from '../../support/generateBook';
+import { FENIX_7S, FORERUNNER_965, VENU_X1 } from '../deviceProfiles';
+import { getFocusedText, selectRow } from '../selectRow';
+import { SimulatedWatch } from '../SimulatedWatch';
+import { getPageLines, installBook, readWatchState } from '../testHelpers';
+
+jest.useFakeTimers();
+
+const TEXT = `Fog\n${generateProse(5_000)}`;
+const AUTO_PAGE = { autoPageMode: 'page', autoPageSeconds: 5 } as const;
+
+async function openBook(
+  chapterTexts: string[],
+  prefs?: Partial<ReadingPrefs>,
+  watch = new SimulatedWatch(),
+) {
+  await installBook(watch, chapterTexts, {
+    book: { readingPrefs: { ...DEFAULT_READING_PREFS, ...prefs } },
+  });
+  watch.pressButtons('start');
+  return watch;
+}
+
+function getColors(watch: SimulatedWatch) {
+  return watch
+    .getFrame()
+    .map(({ color }) => `#${color.toString(16).padStart(6, '0').toUpperCase()}`);
+}
+
+describe('the page', () => {
+  it.each([FENIX_7S, FORERUNNER_965, VENU_X1])(
+    'matches the layout of the phone on $id',
+    async (profile) => {
+      const text = 'Fog\n\nThe harbor was closed all night, and nobody came.\nRain.';
+      const watch = await openBook([text], {}, new SimulatedWatch({ profile }));
+      const layout = createGarminPageLayout(
+        readWatchState(watch).watchInfo as GarminDisplay,
+        DEFAULT_READING_PREFS,
+      );
+
+      const lines = paginateText(text, layout).flatMap((page) => page.lines);
+
+      expect(watch.getTextBoxes().slice(0, -2)).toMatchObject(
+        lines.map((line) => ({ text: line.text, top: Math.round(line.top) })),
+      );
+    },
+  );
+
+  it('shows the chapter and its progress in the footer', async () => {
+    const watch = await openBook(['Fog', 'Sun']);
+
+    watch.pressButtons('down');
+
+    expect(watch.getTexts()).toEqual(['Sun', '10:09', 'Ch. 2 · 100%']);
+  });
+
+  it('turns forward on a tap on the right and back on a tap on the left', async () => {
+    const watch = await openBook(['Fog', 'Sun', 'Ice']);
+
+    watch.tapScreen(80, 50);
+    watch.tapScreen(80, 50);
+    watch.tapScreen(20, 50);
+
+    expect(getPageLines(watch)).toEqual(['Sun']);
+  });
+
+  it('closes on a swipe to the right', async () => {
+    const watch = await openBook(['Fog', 'Sun']);
+    watch.swipeScreen('left');
+
+    watch.swipeScreen('right');
+
+    expect(getFocusedText(watch)).toBe('Continue reading Test Book 50%');
+  });
+
+  it('shows the same pages after a crash', async () => {
+    const watch = await openBook([TEXT]);
+    watch.pressButtons('down');
+    const secondPage = getPageLines(watch);
+    watch.pressButtons('down');
+    const thirdPage = getPageLines(watch);
+
+    watch.restartReader();
+    watch.pressButtons('start');
+
+    expect(getPageLines(watch)).toEqual(thirdPage);
+    watch.pressButtons('up');
+    expect(getPageLines(watch)).toEqual(secondPage);
+  });
+
+  it('keeps the position when the book is sent in another font size', async () => {
+    const text = Array.from({ length: 500 }, (_, index) => `w${index}`).join(' ');
+    const watch = await openBook([text]);
+    watch.pressButtons('down', 'down', 'down');
+    const firstWord = getPageLines(watch)[0]?.split(' ')[0];
+    watch.pressButtons('back');
+
+    await openBook([text], { fontSize: 28 }, watch);
+
+    expect(getPageLines(watch).join(' ').split(' ')).toContain(firstWord);
+  });
+
+  it('says when the next chapter is not on the watch', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog'], { book: { charCount: 100 } });
+
+    watch.pressButtons('start', 'down');
+
+    expect(watch.getTexts()).toContain('Not on watch yet');
+  });
+
+  it('continues with a chapter that arrives while the book is open', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog'], { book: { charCount: 6 } });
+    watch.pressButtons('start', 'down');
+
+    await installBook(watch, ['Fog', 'Sun']);
+    watch.pressButtons('down');
+
+    expect(getPageLines(watch)).toEqual(['Sun']);
+  });
+
+  it('reports the position to the phone when it closes', async () => {
+    const watch = await openBook(['Fog', 'Sun']);
+    const onTransmit = (watch.communications.onTransmit = jest.fn());
+
+    watch.pressButtons('down', 'back');
+    jest.advanceTimersByTime(1_000);
+
+    expect(onTransmit.mock.calls).toMatchObject([[{ type: 'bookState', readingOffset: 3 }]]);
+  });
+});
+
+describe('the contents', () => {
+  it('opens a bookmark at its page', async () => {
+    const watch = await openBook(['One', TEXT]);
+    watch.pressButtons('down', 'down', 'down');
+    watch.holdScreen();
+    const bookmarkedPage = getPageLines(watch);
+    watch.pressButtons('up', 'up', 'up', 'start', 'start');
+
+    selectRow(watch, 'Bookmark');
+
+    expect(getPageLines(watch)).toEqual(bookmarkedPage);
+  });
+
+  it('lists a bookmark between its chapter and the next one', async () => {
+    const watch = await openBook(['Fog\nRain.', 'Sun']);
+    watch.pressButtons('start');
+    selectRow(watch, 'Add bookmark');
+
+    watch.pressButtons('start', 'start', 'down', 'down', 'up');
+
+    expect(watch.getTexts()).toEqual(['10:09', 'Fog', 'Bookmark', 'Fog Rain.…', 'Sun']);
+  });
+
+  it('refuses a 41st bookmark', async () => {
+    const watch = await openBook(['😀'.repeat(12_000)]);
+
+    for (let count = 0; count < 41; count++) {
+      watch.holdScreen();
+      watch.pressButtons('down');
+    }
+
+    expect(watch.reader.viewStack.toasts).toEqual(['No room for more bookmarks']);
+  });
+
+  it('omits a removed bookmark', async () => {
+    const watch = await openBook(['Fog']);
+    watch.holdScreen();
+    watch.holdScreen();
+
+    watch.pressButtons('start', 'start');
+
+    expect(watch.getTexts()).toEqual(['10:09', 'Contents', 'Fog', '0%']);
+  });
+});
+
+describe('auto-paging', () => {
+  it('turns one page after each countdown', async () => {
+    const watch = await openBook(['Fog', 'Sun', 'Ice'], AUTO_PAGE);
+
+    jest.advanceTimersByTime(9_900);
+
+    expect(getPageLines(watch)).toEqual(['Sun']);
+  });
+
+  it('pauses when a button turns the page', async () => {
+    const watch = await openBook(['Fog', 'Sun', 'Ice'], AUTO_PAGE);
+
+    watch.pressButtons('down');
+    jest.advanceTimersByTime(20_000);
+
+    expect(getPageLines(watch)).toEqual(['Sun']);
+  });
+
+  it('resumes from the first press in the menu', async () => {
+    const watch = await openBook(['Fog', 'Sun', 'Ice'], AUTO_PAGE);
+
+    watch.pressButtons('start', 'start');
+    jest.advanceTimersByTime(5_000);
+
+    expect(getPageLines(watch)).toEqual(['Sun']);
+  });
+
+  it('pauses when the display turns off', async () => {
+    const watch = await openBook(['Fog', 'Sun'], AUTO_PAGE);
+
+    watch.isDisplayOff = true;
+    jest.advanceTimersByTime(20_000);
+
+    expect(getPageLines(watch)).toEqual(['Fog']);
+  });
+
+  it('continues to the end after burn-in protection refuses the backlight', async () => {
+    const watch = await openBook([TEXT], AUTO_PAGE);
+
+    jest.advanceTimersByTime(600_000);
+
+    expect(watch.getTexts()).toEqual(['The end', 'Test Book']);
+  });
+});
+
+describe('colors', () => {
+  it.each(['dark', 'sepia', 'light'] as const)(
+    'follow the %s theme of the phone',
+    async (theme) => {
+      const { background, text, secondaryText } = READING_THEMES[theme];
+
+      const watch = await openBook(['Fog'], { theme });
+
+      expect(getColors(watch)).toEqual([background, text, secondaryText, secondaryText]);
+    },
+  );
+
+  it('dim the book text only', async () => {
+    const watch = await openBook(['Fog'], { brightness: 0.5 });
+
+    expect(getColors(watch)).toEqual(['#000000', '#75726E', '#A8A196', '#A8A196']);
+  });
+
+  it.each(['dark', 'sepia', 'light'] as const)(
+    'keep the dimmest %s text visible in 64 colors',
+    async (theme) => {
+      const watch = await openBook(
+        ['Fog'],
+        { theme, brightness: 0.2 },
+        new SimulatedWatch({ profile: FENIX_7S }),
+      );
+
+      const [backgroundColor, textColor] = getColors(watch);
+
+      expect(textColor).not.toBe(backgroundColor);
+    },
+  );
+
+  it('keep the theme of the wearer when the phone sends unchanged preferences', async () => {
+    const watch = await openBook(['Fog']);
+    watch.pressButtons('start');
+    selectRow(watch, 'Theme');
+    watch.pressButtons('up', 'back', 'back', 'back');
+
+    await openBook(['Fog', 'Sun'], {}, watch);
+
+    expect(getColors(watch)[0]).toBe(READING_THEMES.sepia.background);
+  });
+
+  it.each(['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'])(
+    'give book %s its color from the phone',
+    async (bookId) => {
+      const watch = new SimulatedWatch();
+
+      await installBook(watch, ['Fog'], { book: { bookId } });
+
+      expect(getColors(watch)).toContain(getCoverColor(bookId));
+    },
+  );
+});

@@ -1,0 +1,176 @@
+import { noop, range } from 'es-toolkit';
+import fc from 'fast-check';
+import storedValues from '../../fixtures/stored-formats/garmin-v1/storage.json';
+import { generateChapterTexts } from '../../support/generateBook';
+import { selectRow } from '../selectRow';
+import { SimulatedWatch } from '../SimulatedWatch';
+import {
+  getPageLines,
+  installBook,
+  joinVisibleText,
+  listStorageKeys,
+  readFirstBook,
+  readWatchState,
+} from '../testHelpers';
+
+jest.useFakeTimers();
+
+const BOOK_KEY_PATTERN = /:/;
+
+function confirmStorageAction(watch: SimulatedWatch, label: string) {
+  watch.pressButtons('menu');
+  selectRow(watch, label);
+  watch.pressButtons('down', 'start');
+}
+
+it('opens the stored format of version 1', () => {
+  const watch = new SimulatedWatch();
+  watch.storage.importJson(storedValues);
+
+  watch.pressButtons('start');
+
+  expect(getPageLines(watch)).toEqual(['Wind', 'The sails filled.']);
+});
+
+describe('deleting a book', () => {
+  it('frees all of its storage', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, generateChapterTexts({ chapterCount: 3, chapterLength: 9_000 }));
+
+    confirmStorageAction(watch, 'Delete book');
+
+    expect(readWatchState(watch).watchInfo).toMatchObject({ bookIds: [], freeBytes: 9_000_000 });
+    expect(listStorageKeys(watch, BOOK_KEY_PATTERN)).toEqual([]);
+  });
+
+  it('needs a confirmation', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog']);
+
+    watch.pressButtons('menu', 'start', 'start');
+
+    expect(readWatchState(watch).watchInfo.bookIds).toEqual(['b1']);
+  });
+
+  it('tells the phone', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog']);
+    const onTransmit = (watch.communications.onTransmit = jest.fn());
+
+    confirmStorageAction(watch, 'Delete book');
+    jest.advanceTimersByTime(1_000);
+
+    expect(onTransmit.mock.calls).toMatchObject([[{ type: 'watchInfo', bookIds: [] }]]);
+  });
+
+  it('continues after a restart', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, generateChapterTexts({ chapterCount: 100, chapterLength: 1 }));
+    confirmStorageAction(watch, 'Delete book');
+    jest.advanceTimersByTime(50);
+
+    watch.restartReader();
+    jest.advanceTimersByTime(5_000);
+
+    expect(listStorageKeys(watch, BOOK_KEY_PATTERN)).toEqual([]);
+  });
+
+  it('works by touch from the open book', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog']);
+    watch.tapScreen(50, 50);
+    watch.tapScreen(50, 90);
+    range(8).forEach(() => watch.swipeScreen('up'));
+
+    watch.tapScreen(50, 50);
+    watch.tapScreen(50, 50);
+    watch.tapScreen(66, 70);
+
+    expect(watch.getTexts()).toContain('No books yet');
+  });
+});
+
+describe('removing read chapters', () => {
+  it.each([
+    ['with free space', Infinity],
+    ['in full storage', 0],
+  ])('keeps the current chapter and the later ones %s', async (_name, freeBytes) => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog\n', 'Sun\n', 'Ice\n']);
+    watch.storage.capacityBytes = watch.storage.usedBytes + freeBytes;
+    watch.pressButtons('start', 'down', 'back');
+
+    confirmStorageAction(watch, 'Remove read chapters');
+
+    expect(readWatchState(watch).bookState?.storedRanges).toEqual([[4, 12]]);
+    expect(listStorageKeys(watch, /^payload:\d+$/)).toEqual(['payload:2', 'payload:3']);
+  });
+
+  it('is not offered in the first chapter', async () => {
+    const watch = new SimulatedWatch();
+    await installBook(watch, ['Fog\n', 'Sun\n']);
+
+    watch.pressButtons('menu');
+
+    expect(watch.getTexts()).toEqual(['10:09', 'Test Book', 'Delete book']);
+  });
+});
+
+it('recovers without a leak whichever write finds the storage full', async () => {
+  const chapterTexts = ['Fog\n', 'Sun\n'];
+  for (const capacityBytes of range(7_900, 10_000, 20)) {
+    const watch = new SimulatedWatch();
+    watch.storage.capacityBytes = capacityBytes;
+    await installBook(watch, chapterTexts).catch(noop);
+
+    watch.storage.capacityBytes = Infinity;
+    await installBook(watch, chapterTexts);
+
+    expect(readFirstBook(watch)).toBe('FogSun');
+    watch.pressButtons('back');
+    confirmStorageAction(watch, 'Delete book');
+    expect(readWatchState(watch).watchInfo.freeBytes).toBe(9_000_000);
+    expect(listStorageKeys(watch, BOOK_KEY_PATTERN)).toEqual([]);
+  }
+});
+
+it('completes a transfer whichever step a crash interrupts', async () => {
+  for (const delayMs of range(0, 1_500, 25)) {
+    const watch = new SimulatedWatch();
+    setTimeout(() => watch.restartReader(), delayMs);
+
+    await installBook(watch, ['Fog\n', 'Sun\n']);
+
+    expect(readFirstBook(watch)).toBe('FogSun');
+  }
+});
+
+it('keeps every line and leaks nothing when later revisions overlap earlier ones', async () => {
+  const lines = range(100, 160).map((number) => `${number}\n`);
+  const lineRange = fc.tuple(fc.nat(59), fc.integer({ min: 1, max: 60 }));
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(lineRange, { maxLength: 6 }), async (lineRanges) => {
+      const watch = new SimulatedWatch();
+      await installBook(watch, lines);
+      for (const [index, [firstLine, lineCount]] of lineRanges.entries()) {
+        const offsets = {
+          startOffset: 4 * firstLine,
+          endOffset: 4 * Math.min(firstLine + lineCount, 60),
+        };
+        await installBook(watch, lines, {
+          book: { revision: index + 2 },
+          chapters: [{ id: 'merged', title: 'Merged', index: 0, ...offsets }],
+        });
+      }
+
+      // A page at the edge of an overlap can repeat lines.
+      const distinctLines = new Set(readFirstBook(watch).match(/\d{3}/g));
+      expect(joinVisibleText([...distinctLines])).toBe(joinVisibleText(lines));
+      watch.pressButtons('back');
+      confirmStorageAction(watch, 'Delete book');
+      expect(readWatchState(watch).watchInfo.freeBytes).toBe(9_000_000);
+    }),
+    { numRuns: 15 },
+  );
+});
