@@ -2,13 +2,13 @@ import Toybox.Lang;
 
 // One part of a validated `book` message.
 class PartHeader {
-    var chapter as Dictionary;
+    var chapter as Fields;
     var startOffset as Number;
     var endOffset as Number;
     var byteCount as Number;
     var hash as String;
 
-    function initialize(chapterFields as Dictionary, fields as Dictionary) {
+    function initialize(chapterFields as Fields, fields as Fields) {
         chapter = chapterFields;
         startOffset = fields["startOffset"] as Number;
         endOffset = fields["endOffset"] as Number;
@@ -34,7 +34,7 @@ class GroupHeader {
     var startPercent as Number = 0;
     var endPercent as Number = 100;
 
-    function initialize(message as Dictionary) {
+    function initialize(message as Fields) {
         transferId = message["transferId"] as String;
         requestId = message["requestId"] as String;
         bookId = message["bookId"] as String;
@@ -48,7 +48,7 @@ class GroupHeader {
         }
 
         var sha256 = Encoding.createSha256();
-        var chapters = message["chapters"] as Array<Dictionary>;
+        var chapters = message["chapters"] as Array<Fields>;
         for (var index = 0; index < chapters.size(); index++) {
             sha256.update(Encoding.encodeUtf8(addChapter(chapters[index])));
         }
@@ -56,7 +56,7 @@ class GroupHeader {
     }
 
     // Returns the chapter's lines of the group listing.
-    private function addChapter(chapter as Dictionary) as String {
+    private function addChapter(chapter as Fields) as String {
         var fields = [
             chapter["id"],
             chapter["startOffset"],
@@ -64,7 +64,7 @@ class GroupHeader {
             chapter["title"],
         ];
         var listing = Lang.format("$1$ $2$ $3$ $4$\n", fields);
-        var chapterParts = chapter["parts"] as Array<Dictionary>;
+        var chapterParts = chapter["parts"] as Array<Fields>;
         for (var index = 0; index < chapterParts.size(); index++) {
             var part = new PartHeader(chapter, chapterParts[index]);
             parts.add(part);

@@ -52,7 +52,7 @@ class GroupRequest {
         }
     }
 
-    function handleChunk(chunk as Dictionary) as Void {
+    function handleChunk(chunk as Fields) as Void {
         if (isSaved || chunk["seq"] != _lastSeq + 1) {
             sendAck();
             return;

@@ -18,7 +18,7 @@ class Receiver {
     private var _inactivityTimer as Timer.Timer = new Timer.Timer();
     private var _isStepScheduled as Boolean = false;
     // The phone has one message in flight, so a newer message makes a waiting one stale.
-    private var _waitingMessage as Dictionary? = null;
+    private var _waitingMessage as Fields? = null;
 
     function startReceiver() as Void {
         // Registration delivers the whole mailbox. With a step scheduled, only its last message counts.
@@ -40,7 +40,7 @@ class Receiver {
 
     function onPhoneMessage(message as Communications.PhoneAppMessage) as Void {
         var data = message.data;
-        _waitingMessage = data instanceof Lang.Dictionary ? data : {};
+        _waitingMessage = (data instanceof Lang.Dictionary ? data : {}) as Fields;
         _inactivityTimer.stop();
         _inactivityTimer.start(method(:onInactivity), INACTIVITY_TIMEOUT_MS, false);
         if (!_isStepScheduled) {
@@ -110,7 +110,7 @@ class Receiver {
         }
     }
 
-    private function handleMessage(message as Dictionary) as Void {
+    private function handleMessage(message as Fields) as Void {
         var type = message["type"];
         var requestId = Validation.isId(message["requestId"])
             ? message["requestId"] as String
@@ -133,7 +133,7 @@ class Receiver {
         outbox.sendBookStates(Library.getBookIds());
     }
 
-    private function handleHeader(message as Dictionary) as Void {
+    private function handleHeader(message as Fields) as Void {
         var header = new GroupHeader(message);
         if (!header.listingHash.equals(message["hash"])) {
             outbox.sendError(header.requestId, "hashMismatch");
@@ -144,7 +144,7 @@ class Receiver {
         settings.applyPushedPrefs(message["readingPrefs"] as Dictionary);
     }
 
-    private function handleChunk(requestId as String, chunk as Dictionary) as Void {
+    private function handleChunk(requestId as String, chunk as Fields) as Void {
         var currentRequest = request;
         if (currentRequest != null && currentRequest.header.requestId.equals(requestId)) {
             currentRequest.handleChunk(chunk);

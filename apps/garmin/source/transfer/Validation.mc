@@ -1,5 +1,8 @@
 import Toybox.Lang;
 
+// A phone message, or an object inside one.
+typedef Fields as Dictionary<String, Object?>;
+
 // Checks the fields of a phone message, so that the casts in the other files are safe.
 module Validation {
     const ID_CHARACTERS = "abcdefghijklmnopqrstuvwxyz0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ_-";
@@ -51,7 +54,7 @@ module Validation {
         );
     }
 
-    function isChunk(message as Dictionary) as Boolean {
+    function isChunk(message as Fields) as Boolean {
         return (
             isCount(message["seq"]) &&
             isCount(message["total"]) &&
@@ -59,7 +62,7 @@ module Validation {
         );
     }
 
-    function isHeader(message as Dictionary) as Boolean {
+    function isHeader(message as Fields) as Boolean {
         return (
             isId(message["transferId"]) &&
             isId(message["bookId"]) &&
@@ -72,10 +75,11 @@ module Validation {
         );
     }
 
-    function isReadingPrefs(prefs as Object?) as Boolean {
-        if (!(prefs instanceof Lang.Dictionary)) {
+    function isReadingPrefs(value as Object?) as Boolean {
+        if (!(value instanceof Lang.Dictionary)) {
             return false;
         }
+        var prefs = value as Fields;
         var theme = prefs["theme"];
         return (
             theme instanceof Lang.String &&
@@ -104,7 +108,7 @@ module Validation {
         }
         var maxPartCount = MAX_PART_COUNT;
         for (var index = 0; index < chapters.size(); index++) {
-            var chapter = chapters[index] as Dictionary;
+            var chapter = chapters[index] as Fields;
             if (!hasRangeWithin(chapter, 0, charCount) || !isChapter(chapter, maxPartCount)) {
                 return false;
             }
@@ -113,7 +117,7 @@ module Validation {
         return true;
     }
 
-    function isChapter(chapter as Dictionary, maxPartCount as Number) as Boolean {
+    function isChapter(chapter as Fields, maxPartCount as Number) as Boolean {
         var parts = chapter["parts"];
         return (
             isText(chapter["id"], 1, MAX_ID_LENGTH) &&
@@ -127,7 +131,7 @@ module Validation {
 
     function isPartList(parts as Array, minOffset as Number, maxOffset as Number) as Boolean {
         for (var index = 0; index < parts.size(); index++) {
-            var part = parts[index] as Dictionary;
+            var part = parts[index] as Fields;
             var isPart =
                 hasRangeWithin(part, minOffset, maxOffset) &&
                 isInRange(part["len"], 1, MAX_PART_BYTES) &&
@@ -139,7 +143,7 @@ module Validation {
         return true;
     }
 
-    function hasRangeWithin(value as Object?, minOffset as Number, maxOffset as Number) as Boolean {
+    function hasRangeWithin(value as Fields, minOffset as Number, maxOffset as Number) as Boolean {
         return (
             value instanceof Lang.Dictionary &&
             isInRange(value["startOffset"], minOffset, maxOffset - 1) &&
