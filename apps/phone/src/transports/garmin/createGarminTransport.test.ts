@@ -115,3 +115,13 @@ describe('a delivery', () => {
     await expect(result).resolves.toBeUndefined();
   });
 });
+
+it('requests the fonts of a watch without a transfer', async () => {
+  const { transport, listener } = startTransport();
+
+  await runUntilSettled(transport.requestWatchInfo(FAKE_GARMIN_DEVICE_ID));
+
+  expect(listener.onWatchInfo.mock.calls).toMatchObject([
+    [FAKE_GARMIN_DEVICE_ID, { fonts: { scripts: ['latin', 'cyrillic', 'greek'] } }],
+  ]);
+});

@@ -1,4 +1,10 @@
-import { parseWatchMessage, sendGroups, TransferError } from '@reader/protocol';
+import {
+  DEFAULT_CHUNK_SIZE_BYTES,
+  type Delivery,
+  parseWatchMessage,
+  sendGroups,
+  TransferError,
+} from '@reader/protocol';
 import { noop, withTimeout } from 'es-toolkit';
 import type { OpenReaderResult } from '../../services/FitnessTransport';
 import type { PhoneServices } from '../../services/PhoneServices';
@@ -21,6 +27,19 @@ function forwardMessage(listener: TransportListener, deviceId: string, data: unk
   if (message?.type === 'saved') listener.onSaved(deviceId, message).catch(console.warn);
 }
 
+/** A delivery without groups ends after the exchange of `hello` and `watchInfo`. */
+function createEmptyDelivery(signal: AbortSignal): Delivery {
+  return {
+    transferId: '',
+    signal,
+    async *readGroups() {},
+    getChunkSizeBytes: () => DEFAULT_CHUNK_SIZE_BYTES.fitness,
+    onWaitingForReader: noop,
+    onStart: noop,
+    onProgress: noop,
+  };
+}
+
 export function createGarminTransport({
   fitnessTransport,
 }: Pick<PhoneServices, 'fitnessTransport'>): GarminTransport {
@@ -39,6 +58,12 @@ export function createGarminTransport({
       .catch(() => 'requested' as const);
     setReaderInstalled(deviceId, result !== 'notInstalled');
     return result;
+  }
+
+  async function deliverGroups(deviceId: string, delivery: Delivery): Promise<void> {
+    const link = createGarminLink(fitnessTransport, deviceId, state);
+    await waitForReader(() => openReader(deviceId), link, delivery);
+    await sendGroups(link, delivery);
   }
 
   return {
@@ -71,11 +96,10 @@ export function createGarminTransport({
       Math.ceil(payloadBytes / chunkSizeBytes) * SECONDS_PER_CHUNK +
       payloadBytes / BYTES_PER_SECOND,
 
-    async deliverGroups(deviceId, delivery) {
-      const link = createGarminLink(fitnessTransport, deviceId, state);
-      await waitForReader(() => openReader(deviceId), link, delivery);
-      await sendGroups(link, delivery);
-    },
+    deliverGroups,
+
+    requestWatchInfo: (deviceId, signal = new AbortController().signal) =>
+      deliverGroups(deviceId, createEmptyDelivery(signal)),
 
     async cancelDelivery(deviceId, transferId) {
       // The send may never settle, and the reader has an inactivity timeout for a lost `cancel`.

@@ -12,3 +12,7 @@ it.each([
 it('accepts Chinese for a watch with Han fonts', () => {
   expect(findMissingScripts('春雨', { scripts: ['latin', 'han'] })).toEqual([]);
 });
+
+it('ignores one foreign word in a long text', () => {
+  expect(findMissingScripts(`${'Rain fell. '.repeat(50)}春雨`, { scripts: ['latin'] })).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import type { GarminFonts, Script } from '@reader/protocol';
+import { countBy, uniq } from 'es-toolkit';
 
 /** `other` stands for the scripts that no Garmin font covers, such as Devanagari. */
 export type MissingScript = Script | 'other';
@@ -15,6 +16,8 @@ const SCRIPT_PATTERNS: [Script, RegExp][] = [
   ['hebrew', /\p{Script=Hebrew}/u],
 ];
 const NON_ASCII_LETTERS = /[^\P{Letter}A-Za-z]/gu;
+/** A few quoted foreign words do not make a book unreadable. */
+const MIN_SCRIPT_FRACTION = 0.01;
 
 function getScript(letter: string): MissingScript {
   return SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(letter))?.[0] ?? 'other';
@@ -25,8 +28,11 @@ export function findMissingScripts(
   text: string,
   fonts: Pick<GarminFonts, 'scripts'>,
 ): MissingScript[] {
-  const letters = new Set(text.match(NON_ASCII_LETTERS));
-  const scripts = new Set(Array.from(letters, getScript));
-  for (const coveredScript of fonts.scripts) scripts.delete(coveredScript);
-  return Array.from(scripts);
+  const letterScripts = (text.match(NON_ASCII_LETTERS) ?? []).map(getScript);
+  const letterCounts = countBy(letterScripts, (script) => script);
+  const coveredScripts = new Set<MissingScript>(fonts.scripts);
+  return uniq(letterScripts).filter(
+    (script) =>
+      !coveredScripts.has(script) && letterCounts[script] >= text.length * MIN_SCRIPT_FRACTION,
+  );
 }
