@@ -5,7 +5,7 @@ test.use({ locale: 'zh-CN' });
 
 test('Sending in Chinese', async ({ flow, simulator }) => {
   await flow.openPicker(createChineseNovel(100));
-  await flow.captureScreen('zh-picker', '只发接下来 5 章');
+  await flow.captureScreen('zh-picker', '只选接下来 5 章');
   await simulator.setCondition('Garmin', 'Slow link', true);
   await flow.pressButton('发送到 Forerunner 265');
   await flow.captureScreen('zh-transfer-sending', '正在发送第 2 章');

@@ -1,5 +1,15 @@
 import { createChineseNovel, createNovel } from '../support/sending/bookFiles';
+import { editStoredRows } from '../support/sending/editStoredRows';
 import { test } from '../support/sending/sendFlowTest';
+
+const WATCH_INFO = {
+  type: 'watchInfo',
+  protocolVersion: 1,
+  deviceId: 'watch',
+  stateVersion: 0,
+  screen: { shape: 'round', width: 227, height: 227 },
+  bookIds: [],
+};
 
 test('Watch Picker with paired watches', async ({ flow, simulator }) => {
   await flow.openPicker();
@@ -29,7 +39,7 @@ test('Watch Picker with nothing paired', async ({ flow }) => {
 
 test('Watch Picker with a long selection for a Garmin', async ({ flow, simulator }) => {
   await flow.openPicker(createNovel({ chapterCount: 135 }));
-  await flow.captureScreen('picker-long-selection', 'Only the next 5');
+  await flow.captureScreen('picker-long-selection', 'only the next 5 chapters');
   await simulator.setCondition('Phone', 'Storage full', true);
   await flow.sendTo('Apple Watch');
   await flow.captureScreen('picker-send-failed', 'Sending didn’t start');
@@ -38,9 +48,25 @@ test('Watch Picker with a long selection for a Garmin', async ({ flow, simulator
 test('Watch Picker with Chinese text for a Garmin', async ({ flow }) => {
   await flow.openPicker(createChineseNovel(2));
   await flow.captureScreen('picker-fonts-unknown', 'Many Garmin watches');
-  await flow.sendTo('Forerunner 265');
-  await flow.pressButton('Done');
-  await flow.selectOption('All');
-  await flow.pressSendChapters();
+  await flow.pressButton('Check watch');
   await flow.captureScreen('picker-font-missing', 'Send anyway');
+});
+
+test('Watch Picker with little space on the watch', async ({ flow, simulator, page }) => {
+  await flow.openPicker();
+  await flow.pressButton('Close sheet');
+  await simulator.setCondition('Wear OS', 'In range', false);
+
+  async function reportFreeSpace(freeBytes: number) {
+    const info = { ...WATCH_INFO, freeBytes };
+    await editStoredRows(page, 'watches', { info, infoReceivedAt: new Date().toISOString() });
+    await flow.pressSendChapters();
+    await flow.selectOption('Pixel Watch 3');
+  }
+
+  await reportFreeSpace(6_000);
+  await flow.captureScreen('picker-partly-fits', 'Send the 3 chapters that fit');
+  await flow.pressButton('Close sheet');
+  await reportFreeSpace(0);
+  await flow.captureScreen('picker-watch-full', 'This watch is full');
 });

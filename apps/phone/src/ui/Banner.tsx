@@ -8,6 +8,8 @@ import { MIN_TARGET_SIZE, radii, spacing, useColors } from './tokens';
 import { type Tone, TONE_COLORS } from './tones';
 import { Touchable } from './Touchable';
 
+const LINE_HEIGHT = 20;
+
 interface BannerProps {
   message: string;
   icon?: LucideIcon;
@@ -15,7 +17,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** A message in place, with at most one action. */
+/** A message in place, with at most one action. The action moves below a message that is long. */
 export function Banner({
   message,
   icon = TriangleAlert,
@@ -25,37 +27,43 @@ export function Banner({
   const { container, content } = TONE_COLORS[tone];
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: useColors()[container] }]}>
-      <Icon icon={icon} size={20} color={content} />
-      <AppText role="alert" color={content} style={[styles.text, styles.message]}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={content} style={styles.text}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.column}>
+        <Icon icon={icon} size={LINE_HEIGHT} color={content} />
+      </View>
+      <View style={[styles.column, styles.body]}>
+        <AppText role="alert" color={content} style={[styles.text, styles.message]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" color={content} style={styles.text}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
 
+/** Extends one line of text to the minimum target size. */
+const targetPadding = (MIN_TARGET_SIZE - LINE_HEIGHT) / 2;
+
 const styles = StyleSheet.create({
   banner: {
-    minHeight: 52,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     borderRadius: radii.group,
     paddingHorizontal: spacing.lg,
   },
-  text: { fontSize: 15, lineHeight: 20 },
-  message: { flex: 1, paddingVertical: spacing.md },
+  column: { paddingVertical: targetPadding },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  text: { fontSize: 15, lineHeight: LINE_HEIGHT },
+  message: { flexGrow: 1, flexShrink: 1 },
   action: {
-    minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    maxWidth: '42%',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: targetPadding,
+    marginVertical: -targetPadding,
   },
 });

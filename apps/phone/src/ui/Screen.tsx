@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollBody } from './ScrollBody';
 import { spacing, useColors } from './tokens';
 
 /** The root of a screen. It keeps its content below the status bar and above the keyboard. */
@@ -15,15 +16,16 @@ export function Screen({ children }: PropsWithChildren): ReactNode {
 }
 
 /** The scrolling body of a screen, with the gutter and a gap between its sections. */
-export function ScreenContent({ children }: PropsWithChildren): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+export function ScreenContent({
+  hasFooter,
+  children,
+}: PropsWithChildren<{ hasFooter?: boolean }>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = hasFooter ? spacing.sm : bottom + spacing.xl;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
+    <ScrollBody hasFooter={hasFooter} contentContainerStyle={[styles.content, { paddingBottom }]}>
       {children}
-    </ScrollView>
+    </ScrollBody>
   );
 }
 

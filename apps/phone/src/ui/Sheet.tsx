@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { AppText } from './AppText';
 import { ScreenFooter } from './Screen';
+import { ScrollBody } from './ScrollBody';
 import { spacing, useColors } from './tokens';
 
 const MAX_HEIGHT_FRACTION = 0.88;
@@ -29,14 +30,15 @@ export function Sheet({ title, subtitle, children, footer }: SheetProps): ReactN
           </AppText>
           {subtitle !== undefined && <AppText color="secondaryText">{subtitle}</AppText>}
         </View>
-        <ScrollView
+        <ScrollBody
+          hasFooter
           nestedScrollEnabled
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </ScrollBody>
         <ScreenFooter>{footer}</ScreenFooter>
       </View>
     </Container>

@@ -42,7 +42,7 @@ function PlanChooser(): ReactNode {
           onPress={flow.restorePurchases}
         />
       </ScreenHeader>
-      <ScreenContent>
+      <ScreenContent hasFooter>
         <PaywallIntro />
         <PlanOptions
           offers={offers}

@@ -12,13 +12,18 @@ export const picker: ChineseCatalog<typeof englishCatalog> = {
   searching: '正在查找你的手表…',
   noWatch: '还没有配对的手表。你用的是哪一种？',
   longSend: 'Garmin 手表接收较慢，每次只发几章会更快。',
-  selectNext_other: '只发接下来 {{count}} 章',
+  selectNext_other: '只选接下来 {{count}} 章',
   partlyFits:
     '所选的 {{chapterCount, number}} 章中，这块手表只放得下 {{fittingCount, number}} 章。',
   watchFull: '手表空间已满。请在手表的阅读器中删除一本书。',
   checkAgain: '重新检查',
   missingFont: '这块手表没有{{script}}的字体，文字会显示为方框。更改手表的语言可能会解决。',
   unknownFont: '许多 Garmin 手表会把{{script}}显示为方框。请确认手表的语言与这本书一致。',
+  fontCheck: {
+    idle: '检查手表',
+    waiting: '请在手表上打开阅读器…',
+    failed: '没有回应，重新检查',
+  },
   scripts: {
     latin: '拉丁字母',
     cyrillic: '西里尔字母',
@@ -32,6 +37,7 @@ export const picker: ChineseCatalog<typeof englishCatalog> = {
     other: '书中部分文字',
   },
   settingsSummary_other: '分块 {{chunkSize}} · 每批 {{count}} 章',
+  settingsHint: '数值越大越快，越小越稳定',
   refusals: {
     failed: '未能开始发送。请确认手机还有可用空间，然后重试。',
     storageFull: '手表的空间刚刚变得不足。请在阅读器中删除一本书，或少发几章。',

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,7 @@ import { MIN_TARGET_SIZE, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { WatchTransferSettings } from '../../watches/WatchTransferSettings';
 
-/** One line with the watch's transfer settings, which a press turns into their steppers. */
+/** One line with the watch's transfer settings, which expands to their steppers. */
 export function InlineTransferSettings({ watch }: { watch: Watch }): ReactNode {
   const { t } = useTranslation('picker');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -22,16 +23,17 @@ export function InlineTransferSettings({ watch }: { watch: Watch }): ReactNode {
   return (
     <>
       <Separator />
-      {isExpanded ? (
-        <WatchTransferSettings watch={watch} />
-      ) : (
-        <Touchable aria-expanded={false} onPress={() => setIsExpanded(true)} style={styles.row}>
-          <AppText variant="caption" color="secondaryText" style={styles.summary}>
-            {summary}
-          </AppText>
-          <Icon icon={ChevronDown} size={18} color="secondaryText" />
-        </Touchable>
-      )}
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.row}
+      >
+        <AppText variant="caption" color="secondaryText" style={styles.summary}>
+          {isExpanded ? t('settingsHint') : summary}
+        </AppText>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="secondaryText" />
+      </Touchable>
+      {isExpanded && <WatchTransferSettings watch={watch} />}
     </>
   );
 }

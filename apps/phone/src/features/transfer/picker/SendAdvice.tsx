@@ -1,31 +1,25 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Watch } from '../../../storage/rows/watch';
 import { Banner } from '../../../ui/Banner';
 import type { SendCheck } from './checkSend';
+import { FontWarning } from './FontWarning';
 
 interface SendAdviceProps {
   check: SendCheck;
-  areFontsKnown: boolean;
+  watch: Watch;
   onSelectChapters: (chapterIds: string[]) => void;
   onCheckAgain: () => void;
 }
 
 export function SendAdvice(props: SendAdviceProps): ReactNode {
-  const { check, areFontsKnown, onSelectChapters, onCheckAgain } = props;
+  const { check, watch, onSelectChapters, onCheckAgain } = props;
   const { chapterCount, missingScript, nextChapterIds, fittingChapterCount: fittingCount } = check;
   const { t } = useTranslation('picker');
   return (
     <>
-      {missingScript && (
-        <Banner
-          icon={Languages}
-          message={t(areFontsKnown ? 'missingFont' : 'unknownFont', {
-            script: t(`scripts.${missingScript}`),
-          })}
-        />
-      )}
+      {missingScript && <FontWarning key={watch.id} watch={watch} script={missingScript} />}
       {fittingCount === 0 && (
         <Banner
           message={t('watchFull')}

@@ -49,7 +49,7 @@ function WatchPicker({ selection }: { selection: SendSelection }): ReactNode {
       {watch && check.value && (
         <SendAdvice
           check={check.value}
-          areFontsKnown={watch.info !== null}
+          watch={watch}
           onSelectChapters={setChapterIds}
           onCheckAgain={check.reload}
         />

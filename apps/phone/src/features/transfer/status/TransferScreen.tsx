@@ -22,13 +22,13 @@ function TransferStatus({ details }: { details: TransferDetails }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={watch.name} dismissKind="minimize" />
-      <ScreenContent>
+      <ScreenContent hasFooter>
         <TransferHero details={details} />
         {(state === 'queued' || state === 'failed') && (
           <TransportIssueBanners families={[watch.family]} />
         )}
         {/* A retry after a chapter edit changes `contentHash`, and the key loads the new list. */}
-        <ChapterWindow key={contentHash} details={details} maxRowCount={hasSettings ? 3 : 6} />
+        <ChapterWindow key={contentHash} details={details} maxRowCount={hasSettings ? 4 : 6} />
         {hasSettings && (
           <Group title={t('settingsTitle')}>
             <WatchTransferSettings watch={watch} />

@@ -37,7 +37,7 @@ export function PairingScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
-      <ScreenContent>
+      <ScreenContent hasFooter>
         <PairingHero state={state} />
         {state.step === 'scanning' && (
           <>

@@ -24,7 +24,7 @@ function SetupGuide({ family }: { family: WatchFamily }): ReactNode {
   const watches = useWatchEntries().filter((watch) => watch.family === family);
   return (
     <>
-      <ScreenContent>
+      <ScreenContent hasFooter>
         <TransportIssueBanners families={[family]} />
         {watches.length > 0 && (
           <Group>
