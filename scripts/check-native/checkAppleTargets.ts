@@ -16,7 +16,7 @@ function getTarget(project: XcodeProject, name: string): PBXNativeTarget {
 }
 
 function listFileNames(phase: BuildPhase): string[] {
-  return phase.props.files.map((file) => basename(file.props.fileRef?.props.path ?? ''));
+  return phase.props.files.map((file) => basename(file.props.fileRef.props.path ?? ''));
 }
 
 function assertEntries(actual: object, expected: Record<string, unknown>): void {

@@ -12,7 +12,6 @@ const WIDGET_TARGET_NAME = 'ExpoWidgetsTarget';
 /** The members in use of the project of the `xcode` package, which has no type declarations. */
 interface XcodeProject {
   findTargetKey(targetName: string): string;
-  buildPhase(name: string, targetUuid: string): string | undefined;
   addBuildPhase(filePaths: string[], type: string, name: string, targetUuid: string): void;
 }
 
@@ -54,9 +53,7 @@ const withPrivacyManifestInWidget: ConfigPlugin = (config) =>
   withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults as XcodeProject;
     const targetUuid = project.findTargetKey(WIDGET_TARGET_NAME);
-    if (!project.buildPhase('Resources', targetUuid)) {
-      project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
-    }
+    project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
     const projectName = IOSConfig.XcodeUtils.getProjectName(modConfig.modRequest.projectRoot);
     IOSConfig.XcodeUtils.addResourceFileToGroup({
       project,

@@ -61,6 +61,16 @@ it.each([
   expect(mockActivity.end).toHaveBeenCalledWith(policy, createActivityProps(finalNotice));
 });
 
+it('removes the failure from the lock screen on Retry', async () => {
+  const notifier = createLiveActivityNotifier();
+  await notifier.showNotice(createNotice());
+  await notifier.endNotice(createNotice({ state: 'failed' }));
+
+  await notifier.showNotice(createNotice({ state: 'queued' }));
+
+  expect(mockActivity.end).toHaveBeenLastCalledWith('immediate');
+});
+
 it('ends the activities of an earlier process', async () => {
   await createLiveActivityNotifier().endOrphanedNotices();
 

@@ -14,7 +14,7 @@ function getStaleDate(): Date {
   return new Date(Date.now() + STALE_DELAY_MS);
 }
 
-/** A failure stays on the lock screen until the user or the system removes it. */
+/** A failure stays on the lock screen until Retry, or until the user or the system removes it. */
 function getDismissalPolicy({ state }: TransferNotice): LiveActivityDismissalPolicy {
   if (state === 'saved') return { after: new Date(Date.now() + SAVED_DISMISSAL_DELAY_MS) };
   return state === 'failed' ? 'default' : 'immediate';
@@ -24,6 +24,7 @@ export function createLiveActivityNotifier(): TransferNotifier {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Android must not load SwiftUI views.
   const { transferActivity } = require('./transferActivity') as typeof ActivityModule;
   const activities = new Map<string, LiveActivity<ActivityProps>>();
+  const failedActivities = new Map<string, LiveActivity<ActivityProps>>();
 
   return {
     async showNotice(notice) {
@@ -36,13 +37,17 @@ export function createLiveActivityNotifier(): TransferNotifier {
         // ActivityKit starts an activity only in the foreground.
         const url = createURL(`transfers/${transferId}`);
         activities.set(transferId, transferActivity.start(props, url, getStaleDate()));
+        await failedActivities.get(transferId)?.end('immediate');
+        failedActivities.delete(transferId);
       }
     },
 
     async endNotice(notice) {
       const activity = activities.get(notice.transferId);
+      if (!activity) return;
       activities.delete(notice.transferId);
-      await activity?.end(getDismissalPolicy(notice), createActivityProps(notice));
+      if (notice.state === 'failed') failedActivities.set(notice.transferId, activity);
+      await activity.end(getDismissalPolicy(notice), createActivityProps(notice));
     },
 
     async endOrphanedNotices() {
