@@ -50,8 +50,8 @@ export class ImportQueue {
   }
 
   cancelPendingJobs(): void {
-    for (const { id } of this.state.getState().jobs.filter(isJobPending)) {
-      this.updateJob(id, { state: { status: 'cancelled' } });
+    for (const { id, state } of this.state.getState().jobs) {
+      if (state.status === 'waiting') this.updateJob(id, { state: { status: 'cancelled' } });
     }
     this.abortController?.abort();
   }

@@ -55,7 +55,8 @@ async function storeDocument(
   { signal, onProgress }: ImportOptions,
 ): Promise<ImportOutcome> {
   checkBookFile(sourceDocument);
-  const bytes = await sourceDocument.readBytes().catch(() => null);
+  const bytes = await readUntilAborted(sourceDocument, signal);
+  if (signal.aborted) return { status: 'cancelled' };
   if (!bytes) return { status: 'failed', failure: 'unreadable' };
 
   const hash = await cryptoProvider.hashSha256(bytes);
@@ -78,6 +79,17 @@ async function storeDocument(
   // `Database.saveState` reports a failed deletion.
   if (replacedBook) await bookRepository.deleteBook(replacedBook.id).catch(noop);
   return { status: 'imported', bookId: book.id };
+}
+
+/** Resolves with null after a failure or an abort. A cloud provider's read can stall. */
+function readUntilAborted(
+  sourceDocument: SourceDocument,
+  signal: AbortSignal,
+): Promise<Uint8Array | null> {
+  return new Promise((resolve) => {
+    signal.addEventListener('abort', () => resolve(null));
+    sourceDocument.readBytes().then(resolve, () => resolve(null));
+  });
 }
 
 function convertErrorToOutcome(error: unknown): ImportOutcome {

@@ -1,4 +1,4 @@
-import { keyBy, sortBy } from 'es-toolkit';
+import { groupBy, orderBy } from 'es-toolkit';
 import { isUnfinished, type Transfer } from '../../../storage/rows/transfer';
 import type { Watch } from '../../../storage/rows/watch';
 import type { WatchCopy } from '../../../storage/rows/watchCopy';
@@ -19,25 +19,27 @@ export interface WatchSummary {
   transfers: TransferSummary[];
 }
 
+type TransferRow = Pick<Transfer, 'id' | 'watchId' | 'bookId' | 'state' | 'startedAt'>;
+type CopyRow = Pick<WatchCopy, 'id' | 'watchId' | 'bookId' | 'savedChapterCount' | 'isOutdated'>;
+
 interface WatchTables {
   watches: readonly Pick<Watch, 'id' | 'name'>[];
-  copies: readonly WatchCopy[];
-  transfers: readonly Transfer[];
+  copies: readonly CopyRow[];
+  transfers: readonly TransferRow[];
 }
 
 export const EMPTY_WATCH_SUMMARY: WatchSummary = { copies: [], transfers: [] };
 
-function getPairKey({ bookId, watchId }: WatchCopy | Transfer): string {
-  return `${bookId}/${watchId}`;
+/** Returns one transfer for each book: its oldest unfinished one, or else its latest. */
+function selectCurrentTransfers(transfers: readonly TransferRow[]): TransferRow[] {
+  const latestFirst = orderBy(transfers, ['startedAt'], ['desc']);
+  return Object.values(groupBy(latestFirst, ({ bookId }) => bookId)).flatMap(
+    (bookTransfers) => bookTransfers.findLast(isUnfinished) ?? bookTransfers.slice(0, 1),
+  );
 }
 
-/** Keyed by book id. Only the latest transfer to a watch counts; while it runs, it hides the copy. */
-export function summarizeWatches({
-  watches,
-  copies,
-  transfers,
-}: WatchTables): Map<string, WatchSummary> {
-  const latestTransfers = keyBy(sortBy(transfers, ['startedAt']), getPairKey);
+/** Keyed by book id. An unfinished transfer hides the copy that it is changing. */
+export function summarizeWatches(tables: WatchTables): Map<string, WatchSummary> {
   const summaries = new Map<string, WatchSummary>();
 
   function getSummary(bookId: string): WatchSummary {
@@ -46,15 +48,17 @@ export function summarizeWatches({
     return summary;
   }
 
-  for (const { id: watchId, name: watchName } of watches) {
-    for (const copy of copies.filter((row) => row.watchId === watchId)) {
-      const { id, bookId, savedChapterCount, isOutdated } = copy;
-      const transfer = latestTransfers[getPairKey(copy)];
-      if (transfer && isUnfinished(transfer)) continue;
+  for (const { id: watchId, name: watchName } of tables.watches) {
+    const copies = tables.copies.filter((row) => row.watchId === watchId);
+    const transfers = selectCurrentTransfers(
+      tables.transfers.filter((row) => row.watchId === watchId),
+    );
+    const changingBookIds = transfers.filter(isUnfinished).map(({ bookId }) => bookId);
+    for (const { id, bookId, savedChapterCount, isOutdated } of copies) {
+      if (changingBookIds.includes(bookId) || (savedChapterCount === 0 && !isOutdated)) continue;
       getSummary(bookId).copies.push({ id, savedChapterCount, isOutdated, watchName });
     }
-    const watchTransfers = Object.values(latestTransfers).filter((row) => row.watchId === watchId);
-    for (const { id, bookId, state } of watchTransfers) {
+    for (const { id, bookId, state } of transfers) {
       if (state === 'saved' || state === 'cancelled') continue;
       getSummary(bookId).transfers.push({ id, state, watchName });
     }

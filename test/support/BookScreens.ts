@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import type { createFile } from './bookFiles';
+import { capturePhoneScreen } from './capturePhoneScreen';
+import { type Simulator, test as simulatorTest } from './simulatorTest';
+
+type BookFile = ReturnType<typeof createFile>;
+
+/** The steps that the browser tests of the book screens share. They work in both languages. */
+export class BookScreens {
+  constructor(private readonly simulator: Simulator) {}
+
+  getButton(name: string | RegExp) {
+    return this.simulator.phone.getByRole('button', { name, exact: true });
+  }
+
+  getRadio(name: string | RegExp) {
+    return this.simulator.phone.getByRole('radio', { name, exact: true });
+  }
+
+  getTextBox(name: string) {
+    return this.simulator.phone.getByRole('textbox', { name, exact: true });
+  }
+
+  async expectText(text: string | RegExp) {
+    await expect(
+      this.simulator.phone.getByText(text).filter({ visible: true }).first(),
+    ).toBeVisible();
+  }
+
+  pickBooks(files: BookFile[]) {
+    return this.simulator.pickFiles(this.getButton(/Import books|导入图书/), files);
+  }
+
+  /** Starts in the Library and ends in Book Detail. */
+  async importBook(file: BookFile) {
+    await this.pickBooks([file]);
+    await expect(this.getButton(/Edit chapters|编辑章节/)).toBeVisible({ timeout: 90_000 });
+  }
+
+  goBack() {
+    return this.getButton(/^(Back|返回)$/).click();
+  }
+
+  closeSheet() {
+    return this.getButton('Close sheet').click({ position: { x: 100, y: 4 } });
+  }
+
+  async swipeBookLeft(title: RegExp) {
+    const { mouse } = this.simulator.page;
+    const box = await this.getButton(title).last().boundingBox();
+    if (!box) throw new Error(`No row matches title ${String(title)}`);
+    await mouse.move(box.x + box.width - 40, box.y + 40);
+    await mouse.down();
+    await mouse.move(box.x + box.width - 200, box.y + 40, { steps: 8 });
+    await mouse.up();
+  }
+
+  captureScreen(name: string) {
+    return capturePhoneScreen(this.simulator, name);
+  }
+}
+
+export const test = simulatorTest.extend<{ books: BookScreens }>({
+  async books({ simulator }, runTest) {
+    await simulator.openPage();
+    await runTest(new BookScreens(simulator));
+  },
+});
