@@ -56,7 +56,7 @@ export async function renderBookScreens(options?: Parameters<typeof renderPhoneA
       const chapter = (await bookRepository.loadChapters(bookId))[chapterIndex];
       const { receiver } = app.watches.fitness;
       await receiver.library.saveReadingOffset(bookId, (chapter?.startOffset ?? 0) + 1);
-      await receiver.reportBookState(bookId);
+      receiver.reportBookState(bookId);
       await advanceTime(STEP_DURATION_MS);
     },
   };
