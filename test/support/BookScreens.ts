@@ -37,6 +37,48 @@ export class BookScreens {
     await expect(this.getButton(/Edit chapters|编辑章节/)).toBeVisible({ timeout: 90_000 });
   }
 
+  /** Starts and ends in the Library. */
+  async importBooks(files: BookFile[]) {
+    await this.pickBooks(files);
+    await this.getButton('Done').click();
+  }
+
+  async grantLifetimePlan() {
+    await this.simulator.page.evaluate(() => {
+      const ownedPlans = [{ plan: 'lifetime', expiresAt: null }];
+      localStorage.setItem('store', JSON.stringify({ ownedPlans }));
+    });
+    await this.simulator.openPage();
+  }
+
+  async startTransfer(watchName: string) {
+    await this.getButton(/^Send \d+ chapters$/).click();
+    await this.getRadio(new RegExp(watchName)).click();
+    await this.getButton(`Send to ${watchName}`).click();
+  }
+
+  /** Starts and ends in Book Detail. */
+  async sendToWatch(watchName: string) {
+    await this.startTransfer(watchName);
+    await this.getButton('Done').click();
+  }
+
+  /** Turns some pages and closes the book, which reports the position to the phone. */
+  async readOnGarmin(title: string) {
+    const watch = this.simulator.getScreen('Garmin');
+    await watch.getByRole('button', { name: title }).first().click();
+    await watch.getByRole('button', { name: 'Got it' }).click();
+    for (let turnCount = 0; turnCount < 16; turnCount++) {
+      await watch.getByRole('button', { name: 'Next page' }).click();
+    }
+    await this.simulator.page.keyboard.press('Escape');
+    await this.expectText('Reading now');
+  }
+
+  scrollToTop() {
+    return this.getButton(/^Rename /).evaluate((title) => title.scrollIntoView({ block: 'end' }));
+  }
+
   goBack() {
     return this.getButton(/^(Back|返回)$/).click();
   }

@@ -36,14 +36,14 @@ export function ChipGroup({ label, children }: PropsWithChildren<{ label: string
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: spacing.sm - 2, paddingLeft: spacing.gutter },
+  group: { flexDirection: 'row', gap: spacing.sm - 2, paddingHorizontal: spacing.gutter },
   target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    paddingHorizontal: spacing.md + 2,
+    paddingHorizontal: spacing.md + 1,
   },
   label: { fontSize: 14, fontWeight: '500' },
 });

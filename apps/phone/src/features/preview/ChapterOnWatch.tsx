@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSingleton } from '../../storage/databaseHooks';
-import { AppText } from '../../ui/AppText';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { spacing } from '../../ui/tokens';
 import { useRuntime } from '../shell/RuntimeContext';
+import { TypicalScreenNote } from './TypicalScreenNote';
 import { usePreviewWatches } from './usePreviewWatches';
 import { WatchPages } from './WatchPages';
 
@@ -45,16 +45,11 @@ export function ChapterOnWatch({ bookId, chapter }: ChapterOnWatchProps): ReactN
         watch={watch}
         prefs={readingPrefs}
       />
-      {!watch.watchInfo && (
-        <AppText variant="caption" color="secondaryText" isCentered style={styles.note}>
-          {t('typicalScreen')}
-        </AppText>
-      )}
+      {!watch.watchInfo && <TypicalScreenNote watchId={watch.id} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm },
-  note: { paddingHorizontal: spacing.gutter },
 });

@@ -2,33 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { Screen, ScreenFooter } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Separator } from '../../ui/Separator';
-import { spacing } from '../../ui/tokens';
 import { ChapterPager } from '../chapters/text/ChapterPager';
-import type { Passage } from '../chapters/text/passages';
 import { PassageViewer } from '../chapters/text/PassageViewer';
 import { type ChaptersProps, withRouteChapters } from '../chapters/withRouteChapters';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { ChapterOnWatch } from './ChapterOnWatch';
+import { PassageText } from './PassageText';
 
 const PREVIEW_MODES = ['text', 'watch'] as const;
-
-function renderPassage({ text }: Passage): ReactNode {
-  return (
-    <>
-      <ScrollView contentContainerStyle={styles.passage}>
-        <AppText variant="bookText">{text.trimEnd()}</AppText>
-      </ScrollView>
-      <Separator />
-    </>
-  );
-}
 
 function ChapterPreview({ book, chapters }: ChaptersProps): ReactNode {
   const { t } = useTranslation('preview');
@@ -60,7 +45,7 @@ function ChapterPreview({ book, chapters }: ChaptersProps): ReactNode {
           key={chapter.id}
           bookId={book.id}
           chapter={chapter}
-          renderPassage={renderPassage}
+          renderPassage={({ text }) => <PassageText text={text} title={chapter.title} />}
         />
       ) : (
         <ChapterOnWatch bookId={book.id} chapter={chapter} />
@@ -78,7 +63,3 @@ function ChapterPreview({ book, chapters }: ChaptersProps): ReactNode {
 }
 
 export const ChapterPreviewScreen = withRouteChapters(ChapterPreview);
-
-const styles = StyleSheet.create({
-  passage: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
-});

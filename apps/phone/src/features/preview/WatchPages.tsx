@@ -6,7 +6,7 @@ import {
 } from '@reader/protocol';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Pager } from '../../ui/Pager';
 import { spacing } from '../../ui/tokens';
@@ -46,8 +46,9 @@ export function WatchPages({ bookId, chapter, watch, prefs }: WatchPagesProps): 
   const page = pageState.value;
   if (!page) return <BookReadState {...pageState} />;
 
+  const hasNextPage = page.endOffset < chapter.endOffset;
   const showNextPage = (): void => {
-    if (!pageState.isLoading) setPreviousPages([...previousPages, page]);
+    if (hasNextPage && !pageState.isLoading) setPreviousPages([...previousPages, page]);
   };
   return (
     <View style={styles.container}>
@@ -55,7 +56,12 @@ export function WatchPages({ bookId, chapter, watch, prefs }: WatchPagesProps): 
         onLayout={({ nativeEvent }) => setWatchSize(nativeEvent.layout.height)}
         style={styles.watch}
       >
-        <View style={StyleSheet.absoluteFill}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={showNextPage}
+          style={StyleSheet.absoluteFill}
+        >
           <WatchPreview
             family={watch.family}
             watchInfo={watch.watchInfo}
@@ -64,13 +70,13 @@ export function WatchPages({ bookId, chapter, watch, prefs }: WatchPagesProps): 
             size={watchSize}
             chapterFraction={(page.endOffset - chapter.startOffset) / getRangeLength(chapter)}
           />
-        </View>
+        </Pressable>
       </View>
       <Pager
         previousLabel={t('previousPage')}
         nextLabel={t('nextPage')}
         hasPrevious={previousPages.length > 0}
-        hasNext={page.endOffset < chapter.endOffset}
+        hasNext={hasNextPage}
         onPrevious={() => setPreviousPages(previousPages.slice(0, -1))}
         onNext={showNextPage}
       >

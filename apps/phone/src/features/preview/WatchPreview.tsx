@@ -35,9 +35,9 @@ export function WatchPreview({
     [family, watchInfo, prefs],
   );
   const lines = useMemo(() => iteratePages(text, layout).next().value?.lines ?? [], [text, layout]);
-  const hasGarminLayout = watchInfo?.fonts !== undefined;
+  const isGarmin = family === 'fitness';
   const { shape, width, height } = layout.screen;
-  const scale = hasGarminLayout ? GARMIN_WIDTH_POINTS / width : 1;
+  const scale = isGarmin ? GARMIN_WIDTH_POINTS / width : 1;
   const screen = { shape, width: width * scale, height: height * scale };
   return (
     <WatchBezel screen={screen} size={size}>
@@ -48,7 +48,7 @@ export function WatchPreview({
         chapterFraction={chapterFraction}
         countdownFraction={countdownFraction}
       >
-        {hasGarminLayout ? (
+        {isGarmin ? (
           <GarminPageLines lines={lines} layout={layout} prefs={prefs} scale={scale} />
         ) : (
           <PageLines lines={lines} layout={layout} prefs={prefs} />

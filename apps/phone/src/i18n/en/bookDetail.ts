@@ -1,6 +1,6 @@
 export const bookDetail = {
-  wordCount_one: '{{count, number}} word',
-  wordCount_other: '{{count, number}} words',
+  wordCount_one: '{{count, number}}\u00a0word',
+  wordCount_other: '{{count, number}}\u00a0words',
   options: 'Book options',
   renameBook: 'Rename book',
   renameTitle: 'Rename {{title}}',

@@ -2,7 +2,7 @@ import type { ChineseCatalog } from '@reader/common/src/i18n/createI18n';
 import type { bookDetail as englishCatalog } from '../en/bookDetail';
 
 export const bookDetail: ChineseCatalog<typeof englishCatalog> = {
-  wordCount_other: '{{count, number}} 字',
+  wordCount_other: '{{count, number}}\u00a0字',
   options: '图书选项',
   renameBook: '修改书名',
   renameTitle: '修改书名：{{title}}',

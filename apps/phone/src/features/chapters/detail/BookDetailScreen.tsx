@@ -5,7 +5,6 @@ import { Separator } from '../../../ui/Separator';
 import { useLibrary } from '../../library/LibraryContext';
 import { ChapterSearch } from '../ChapterSearch';
 import type { IndexedChapter } from '../searchChapters';
-import { SelectionBar } from '../selection/SelectionBar';
 import { type ChaptersProps, withRouteChapters } from '../withRouteChapters';
 import { ChapterBrowser } from './ChapterBrowser';
 import { ChapterRow } from './ChapterRow';
@@ -27,9 +26,6 @@ function BookDetail({ book, chapters }: ChaptersProps): ReactNode {
       mark={index === readingChapterIndex ? 'reading' : statuses?.get(chapter.id)}
     />
   );
-  const selectionBar = (
-    <SelectionBar bookId={book.id} candidates={candidates} onSearch={() => setIsSearching(true)} />
-  );
   return (
     <Screen>
       {isSearching ? (
@@ -42,8 +38,9 @@ function BookDetail({ book, chapters }: ChaptersProps): ReactNode {
         <ChapterBrowser
           book={book}
           chapters={chapters}
-          selectionBar={selectionBar}
+          candidates={candidates}
           renderChapter={renderChapter}
+          onSearch={() => setIsSearching(true)}
         />
       )}
       <Separator />

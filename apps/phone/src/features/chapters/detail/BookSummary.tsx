@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
@@ -17,30 +17,33 @@ import type { BookProps } from '../../library/withRouteBook';
 
 /** A longer title gets the smaller font. */
 const MAX_LARGE_TITLE_LENGTH = 30;
+const MIN_WIDE_WINDOW_WIDTH = 360;
 
 /** Everything above the chapter list. */
 export const BookSummary = memo(function BookSummary({ book }: BookProps): ReactNode {
   const { t } = useTranslation(['bookDetail', 'common']);
   const { id, title, author, chapterCount } = book;
   const { copies, transfers } = useWatchSummaries().get(id) ?? EMPTY_WATCH_SUMMARY;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDE_WINDOW_WIDTH;
   return (
     <View style={styles.summary}>
       <View style={styles.book}>
-        <BookCover book={book} width={104} />
+        <BookCover book={book} width={isNarrow ? 80 : 104} />
         <View style={styles.text}>
           <Touchable
             aria-label={t('renameTitle', { title })}
             hitSlop={spacing.md}
             onPress={() => router.navigate(`/books/${id}/rename`)}
-            style={styles.titleButton}
           >
             <AppText
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
-              style={styles.title}
+              variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
             >
               {title}
+              <View style={styles.pencil}>
+                <Icon icon={Pencil} size={15} color="secondaryText" />
+              </View>
             </AppText>
-            <Icon icon={Pencil} size={16} color="secondaryText" />
           </Touchable>
           {author !== null && (
             <AppText color="secondaryText" numberOfLines={2}>
@@ -80,8 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1, gap: spacing.xs },
-  titleButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  pencil: { paddingLeft: spacing.sm },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -39,7 +39,8 @@ export function useWatchChapters({ book, chapters }: ChaptersProps): WatchChapte
   const candidates = useMemo((): SelectionCandidates => {
     const allChapterIds = chapters.map(({ id }) => id);
     const nextChapterIds = copyChapters?.nextChapterIds ?? allChapterIds.slice(0, nextCount);
-    const defaultMode = prefersNext && nextChapterIds.length > 0 ? 'next' : 'all';
+    const isNextPartial = nextChapterIds.length > 0 && nextChapterIds.length < chapters.length;
+    const defaultMode = prefersNext && isNextPartial ? 'next' : 'all';
     return { allChapterIds, nextChapterIds, defaultMode };
   }, [chapters, copyChapters, nextCount, prefersNext]);
 

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip, ChipGroup } from '../../../ui/Chip';
-import { IconButton } from '../../../ui/IconButton';
-import { spacing, useColors } from '../../../ui/tokens';
+import { useColors } from '../../../ui/tokens';
 import { useLibrary } from '../../library/LibraryContext';
 import type { SelectionCandidates } from './ChapterSelection';
 
@@ -15,10 +13,9 @@ export const SELECTION_BAR_HEIGHT = 52;
 interface SelectionBarProps {
   bookId: string;
   candidates: SelectionCandidates;
-  onSearch: () => void;
 }
 
-export function SelectionBar({ bookId, candidates, onSearch }: SelectionBarProps): ReactNode {
+export function SelectionBar({ bookId, candidates }: SelectionBarProps): ReactNode {
   const { allChapterIds, nextChapterIds } = candidates;
   const { t } = useTranslation('bookDetail');
   const selection = useLibrary().getChapterSelection(bookId);
@@ -45,7 +42,7 @@ export function SelectionBar({ bookId, candidates, onSearch }: SelectionBarProps
           isSelected={mode === 'none'}
           onPress={() => selection.selectChapters('none', [])}
         />
-        {nextChapterIds.length > 0 && (
+        {nextChapterIds.length > 0 && nextChapterIds.length < allChapterIds.length && (
           <Chip
             label={t('selection.next', { count: nextChapterIds.length })}
             isSelected={mode === 'next'}
@@ -54,7 +51,6 @@ export function SelectionBar({ bookId, candidates, onSearch }: SelectionBarProps
         )}
         <Chip label={t('selection.range')} isSelected={mode === 'range'} onPress={openRangeSheet} />
       </ChipGroup>
-      <IconButton icon={Search} label={t('search')} onPress={onSearch} />
     </View>
   );
 }
@@ -64,6 +60,5 @@ const styles = StyleSheet.create({
     height: SELECTION_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.sm,
   },
 });

@@ -11,6 +11,7 @@ import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useAsyncValue } from '../../../ui/useAsyncValue';
 import { BookReadState } from '../../library/BookReadState';
+import { sortPreviews } from './sortPreviews';
 
 interface EncodingSheetProps {
   /** Its identity must be stable. */
@@ -28,7 +29,10 @@ export function EncodingSheet({
   const { t } = useTranslation('bookImport');
   const [choice, setChoice] = useState<Encoding>();
   const previews = useAsyncValue(
-    useCallback(async () => previewEncodings(await readBytes()), [readBytes]),
+    useCallback(
+      async () => sortPreviews(await previewEncodings(await readBytes()), currentEncoding),
+      [readBytes, currentEncoding],
+    ),
   );
   const checkedEncoding = choice ?? currentEncoding;
 
