@@ -1,5 +1,6 @@
 import { buildTestGroups } from '../fakes/transfer/testGroups';
 import { storeGroups } from '../fakes/transfer/testReceiver';
+import { listPairingKeys, pairDevices } from './pairingSteps';
 import {
   createDevices,
   deliverChapters,
@@ -172,6 +173,31 @@ describe("the fake's isPaired condition", () => {
 
     expect(transport.state.getState().watches).toEqual([]);
     expect(connection.state.getState().isPaired).toBe(false);
+  });
+
+  it('becomes true when the user pairs through the apps', async () => {
+    const wearLink = await startWearLink({ watch: { isPaired: false } });
+
+    await pairDevices(wearLink);
+
+    expect(wearLink.watchConditions.getState().isPaired).toBe(true);
+  });
+
+  it('becomes false when the wearer forgets the phone', async () => {
+    const { connection, watchConditions } = await startWearLink();
+
+    await connection.forgetPhone();
+
+    expect(watchConditions.getState().isPaired).toBe(false);
+  });
+
+  it("keeps the phone's key when the wearer forgets the phone", async () => {
+    const wearLink = await startWearLink();
+
+    await wearLink.connection.forgetPhone();
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(await listPairingKeys(wearLink)).toEqual([`pairing-key.${wearLink.receiver.deviceId}`]);
   });
 
   it('pairs both running apps', async () => {

@@ -52,7 +52,7 @@ export async function createDevices({ phone, watch, mtu }: DeviceOptions = {}) {
       cryptoProvider,
       lifecycle: createLifecycle(),
     },
-    watchServices: { ...connectionServices, ...watchStorage, lifecycle: createLifecycle() },
+    watchServices: { ...watchStorage, ...connectionServices, lifecycle: createLifecycle() },
   };
 }
 

@@ -5,9 +5,9 @@ import type { ConnectionServices } from '@reader/wear-os/src/services/Connection
 import { asyncNoop, limitAsync, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { FakeWatchOptions } from '../conditions';
-import { applyPairedCondition } from './applyPairedCondition';
 import { createGattLayer, FAKE_WEAR_WATCH_NAME, FakeNetwork, TCP_LAYER } from './FakeNetwork';
 import { interceptSavedMessages } from './interceptSavedMessages';
+import { applyPairedCondition, observePairingKey } from './pairedCondition';
 
 export interface FakeWearLinkOptions extends FakeWatchOptions {
   /** The ATT MTU of the Bluetooth link, in [23, 517]. The default is 185. */
@@ -60,7 +60,7 @@ export async function createFakeWearLink(options: FakeWearLinkOptions) {
   };
   const connectionServices: ConnectionServices = {
     cryptoProvider: interceptSavedMessages(options),
-    secretStore: options.watchStorage.secretStore,
+    secretStore: observePairingKey(options),
     lifecycle: createStore(() => ({ isForeground: true })),
     getDeviceName: () => FAKE_WEAR_WATCH_NAME,
     blePeripheral: {

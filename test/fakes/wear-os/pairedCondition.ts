@@ -2,6 +2,7 @@ import {
   deletePairedWatch,
   savePairedWatch,
 } from '@reader/phone/src/transports/wear-os/pairedWatchStorage';
+import type { SecretStore } from '@reader/platform';
 import { deletePairingKey, PHONE_PEER_ID, savePairingKey } from '@reader/protocol';
 import type { FakeWatchOptions } from '../conditions';
 import { openTestReceiver } from '../transfer/testReceiver';
@@ -36,4 +37,29 @@ export async function applyPairedCondition(options: FakeWatchOptions) {
     await deletePairingKey(secretStore, PHONE_PEER_ID);
   }
   await secretStore.setSecret(APPLIED_VALUE_KEY, String(isPaired));
+}
+
+/** Returns the reader's secret store. Its only secret is the pairing key, which `isPaired` follows. */
+export function observePairingKey({
+  watchStorage,
+  watchConditions,
+}: FakeWatchOptions): SecretStore {
+  const { secretStore } = watchStorage;
+
+  async function reportPairing(isPaired: boolean) {
+    await secretStore.setSecret(APPLIED_VALUE_KEY, String(isPaired));
+    watchConditions.setState({ isPaired });
+  }
+
+  return {
+    ...secretStore,
+    async setSecret(key, value) {
+      await secretStore.setSecret(key, value);
+      await reportPairing(true);
+    },
+    async deleteSecret(key) {
+      await secretStore.deleteSecret(key);
+      await reportPairing(false);
+    },
+  };
 }
