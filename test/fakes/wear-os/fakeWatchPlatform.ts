@@ -14,7 +14,7 @@ export const watchPlatform = {
   isScreenRound: () => true,
   getDeviceName: () => 'Pixel Watch 3',
   getBluetoothStatus: jest.fn((): BluetoothStatus => 'ready'),
-  openGattServer: asyncNoop,
+  openGattServer: jest.fn(asyncNoop),
   sendNotification: jest.fn<Promise<void>, [address: string, value: string]>(asyncNoop),
   startAdvertising: jest.fn(asyncNoop),
   stopAdvertising: asyncNoop,

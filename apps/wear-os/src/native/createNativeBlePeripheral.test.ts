@@ -101,3 +101,20 @@ it('closes the stream when the client unsubscribes', async () => {
 
   expect(stream.isClosed).toBe(true);
 });
+
+it('reopens the GATT server after a Bluetooth restart that is reported late', () => {
+  createPeripheral().startAdvertising('uuid-a', noop);
+
+  watchPlatformEvents.emit('onBluetoothChange');
+
+  expect(watchPlatform.openGattServer).toHaveBeenCalledTimes(2);
+});
+
+it('does not resume a stopped advertisement after a Bluetooth restart', () => {
+  const stopAdvertising = createPeripheral().startAdvertising('uuid-a', noop);
+  stopAdvertising();
+
+  watchPlatformEvents.emit('onBluetoothChange');
+
+  expect(watchPlatform.startAdvertising).toHaveBeenCalledTimes(1);
+});

@@ -12,6 +12,11 @@ import { createStore } from 'zustand/vanilla';
 import { watchPlatform } from '../../modules/watch-platform';
 import type { BlePeripheral } from '../services/ConnectionServices';
 
+interface Advertisement {
+  discoveryId: string;
+  onConnection(stream: ByteStream): void;
+}
+
 /** Reports one stream for each subscription to the notify characteristic. */
 function addGattStreamListener(listener: (stream: ByteStream) => void): void {
   const packetsByAddress = new Map<string, ByteStream>();
@@ -34,8 +39,7 @@ function addGattStreamListener(listener: (stream: ByteStream) => void): void {
 
 export function createNativeBlePeripheral(lifecycle: AppLifecycle): BlePeripheral {
   const state = createStore(() => ({ status: watchPlatform.getBluetoothStatus() }));
-  const refuseStream = (stream: ByteStream): void => stream.closeStream();
-  let handleStream = refuseStream;
+  let advertisement: Advertisement | null = null;
 
   function updateStatus(): void {
     state.setState({ status: watchPlatform.getBluetoothStatus() });
@@ -48,8 +52,29 @@ export function createNativeBlePeripheral(lifecycle: AppLifecycle): BlePeriphera
     state.setState({ status: status === 'ready' ? 'unsupported' : status });
   }
 
-  addGattStreamListener((stream) => handleStream(stream));
-  watchPlatform.addListener('onBluetoothChange', updateStatus);
+  function startNativeAdvertising({ discoveryId }: Advertisement): void {
+    const { serviceUuid, writeUuid, notifyUuid } = GATT_PROFILE;
+    // The module runs calls in order, so a later `stopAdvertising` cannot overtake these.
+    Promise.all([
+      watchPlatform.openGattServer(serviceUuid, writeUuid, notifyUuid),
+      watchPlatform.startAdvertising(discoveryId, discoveryId === PAIRING_DISCOVERY_ID),
+    ]).catch(handleStartFailure);
+  }
+
+  function handleBluetoothChange(): void {
+    const interruptedAdvertisement = advertisement;
+    updateStatus();
+    // Android defers broadcasts to a cached app, which then sees a restart as `ready` throughout.
+    if (advertisement && advertisement === interruptedAdvertisement) {
+      startNativeAdvertising(advertisement);
+    }
+  }
+
+  addGattStreamListener((stream) => {
+    if (advertisement) advertisement.onConnection(stream);
+    else stream.closeStream();
+  });
+  watchPlatform.addListener('onBluetoothChange', handleBluetoothChange);
   // No event reports a permission that the wearer has granted in the system settings.
   lifecycle.subscribe(updateStatus);
 
@@ -69,15 +94,10 @@ export function createNativeBlePeripheral(lifecycle: AppLifecycle): BlePeriphera
     },
 
     startAdvertising(discoveryId, onConnection) {
-      handleStream = onConnection;
-      const { serviceUuid, writeUuid, notifyUuid } = GATT_PROFILE;
-      // The module runs calls in order, so a later `stopAdvertising` cannot overtake these.
-      Promise.all([
-        watchPlatform.openGattServer(serviceUuid, writeUuid, notifyUuid),
-        watchPlatform.startAdvertising(discoveryId, discoveryId === PAIRING_DISCOVERY_ID),
-      ]).catch(handleStartFailure);
+      advertisement = { discoveryId, onConnection };
+      startNativeAdvertising(advertisement);
       return () => {
-        handleStream = refuseStream;
+        advertisement = null;
         watchPlatform.stopAdvertising().catch(console.warn);
       };
     },
