@@ -73,11 +73,11 @@ it('releases Wi-Fi in the background', () => {
   expect(policy.isRequested).toBe(false);
 });
 
-it('keeps Wi-Fi in the background during a transfer', () => {
+it('releases Wi-Fi in the background also during a transfer', () => {
   const policy = startPolicy();
   policy.receiverState.setState({ incoming });
 
   policy.lifecycle.setState({ isForeground: false });
 
-  expect(policy.isRequested).toBe(true);
+  expect(policy.isRequested).toBe(false);
 });

@@ -29,9 +29,9 @@ export function startWifiPolicy({
   let isRequested = false;
 
   function isWifiRequired(): boolean {
-    const { isPaired, bluetooth, link, pairing } = connectionState.getState();
-    if (link && receiverState.getState().incoming) return true;
+    // Android pauses timers in the background, so no timeout could end a request made there.
     if (!lifecycle.getState().isForeground) return false;
+    const { isPaired, bluetooth, pairing } = connectionState.getState();
     return isPairingOpen(pairing) || (isPaired && (!isIdle || bluetooth !== 'ready'));
   }
 
