@@ -66,3 +66,12 @@ it('disconnects the phone when the watch does not start the stream within 5 s', 
 
   expect(packets.isClosed).toBe(true);
 });
+
+it('rejects at once when the link closes before the stream starts', async () => {
+  const { packets } = createPackets();
+
+  const pendingStream = openGattStream(packets);
+  packets.closeStream();
+
+  await expect(pendingStream).rejects.toThrow('The stream is closed');
+});

@@ -57,8 +57,9 @@ export async function openGattStream(packets: ByteStream): Promise<ByteStream> {
   });
   packets.addCloseListener(() => stream.closeStream());
 
-  const waitForOpen = (): Promise<void> =>
+  const waitForOpenOrClose = (): Promise<void> =>
     new Promise((resolve) => {
+      packets.addCloseListener(resolve);
       // Notifications before `open` belong to an earlier stream on the same Bluetooth link.
       let isOpen = false;
       packets.addDataListener((notification) => {
@@ -73,7 +74,7 @@ export async function openGattStream(packets: ByteStream): Promise<ByteStream> {
         }
       });
     });
-  await withTimeout(waitForOpen, OPEN_TIMEOUT_MS).catch((error: unknown) =>
+  await withTimeout(waitForOpenOrClose, OPEN_TIMEOUT_MS).catch((error: unknown) =>
     stream.closeStream(error),
   );
   stream.assertOpen();
