@@ -20,7 +20,7 @@ export const PHONE_ANDROID_PERMISSIONS = {
   ACCESS_NETWORK_STATE: 'Required for mDNS and by the background task',
   ACCESS_WIFI_STATE: 'Required for mDNS',
   CHANGE_WIFI_MULTICAST_STATE: 'Receives mDNS answers',
-  CHANGE_NETWORK_STATE: 'Lets react-native-tcp-socket bind the socket to Wi-Fi',
+  CHANGE_NETWORK_STATE: 'Lets a connectedDevice service start without a Bluetooth permission',
   FOREGROUND_SERVICE: 'Continues a transfer in the background',
   FOREGROUND_SERVICE_CONNECTED_DEVICE: 'The type of that service',
   POST_NOTIFICATIONS: 'Shows the progress of a transfer',

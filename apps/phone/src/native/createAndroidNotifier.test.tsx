@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { AppState } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 import type { TransferNotice } from '../services/TransferNotifier';
@@ -6,7 +7,9 @@ import { createAndroidNotifier } from './createAndroidNotifier';
 jest.mock('react-native-notify-kit', () =>
   jest.requireActual<object>('react-native-notify-kit/jest-mock'),
 );
+jest.mock('expo', () => ({ requireNativeModule: () => mockWakeLock }));
 const library = jest.mocked(notifee);
+const mockWakeLock = { setHeld: jest.fn() };
 
 const notice: TransferNotice = {
   transferId: 't1',
@@ -48,6 +51,44 @@ it('does not start the service from the background', async () => {
   expect(getLastNotification()?.android?.asForegroundService).toBe(false);
 });
 
+it('starts the service for a waiting transfer when the user opens the app', async () => {
+  AppState.currentState = 'background';
+  await createAndroidNotifier().showNotice({ ...notice, state: 'queued' });
+
+  AppState.currentState = 'active';
+  jest.mocked(AppState).addEventListener.mock.lastCall?.[1]('active');
+  await delay(0);
+
+  expect(getLastNotification()?.android?.asForegroundService).toBe(true);
+});
+
+it('offers no Cancel button without the service', async () => {
+  AppState.currentState = 'background';
+
+  await createAndroidNotifier().showNotice(notice);
+
+  expect(getLastNotification()?.android?.actions).toEqual([]);
+});
+
+it.each([
+  ['queued', false],
+  ['sending', true],
+  ['awaitingConfirm', true],
+] as const)('sets the wake lock of a transfer in state %s to %s', async (state, isHeld) => {
+  await createAndroidNotifier().showNotice({ ...notice, state });
+
+  expect(mockWakeLock.setHeld).toHaveBeenLastCalledWith(isHeld);
+});
+
+it('releases the wake lock when the last transfer ends', async () => {
+  const notifier = createAndroidNotifier();
+  await notifier.showNotice(notice);
+
+  await notifier.endNotice({ ...notice, state: 'saved' });
+
+  expect(mockWakeLock.setHeld).toHaveBeenLastCalledWith(false);
+});
+
 it('does not wait for the answer to the permission request', async () => {
   library.requestPermission.mockReturnValueOnce(new Promise(jest.fn()));
 
@@ -67,6 +108,16 @@ it('stops the service when the last transfer ends', async () => {
   await notifier.endNotice({ ...notice, state: 'failed' });
 
   expect(library.stopForegroundService.mock.calls).toHaveLength(1);
+});
+
+it('ends a service task that starts after its transfer has ended', async () => {
+  const notifier = createAndroidNotifier();
+  await notifier.showNotice(notice);
+  await notifier.endNotice({ ...notice, state: 'failed' });
+
+  const serviceTask = library.registerForegroundService.mock.lastCall?.[0]({});
+
+  await expect(serviceTask).resolves.toBeUndefined();
 });
 
 it('shows the remaining transfer when one of two ends', async () => {

@@ -1,5 +1,6 @@
-import { escape as escapeHtml, once } from 'es-toolkit';
+import { escape as escapeHtml, limitAsync, once } from 'es-toolkit';
 import { EventEmitter } from 'eventemitter3';
+import { requireNativeModule } from 'expo';
 import { AppState } from 'react-native';
 import notifee, {
   AndroidForegroundServiceType,
@@ -15,7 +16,14 @@ const CHANNEL_ID = 'transfers';
 const NOTIFICATION_ID = 'transfer-progress';
 const CANCEL_ACTION_ID = 'cancel';
 
+/** modules/wake-lock */
+interface WakeLockModule {
+  /** The lock expires 10 minutes after the last call. */
+  setHeld(isHeld: boolean): void;
+}
+
 function createNotification(notice: TransferNotice, asForegroundService: boolean): Notification {
+  const cancelAction = { title: notice.cancelLabel, pressAction: { id: CANCEL_ACTION_ID } };
   return {
     id: NOTIFICATION_ID,
     // The library parses these fields as HTML.
@@ -29,21 +37,22 @@ function createNotification(notice: TransferNotice, asForegroundService: boolean
       foregroundServiceTypes: [
         AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
       ],
-      // Without the service, the system can stop the process and leave the notification behind.
+      // Without the service, the notification can outlive the process and its transfer queue.
       ongoing: asForegroundService,
+      actions: asForegroundService ? [cancelAction] : [],
       autoCancel: false,
       onlyAlertOnce: true,
       smallIcon: 'notification_icon',
       color: lightColors.accent,
       progress: { max: 100, current: Math.floor(notice.fraction * 100) },
       pressAction: { id: 'default' },
-      actions: [{ title: notice.cancelLabel, pressAction: { id: CANCEL_ACTION_ID } }],
     },
   };
 }
 
 /** An app has one foreground service, so one notification shows the oldest running transfer. */
 export function createAndroidNotifier(): TransferNotifier {
+  const wakeLock = requireNativeModule<WakeLockModule>('WakeLock');
   const events = new EventEmitter<{ cancel: [transferId: string]; stopService: [] }>();
   const notices = new Map<string, TransferNotice>();
   let isServiceRunning = false;
@@ -60,9 +69,11 @@ export function createAndroidNotifier(): TransferNotifier {
     await notifee.cancelNotification(NOTIFICATION_ID);
   }
 
-  async function updateNotification(): Promise<void> {
+  const updateNotification = limitAsync(async (): Promise<void> => {
     const activeNotices = [...notices.values()];
-    const notice = activeNotices.find(({ state }) => state !== 'queued') ?? activeNotices[0];
+    const runningNotice = activeNotices.find(({ state }) => state !== 'queued');
+    wakeLock.setHeld(runningNotice !== undefined);
+    const notice = runningNotice ?? activeNotices[0];
     if (!notice) return removeNotification();
 
     const importance = AndroidImportance.LOW;
@@ -73,7 +84,7 @@ export function createAndroidNotifier(): TransferNotifier {
     await notifee.displayNotification(createNotification(notice, asForegroundService));
     isServiceRunning = asForegroundService;
     if (isForeground) requestPermission();
-  }
+  }, 1);
 
   function handleEvent({ type, detail }: Event): void {
     const transferId = detail.notification?.data?.transferId;
@@ -82,9 +93,15 @@ export function createAndroidNotifier(): TransferNotifier {
   }
 
   // JavaScript timers run in the background for as long as this task is pending.
-  notifee.registerForegroundService(
-    () => new Promise((resolve) => events.once('stopService', resolve)),
-  );
+  notifee.registerForegroundService(async () => {
+    // A transfer that fails at once can end before the task starts.
+    if (notices.size > 0) await new Promise<void>((resolve) => events.once('stopService', resolve));
+  });
+  // This starts the service for a transfer that was restored in the background, and shows a
+  // notification that the user has just permitted.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active' && notices.size > 0) updateNotification().catch(console.warn);
+  });
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(async (event) => handleEvent(event));
 
