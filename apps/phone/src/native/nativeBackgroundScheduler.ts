@@ -11,7 +11,8 @@ export function defineResumeTask(resumeTransfers: () => Promise<void>): void {
     try {
       await resumeTransfers();
       return BackgroundTaskResult.Success;
-    } catch {
+    } catch (error) {
+      console.warn(error);
       return BackgroundTaskResult.Failed;
     }
   });
