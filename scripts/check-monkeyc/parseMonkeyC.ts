@@ -6,7 +6,6 @@ const requireInNode = process.getBuiltinModule('module').createRequire(__filenam
 const { parsers } = requireInNode('@markw65/prettier-plugin-monkeyc') as typeof MonkeyCPlugin;
 
 export function parseMonkeyC(source: string, filepath: string): MonkeyCPlugin.mctree.Program {
-  return parsers.monkeyc?.parse(source, {
-    filepath,
-  } as ParserOptions) as MonkeyCPlugin.mctree.Program;
+  const options = { filepath } as ParserOptions<MonkeyCPlugin.mctree.Node>;
+  return parsers.monkeyc?.parse(source, options) as MonkeyCPlugin.mctree.Program;
 }

@@ -23,7 +23,6 @@ const PARAGRAPH_SPACING_EM = 0.4;
 const EDGE_INSET_RATIO = 0.05;
 /** The distance of the clock's and the footer's centers from the edge, as in `PageDrawing.mc`. */
 const STATUS_CENTER_RATIO = 0.1;
-const STATUS_MARGIN_RATIO = 0.01;
 
 /** Uses the watch's font that is closest to `prefs.fontSize`. */
 export function createGarminPageLayout(
@@ -33,8 +32,7 @@ export function createGarminPageLayout(
   const requestedHeight = (prefs.fontSize * FONT_HEIGHT_EM * screen.width) / REFERENCE_SCREEN_WIDTH;
   const font = minBy(fonts.sizes, ({ height }) => Math.abs(height - requestedHeight));
   const fontSize = font.height / FONT_HEIGHT_EM;
-  const statusInset =
-    screen.height * (STATUS_CENTER_RATIO + STATUS_MARGIN_RATIO) + fonts.sizes[0].height / 2;
+  const statusInset = screen.height * STATUS_CENTER_RATIO + fonts.sizes[0].height / 2;
   const paragraphSpacing = Math.round(fontSize * PARAGRAPH_SPACING_EM);
 
   return {
