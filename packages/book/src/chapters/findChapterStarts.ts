@@ -1,7 +1,7 @@
 import type { ParsedBook } from '../book';
 import { type Body, findBody } from '../detection/Body';
 import { detectHeadings } from '../detection/detectHeadings';
-import { MAX_PART_INTRO_LENGTH } from '../detection/findCompanionHeadings';
+
 import { findHashMarkLines } from '../detection/findHashMarkLines';
 import { createHeading } from '../detection/readChapterTitles';
 import { scaleProgress, type Task } from '../Task';
@@ -16,6 +16,8 @@ export type BookText = Pick<ParsedBook, 'text' | 'outline' | 'format'>;
 type Splitter = (book: BookText, body: Body) => Task<ChapterStart[]>;
 
 const MAX_MARKDOWN_CHAPTER_LEVEL = 2;
+/** A part heading with no more text than an epigraph is joined to its first chapter. */
+const MAX_JOINED_INTRO_LENGTH = 500;
 
 function* splitAtMarkup({ text, outline, format }: BookText): Task<ChapterStart[]> {
   let { headings } = outline;
@@ -34,7 +36,7 @@ function* splitAtDetectedHeadings(
   styles: 'all' | 'numbered',
 ): Task<ChapterStart[]> {
   const headings = yield* scaleProgress(detectHeadings(body, outline, styles), 0, 0.95);
-  return yield* scaleProgress(mergeEmptySections(text, headings, MAX_PART_INTRO_LENGTH), 0.95, 1);
+  return yield* scaleProgress(mergeEmptySections(text, headings, MAX_JOINED_INTRO_LENGTH), 0.95, 1);
 }
 
 /** Trusts the file's own markup first, then headings detected in the text, then blocks. */

@@ -7,10 +7,12 @@ import type { Body } from './Body';
 import { isNumbered, type Line, type NumberedLine, readLine } from './Line';
 
 export const MAX_TITLE_LINE_LENGTH = 100;
+const MAX_UPPER_CASE_LENGTH = 200;
 const MAX_NAME_LENGTH = 21;
 const LINES_PER_STEP = 256;
 // Bounds the memory and the slice length for a file that is a list rather than a book.
 const MAX_CANDIDATE_COUNT = 100_000;
+const CJK_CLAUSE_END = /[。，]$|[。！？][”」]$/;
 const DOT_LEADER = '.....';
 const NON_TITLE_START = /^[[({（—–-]/;
 const NON_TITLE_END = /[,;:，；：、—–-]/;
@@ -45,6 +47,13 @@ function parseNamedLine(line: Line): NamedLine | null {
   return isSentence ? null : { ...line, name, kind };
 }
 
+function hasTitleLength({ text }: Line): boolean {
+  return (
+    text.length <= MAX_TITLE_LINE_LENGTH ||
+    (text.length <= MAX_UPPER_CASE_LENGTH && isUpperCase(text))
+  );
+}
+
 function standsApart(line: Line, previousLine: Line | undefined): boolean {
   // The line under a bare "Chapter 3" is the title of that chapter.
   const label = previousLine?.label;
@@ -55,19 +64,31 @@ function standsApart(line: Line, previousLine: Line | undefined): boolean {
   return !endsSentence(line.text) && endsSentence(previousLine?.text ?? '');
 }
 
+function addCandidate(
+  { numbered, titles, named }: Candidates,
+  line: Line,
+  previousLine: Line | undefined,
+): void {
+  line.label = parseLabel(line.text);
+  if (isNumbered(line) && numbered.length < MAX_CANDIDATE_COUNT) numbered.push(line);
+  if (!hasTitleLength(line)) return;
+  if (titles.length < MAX_CANDIDATE_COUNT && standsApart(line, previousLine)) titles.push(line);
+  const namedLine = parseNamedLine(line);
+  if (namedLine && named.length < MAX_CANDIDATE_COUNT) named.push(namedLine);
+}
+
+/** A cheap test that spares most lines of dialogue and verse the other tests. */
+function isRunningText({ text, hasBlankBefore }: Line, previousLine: Line | undefined): boolean {
+  if (CJK_CLAUSE_END.test(text.slice(-2))) return !text.startsWith('第');
+  return !hasBlankBefore && previousLine?.text.endsWith(',') === true;
+}
+
 export function* collectCandidates({ text, startOffset, endOffset }: Body): Task<Candidates> {
   const candidates: Candidates = { numbered: [], titles: [], named: [] };
-  const { numbered, titles, named } = candidates;
   let previousLine: Line | undefined;
   for (let offset = startOffset, lineCount = 1; offset < endOffset; lineCount++) {
     const line = readLine(text, offset);
-    line.label = parseLabel(line.text);
-    if (isNumbered(line) && numbered.length < MAX_CANDIDATE_COUNT) numbered.push(line);
-    if (line.text.length <= MAX_TITLE_LINE_LENGTH) {
-      if (titles.length < MAX_CANDIDATE_COUNT && standsApart(line, previousLine)) titles.push(line);
-      const namedLine = parseNamedLine(line);
-      if (namedLine && named.length < MAX_CANDIDATE_COUNT) named.push(namedLine);
-    }
+    if (!isRunningText(line, previousLine)) addCandidate(candidates, line, previousLine);
     previousLine = line;
     offset = line.nextOffset;
     if (lineCount % LINES_PER_STEP === 0) yield offset / text.length;

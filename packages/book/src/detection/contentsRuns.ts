@@ -44,7 +44,7 @@ function splitIntoRuns(lines: NumberedLine[]): Run[] {
 
 /** A printed table of contents is a run of numbers that is far denser than another run. */
 export function separateContents(sequence: NumberedLine[]): {
-  headings: NumberedLine[];
+  bodyLines: NumberedLine[];
   contentsEntries: NumberedLine[];
 } {
   const runs = splitIntoRuns(sequence);
@@ -63,7 +63,7 @@ export function separateContents(sequence: NumberedLine[]): {
     isDense(run) &&
     (index < firstIndex || index > lastIndex || run.spacing <= MAX_LONE_ENTRY_LENGTH);
   return {
-    headings: runs.flatMap((run, index) => (isContents(run, index) ? [] : run.lines)),
+    bodyLines: runs.flatMap((run, index) => (isContents(run, index) ? [] : run.lines)),
     contentsEntries: runs.flatMap((run, index) => (isContents(run, index) ? run.lines : [])),
   };
 }

@@ -82,6 +82,17 @@ describe('lines that only resemble headings', () => {
     expect(await importTitles(source)).toHaveLength(1);
   });
 
+  it('ignores a summary of the first chapter in an introduction', async () => {
+    const source = joinSections([
+      'Introduction',
+      'Chapter 1. The story opens at sea.',
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+
+    expect(await importTitles(source)).toEqual(['Introduction', 'Chapter 1', 'Chapter 2']);
+  });
+
   it('leaves numbered sections inside their chapters', async () => {
     const source = joinSections(['Chapter 1', 'I', 'II', 'Chapter 2', 'I', 'II']);
 

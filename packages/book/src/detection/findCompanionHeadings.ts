@@ -4,8 +4,8 @@ import { findIndexAfter, type Line } from './Line';
 import type { Series, SeriesKind } from './Series';
 
 /** The most text, such as a subtitle or an epigraph, between a part heading and its first chapter. */
-export const MAX_PART_INTRO_LENGTH = 500;
-const MIN_ALIGNED_SHARE = 0.5;
+const MAX_PART_INTRO_LENGTH = 1000;
+const MIN_ALIGNED_SHARE = 0.3;
 const MIN_LEADING_SECTION_LENGTH = 1000;
 
 const TITLE_KINDS: SeriesKind[] = ['listed', 'level1', 'numeral', 'unknown'];

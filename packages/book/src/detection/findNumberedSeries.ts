@@ -4,7 +4,7 @@ import { scaleProgress, type Task } from '../Task';
 import { removeListItems, separateContents } from './contentsRuns';
 import { findSequence } from './findSequence';
 import { type NumberedLine, sortByOffset } from './Line';
-import { findMisnumberedHeadings, findSkippedHeadings } from './recoverHeadings';
+import { findMisnumberedHeadings, findSkippedHeadings, removeFalseStart } from './repairSequence';
 import type { Series, SeriesKind } from './Series';
 
 export interface NumberedSeries extends Series {
@@ -19,7 +19,8 @@ function* buildSeries(
   const hasKeyword = hasKnownKeyword(kind);
   const sequence = yield* findSequence(hasKeyword ? styleLines : removeListItems(styleLines));
   yield 1;
-  const { headings, contentsEntries } = separateContents(sequence);
+  const { bodyLines, contentsEntries } = separateContents(sequence);
+  const headings = removeFalseStart(bodyLines);
   yield 1;
   const sequenceLines = new Set(sequence);
   const strayLines = hasKeyword ? styleLines.filter((line) => !sequenceLines.has(line)) : [];

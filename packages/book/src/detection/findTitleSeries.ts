@@ -8,6 +8,8 @@ import { completeListedTitles, findListedTitles } from './findListedTitles';
 import { type Line, measureBodies } from './Line';
 import type { Series, SeriesKind } from './Series';
 
+/** From this outline level up, layout outweighs wording. */
+const PROMINENT_LEVEL = 2;
 const NO_LEVEL = 5;
 const MAX_REPEAT_COUNT = 4;
 const MIN_BODY_LENGTH = 80;
@@ -15,7 +17,8 @@ const MAX_TITLE_PAGE_LENGTH = 1500;
 const MAX_SHORT_LINE_LENGTH = 60;
 const FRONT_MATTER_RATIO = 10;
 const DOMINANT_SHARE = 0.7;
-const BRIEF_EXCLAMATION = /^\p{L}[\p{L} ]{0,15}[!?]$/u;
+const BRIEF_PHRASE = /^\p{L}[\p{L} ]{0,15}[.!?]$/u;
+const SPEECH_OR_CJK_SENTENCE = /^["“‘«「]|。/;
 
 interface TitleLine {
   line: Line;
@@ -73,11 +76,19 @@ function selectHeadings(titles: TitleLine[], body: Body): Line[] {
   return trimOuterMatter(removeRepeatedLines(lines), body);
 }
 
+/** A few punctuated words can be a title. A full stop needs more space above it than "!" does. */
+function resemblesSentence(text: string, level: number): boolean {
+  const maxTitleLevel = text.endsWith('.') ? PROMINENT_LEVEL : NO_LEVEL - 1;
+  return endsSentence(text) && !(level <= maxTitleLevel && BRIEF_PHRASE.test(text));
+}
+
 function describeTitle(line: Line, level: number, body: Body): TitleLine | null {
   const hasUpperCase = isUpperCase(line.text);
-  const isExclamation = level !== NO_LEVEL && BRIEF_EXCLAMATION.test(line.text);
-  const isSentence = !hasUpperCase && !isExclamation && endsSentence(line.text);
-  if (isSentence && (level === NO_LEVEL || (level > 2 && /^["“‘«「]|。/.test(line.text))))
+  const isSentence = !hasUpperCase && resemblesSentence(line.text, level);
+  if (
+    isSentence &&
+    (level === NO_LEVEL || (level > PROMINENT_LEVEL && SPEECH_OR_CJK_SENTENCE.test(line.text)))
+  )
     return null;
   if (!/[\p{L}\d]/u.test(line.text)) return null;
   const nextLineLength = body.text.indexOf('\n', line.nextOffset) - line.nextOffset;
@@ -85,7 +96,7 @@ function describeTitle(line: Line, level: number, body: Body): TitleLine | null 
     !line.hasBlankAfter &&
     nextLineLength >= 0 &&
     nextLineLength * body.density <= MAX_SHORT_LINE_LENGTH;
-  if (startsStanza && !hasUpperCase && level > 2) return null;
+  if (startsStanza && !hasUpperCase && level > PROMINENT_LEVEL) return null;
   return {
     line,
     level,

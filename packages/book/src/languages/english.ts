@@ -10,8 +10,8 @@ export const english: Language = {
     november, december`,
   frontTitles: `preface, foreword, introduction, introductory, author's preface, author's note,
     translator's preface, prefatory note`,
-  storyTitles: `prologue, the prologue, epilogue, the epilogue, interlude, induction,
-    bonus chapter, side story`,
+  storyTitles: `prologue, the prologue, epilogue, the epilogue, prelude, interlude, finale,
+    induction, bonus chapter, side story`,
   backTitles: 'afterword, appendix, conclusion, postscript, glossary, notes, index',
   contentsTitles: 'contents, table of contents',
   numberWords: {

@@ -1,6 +1,6 @@
 import { getMedian } from '../quantiles';
 import { parseLabel } from '../labels/parseLabel';
-import { endsSentence } from '../text/characters';
+import { endsSentence, isUpperCase } from '../text/characters';
 import type { SourceLine } from './sourceLines';
 
 // Lines of verse are usually narrower than this range, and unwrapped paragraphs wider.
@@ -69,6 +69,7 @@ export function continuesParagraph(
   if (line.hasLowerCaseStart && (isInParagraph || previousLine.width >= MIN_WRAP_WIDTH))
     return true;
   if (previousLine.width > wrap.width * OVERLONG_FACTOR) return false;
+  if (previousLine.text.endsWith(',') && isUpperCase(previousLine.text + line.text)) return true;
   const firstWordLength = FIRST_WORD.exec(line.text)?.[0].length ?? 0;
   const isFull = previousLine.width + firstWordLength >= wrap.width - WIDTH_TOLERANCE;
   const isUnfinished = isInParagraph && /[a-zà-ÿа-я,]/.test(previousLine.text.slice(-1));

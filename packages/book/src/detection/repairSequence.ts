@@ -58,3 +58,11 @@ export function findSkippedHeadings(
     );
   });
 }
+
+/** Removes a lone first number that looks unlike the real one: a summary in an introduction. */
+export function removeFalseStart(headings: NumberedLine[]): NumberedLine[] {
+  const [first, second] = headings;
+  const isFalseStart =
+    first?.label.value === 1 && second?.label.value === 1 && getShape(first) !== getShape(second);
+  return isFalseStart ? headings.slice(1) : headings;
+}
