@@ -1,5 +1,5 @@
 import { generateChapterTexts } from '../../../test/support/generateBook';
-import { getChapterTexts, getTitles, importText, joinSections, PROSE } from '../test/importText';
+import { getChapterTexts, getTitles, importText, joinSections } from '../test/importText';
 import { checkBookFile, MAX_FILE_BYTES } from './checkBookFile';
 import { IMPORT_STEPS, type ImportProgress, parseBook } from './parseBook';
 

@@ -11,7 +11,12 @@ interface EpubParts {
   files?: Record<string, string | Uint8Array>;
 }
 
-export function createEpub({ documents, metadata = '', items = '', files = {} }: EpubParts) {
+export function createEpub({
+  documents,
+  metadata = '',
+  items = '',
+  files = {},
+}: EpubParts): Uint8Array {
   const names = Object.keys(documents);
   const contentByPath: Record<string, string | Uint8Array> = {
     'META-INF/container.xml': '<container><rootfile full-path="OPS/book.opf"/></container>',

@@ -14,6 +14,7 @@ const LINES_PER_STEP = 256;
 const MAX_CANDIDATE_COUNT = 100_000;
 const CJK_CLAUSE_END = /[。，]$|[。！？][”」]$/;
 const DOT_LEADER = '.....';
+const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 const NON_TITLE_START = /^[[({（—–-]/;
 const NON_TITLE_END = /[,;:，；：、—–-]/;
 // What precedes a subtitle or a number: "Epilogue: Home", "Appendix B", "番外二 重逢".
@@ -54,12 +55,21 @@ function hasTitleLength({ text }: Line): boolean {
   );
 }
 
+/** Rules out ornaments, captions, dialogue, unfinished clauses and the rows of a table. */
+export function hasTitlePunctuation(text: string): boolean {
+  return (
+    LETTER_OR_DIGIT.test(text) &&
+    !NON_TITLE_START.test(text) &&
+    !NON_TITLE_END.test(text.slice(-1)) &&
+    !text.includes(DOT_LEADER)
+  );
+}
+
 function standsApart(line: Line, previousLine: Line | undefined): boolean {
   // The line under a bare "Chapter 3" is the title of that chapter.
   const label = previousLine?.label;
   if (label?.hasTitle === false && label.kind !== 'part' && label.kind !== 'unknown') return false;
-  if (NON_TITLE_START.test(line.text) || NON_TITLE_END.test(line.text.slice(-1))) return false;
-  if (startsLowerCase(line.text) || line.text.includes(DOT_LEADER)) return false;
+  if (startsLowerCase(line.text) || !hasTitlePunctuation(line.text)) return false;
   if (line.hasBlankBefore) return true;
   return !endsSentence(line.text) && endsSentence(previousLine?.text ?? '');
 }

@@ -47,6 +47,13 @@ describe('numbered headings', () => {
     );
   });
 
+  it('finds chapters of very different lengths', async () => {
+    expect(await importTitles(`Chapter 1\nFog.\nChapter 2\n${PROSE.repeat(50)}`)).toEqual([
+      'Chapter 1',
+      'Chapter 2',
+    ]);
+  });
+
   it('appends the titles on the following lines', async () => {
     const source = joinSections(['CHAPTER I\nFog', 'CHAPTER II.\n\nWind']);
 

@@ -1,47 +1,46 @@
+import { clamp } from 'es-toolkit';
 import type { TextOutline } from '../book';
 import { getMedian } from '../quantiles';
 import { forEachInSteps, scaleProgress, type Task } from '../Task';
-import { endsSentence, isUpperCase } from '../text/characters';
 import type { Body } from './Body';
 import type { Candidates } from './collectCandidates';
 import { completeListedTitles, findListedTitles } from './findListedTitles';
 import { type Line, measureBodies } from './Line';
 import type { Series, SeriesKind } from './Series';
+import { NO_LEVEL, parseTitleLine, type TitleLine } from './TitleLine';
 
-/** From this outline level up, layout outweighs wording. */
-const PROMINENT_LEVEL = 2;
-const NO_LEVEL = 5;
-const MAX_REPEAT_COUNT = 4;
-const MIN_BODY_LENGTH = 80;
-const MAX_TITLE_PAGE_LENGTH = 1500;
-const MAX_SHORT_LINE_LENGTH = 60;
-const FRONT_MATTER_RATIO = 10;
 const DOMINANT_SHARE = 0.7;
-const BRIEF_PHRASE = /^\p{L}[\p{L} ]{0,15}[.!?]$/u;
-const SPEECH_OR_CJK_SENTENCE = /^["“‘«「]|。/;
+const MAX_REPEAT_COUNT = 4;
+/** The share of a book, or of a typical section, that front matter takes at most. */
+const FRONT_MATTER_SHARE = 0.1;
+const MIN_SECTION_LENGTH = 80;
+const MAX_TITLE_PAGE_LENGTH = 1500;
 
-interface TitleLine {
-  line: Line;
-  level: number;
-  isUpperCase: boolean;
-  isSentence: boolean;
-  /** Scaled by the density of the script. */
-  length: number;
-}
+type TitleTest = (title: TitleLine) => boolean;
 
-const TITLE_STYLES: [SeriesKind, (title: TitleLine) => boolean][] = [
-  ['level1', (title) => title.level <= 1],
-  ['level2', (title) => title.level <= 2],
-  ['level3', (title) => title.level <= 3],
-  ['level4', (title) => title.level <= 4],
-  ['upperCase', (title) => title.isUpperCase],
-  ['shortLine', (title) => !title.isSentence && title.length <= MAX_SHORT_LINE_LENGTH],
+const TITLE_STYLES: [SeriesKind, TitleTest][] = [
+  ['level1', ({ level }) => level <= 1],
+  ['level2', ({ level }) => level <= 2],
+  ['level3', ({ level }) => level <= 3],
+  ['level4', ({ level }) => level <= 4],
+  ['upperCase', ({ isUpperCase }) => isUpperCase],
+  ['shortLine', ({ isShort, isSentence }) => isShort && !isSentence],
 ];
 
-/** If most of `titles` have a trait, the others are not of the same series. */
-function keepDominant(titles: TitleLine[], hasTrait: (title: TitleLine) => boolean): TitleLine[] {
-  const matches = titles.filter(hasTrait);
-  return matches.length >= titles.length * DOMINANT_SHARE ? matches : titles;
+/** If most lines of a style have one of these traits, the lines without it are not titles. */
+const TITLE_TRAITS: TitleTest[] = [
+  ({ line }) => line.label?.kind !== 'numeral' || line.label.hasTitle,
+  ({ isUpperCase }) => isUpperCase,
+  ({ isSentence, level }) => !isSentence || level === 1,
+];
+
+function removeAtypicalLines(titles: TitleLine[]): Line[] {
+  let typicalTitles = titles;
+  for (const hasTrait of TITLE_TRAITS) {
+    const matches = typicalTitles.filter(hasTrait);
+    if (matches.length >= typicalTitles.length * DOMINANT_SHARE) typicalTitles = matches;
+  }
+  return typicalTitles.map(({ line }) => line);
 }
 
 /** Speaker names and signatures recur; titles do not. */
@@ -55,55 +54,17 @@ function removeRepeatedLines(lines: Line[]): Line[] {
 /** Removes the lines of the title page and of the colophon, which have little text under them. */
 function trimOuterMatter(lines: Line[], body: Body): Line[] {
   const lengths = measureBodies(lines, body.endOffset);
-  const minLength = Math.max(
-    MIN_BODY_LENGTH / body.density,
-    getMedian(lengths) / FRONT_MATTER_RATIO,
-  );
-  const hasText = (length: number): boolean => length >= Math.min(minLength, MAX_TITLE_PAGE_LENGTH);
+  const relativeLength = getMedian(lengths) * FRONT_MATTER_SHARE;
+  const minLength = clamp(relativeLength, MIN_SECTION_LENGTH / body.density, MAX_TITLE_PAGE_LENGTH);
+  const hasText = (length: number): boolean => length >= minLength;
   return lines.slice(Math.max(0, lengths.findIndex(hasText)), lengths.findLastIndex(hasText) + 1);
 }
 
-function selectHeadings(titles: TitleLine[], body: Body): Line[] {
-  const wordTitles = keepDominant(
-    titles,
-    ({ line }) => line.label?.kind !== 'numeral' || line.label.hasTitle,
-  );
-  const upperCaseTitles = keepDominant(wordTitles, (title) => title.isUpperCase);
-  const lines = keepDominant(
-    upperCaseTitles,
-    (title) => !title.isSentence || title.level === 1,
-  ).map(({ line }) => line);
-  return trimOuterMatter(removeRepeatedLines(lines), body);
-}
-
-/** A few punctuated words can be a title. A full stop needs more space above it than "!" does. */
-function resemblesSentence(text: string, level: number): boolean {
-  const maxTitleLevel = text.endsWith('.') ? PROMINENT_LEVEL : NO_LEVEL - 1;
-  return endsSentence(text) && !(level <= maxTitleLevel && BRIEF_PHRASE.test(text));
-}
-
-function describeTitle(line: Line, level: number, body: Body): TitleLine | null {
-  const hasUpperCase = isUpperCase(line.text);
-  const isSentence = !hasUpperCase && resemblesSentence(line.text, level);
-  if (
-    isSentence &&
-    (level === NO_LEVEL || (level > PROMINENT_LEVEL && SPEECH_OR_CJK_SENTENCE.test(line.text)))
-  )
-    return null;
-  if (!/[\p{L}\d]/u.test(line.text)) return null;
-  const nextLineLength = body.text.indexOf('\n', line.nextOffset) - line.nextOffset;
-  const startsStanza =
-    !line.hasBlankAfter &&
-    nextLineLength >= 0 &&
-    nextLineLength * body.density <= MAX_SHORT_LINE_LENGTH;
-  if (startsStanza && !hasUpperCase && level > PROMINENT_LEVEL) return null;
-  return {
-    line,
-    level,
-    isUpperCase: hasUpperCase,
-    isSentence,
-    length: line.text.length * body.density,
-  };
+/** Removes the lines up to the first entry of a table of contents that opens the book. */
+function skipTitlePage(lines: Line[], contentsLine: Line | undefined, body: Body): Line[] {
+  const maxOffset = body.startOffset + body.endOffset * FRONT_MATTER_SHARE;
+  if (!contentsLine || contentsLine.offset > maxOffset) return lines;
+  return lines.filter(({ offset }) => offset > contentsLine.nextOffset);
 }
 
 /** Returns one series for each way in which unnumbered titles can stand out. */
@@ -115,29 +76,26 @@ export function* findTitleSeries(
   const levelByOffset = new Map(outline.headings.map(({ offset, level }) => [offset, level]));
   const getLevel = (line: Line): number => levelByOffset.get(line.offset) ?? NO_LEVEL;
   const contentsLine = candidates.named.find(({ kind }) => kind === 'contents');
-  const hasLeadingContents =
-    contentsLine && contentsLine.offset - body.startOffset < body.endOffset / FRONT_MATTER_RATIO;
-  const startOffset = hasLeadingContents ? contentsLine.nextOffset + 1 : 0;
 
   const titles: TitleLine[] = [];
-  const describeTitles = forEachInSteps(candidates.titles, (line) => {
-    const title = line.offset >= startOffset && describeTitle(line, getLevel(line), body);
-    if (title) titles.push(title);
-  });
-  yield* scaleProgress(describeTitles, 0, 0.5);
+  const parseTitles = forEachInSteps(
+    skipTitlePage(candidates.titles, contentsLine, body),
+    (line) => {
+      const title = parseTitleLine(line, getLevel(line), body);
+      if (title) titles.push(title);
+    },
+  );
+  yield* scaleProgress(parseTitles, 0, 0.5);
 
   const allSeries: Series[] = [];
   for (const [kind, hasStyle] of TITLE_STYLES) {
-    allSeries.push({ kind, lines: selectHeadings(titles.filter(hasStyle), body) });
+    const lines = removeRepeatedLines(removeAtypicalLines(titles.filter(hasStyle)));
+    allSeries.push({ kind, lines: trimOuterMatter(lines, body) });
     yield 0.5;
   }
-  if (contentsLine) {
-    const findTitles = findListedTitles(body, contentsLine, candidates.titles, getLevel);
-    const listedLines = yield* scaleProgress(findTitles, 0.5, 1);
-    allSeries.push({
-      kind: 'listed',
-      lines: trimOuterMatter(completeListedTitles(listedLines, allSeries), body),
-    });
-  }
-  return allSeries;
+  if (!contentsLine) return allSeries;
+
+  const findTitles = findListedTitles(body, contentsLine, candidates.titles, getLevel);
+  const listedLines = completeListedTitles(yield* scaleProgress(findTitles, 0.5, 1), allSeries);
+  return [...allSeries, { kind: 'listed', lines: trimOuterMatter(listedLines, body) }];
 }

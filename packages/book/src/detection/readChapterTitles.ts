@@ -4,7 +4,7 @@ import { forEachInSteps, scaleProgress, type Task } from '../Task';
 import { containsCjk, endsSentence, isUpperCase } from '../text/characters';
 import { createExcerptTitle, stripDecoration } from '../text/titles';
 import type { Body } from './Body';
-import { MAX_TITLE_LINE_LENGTH } from './collectCandidates';
+import { hasTitlePunctuation, MAX_TITLE_LINE_LENGTH } from './collectCandidates';
 import { type Line, readLine } from './Line';
 
 const MAX_SUBTITLE_LENGTH = 300;
@@ -20,22 +20,20 @@ export function createHeading(line: Line, level: number): Heading {
   return { offset: line.offset, level, title: stripDecoration(title) };
 }
 
-/** Returns the line under a heading, unless it is verse or the whole text. */
-function readSubtitle(body: Body, line: Line, endOffset: number): Line | null {
-  if (line.label?.hasTitle) return null;
-  const subtitle = readLine(body.text, line.nextOffset);
-  if (subtitle.nextOffset >= endOffset || subtitle.text.length > MAX_SUBTITLE_LENGTH) return null;
-  if (/^[[(—–-]/.test(subtitle.text) || /[,;:，：]/.test(subtitle.text.slice(-1))) return null;
-  if (!line.label)
-    return subtitle.hasBlankAfter && isUpperCase(subtitle.text) && !parseLabel(subtitle.text)
-      ? subtitle
-      : null;
-  if (isUpperCase(subtitle.text) && !line.hasBlankAfter) return subtitle;
-  const nextLength = readLine(body.text, subtitle.nextOffset).text.length;
-  // Chinese verse ends in punctuation, so it is not mistaken for a title.
-  return subtitle.hasBlankAfter || containsCjk(subtitle.text) || nextLength > MAX_TITLE_LINE_LENGTH
-    ? subtitle
-    : null;
+function canBeSubtitle(subtitle: Line, heading: Line, body: Body): boolean {
+  const { text, hasBlankAfter, nextOffset } = subtitle;
+  if (text.length > MAX_SUBTITLE_LENGTH || !hasTitlePunctuation(text)) return false;
+  if (!heading.label) return hasBlankAfter && isUpperCase(text) && !parseLabel(text);
+  if (hasBlankAfter || (isUpperCase(text) && !heading.hasBlankAfter)) return true;
+  // A line above a short line is verse, except in Chinese, whose verse ends in punctuation.
+  return containsCjk(text) || readLine(body.text, nextOffset).text.length > MAX_TITLE_LINE_LENGTH;
+}
+
+/** Returns the line under `heading` if it can be a title and more text follows it. */
+function readSubtitle(body: Body, heading: Line, endOffset: number): Line | null {
+  if (heading.label?.hasTitle) return null;
+  const line = readLine(body.text, heading.nextOffset);
+  return line.nextOffset < endOffset && canBeSubtitle(line, heading, body) ? line : null;
 }
 
 /** A sentence is a title only if it is brief and much text follows it. */
@@ -58,8 +56,8 @@ export function* readChapterTitles(
     const subtitle = readSubtitle(body, line, endOffset);
     if (!subtitle) return;
     subtitleByLine.set(line, subtitle.text);
-    if (blankRuns.has(subtitle.nextOffset) || resemblesTitle(subtitle, endOffset))
-      evidentTitles.add(subtitle.text);
+    const isEvident = blankRuns.has(subtitle.nextOffset) || resemblesTitle(subtitle, endOffset);
+    if (isEvident) evidentTitles.add(subtitle.text);
   });
   yield* scaleProgress(readSubtitles, 0, 0.5);
   const hasSubtitles = evidentTitles.size >= lines.length * MIN_SUBTITLED_SHARE;

@@ -12,17 +12,18 @@ interface SeriesRule {
   shortLength: number;
   /** Beyond this median length they are more and more likely to be groups of chapters. */
   longLength?: number;
+  /** Lets an unmistakable style apply even if its sections are very uneven. */
+  minCoverage?: number;
   isNumbered?: boolean;
 }
 
 const RULES: Record<SeriesKind, SeriesRule> = {
-  chapter: { weight: 1, minCount: 1, shortLength: 0, isNumbered: true },
+  chapter: { weight: 1, minCount: 1, shortLength: 0, minCoverage: 0.3, isNumbered: true },
   hashMark: { weight: 0.9, minCount: 2, shortLength: 0 },
   section: { weight: 0.85, minCount: 2, shortLength: 300, isNumbered: true },
   mixedNumeral: { weight: 0.81, minCount: 3, shortLength: 1200, isNumbered: true },
   numeral: { weight: 0.8, minCount: 2, shortLength: 1200, isNumbered: true },
   listed: { weight: 0.72, minCount: 3, shortLength: 100 },
-
   part: { weight: 0.7, minCount: 2, shortLength: 0, longLength: 30_000, isNumbered: true },
   unknown: { weight: 0.7, minCount: 3, shortLength: 300, isNumbered: true },
   level1: { weight: 0.6, minCount: 3, shortLength: 200 },
@@ -56,19 +57,28 @@ function rateOrder(lines: Line[]): number {
 
 /** Titles have no order to check, so sections of similar length are their evidence. */
 function rateTitles(lines: Line[], medianLength: number, meanLength: number): number {
-  const numberedCount = lines.filter((line) => line.label).length;
+  const numberedCount = lines.filter(({ label }) => label && label.kind !== 'unknown').length;
   // Lines that are mostly numbered are better judged as a numbered series.
   const factor = numberedCount > lines.length * MAX_NUMBERED_SHARE ? 0.5 : 1;
   return factor * clamp((medianLength / meanLength) ** 0.25, 0.7, 1);
 }
 
-function numbersStanzas({ kind, lines }: Series, body: Body, medianLength: number): boolean {
+function isStanzaNumbering({ kind, lines }: Series, body: Body, medianLength: number): boolean {
   if (!RULES[kind].isNumbered || lines[0]?.label?.kind !== 'numeral') return false;
   if (medianLength * body.density > MAX_STANZA_LENGTH) return false;
   const middleIndex = Math.floor((lines.length - 1) / 2);
   const section = body.text.slice(lines[middleIndex]?.nextOffset, lines[middleIndex + 1]?.offset);
   const verseLines = section.trim().split(/\n+/, MIN_STANZA_LINE_COUNT);
   return !lines[middleIndex]?.label?.hasTitle && verseLines.length === MIN_STANZA_LINE_COUNT;
+}
+
+/** Text before the first heading, or far beyond a typical section's end, is not covered. */
+function measureCoverage(lines: Line[], lengths: number[], body: Body): number {
+  const frontLength = (lines[0]?.offset ?? 0) - body.startOffset;
+  const maxLength = getQuantile(lengths, 0.75) * MAX_QUARTILE_MULTIPLE;
+  const excessLength = sumBy(lengths, (length) => Math.max(0, length - maxLength));
+  const bodyLength = Math.max(MIN_BODY_LENGTH, body.endOffset - body.startOffset);
+  return 1 - (frontLength + excessLength) / bodyLength;
 }
 
 function rateLength(
@@ -84,15 +94,10 @@ export function scoreSeries(series: Series, body: Body): number {
   const { lines } = series;
   const lengths = measureBodies(lines, body.endOffset);
   const medianLength = getMedian(lengths.filter((length) => length > 0));
-  if (lines.length < rule.minCount || numbersStanzas(series, body, medianLength)) return 0;
+  if (lines.length < rule.minCount || isStanzaNumbering(series, body, medianLength)) return 0;
 
-  // Text before the first heading, or far beyond a typical section's end, is left unexplained.
-  const frontLength = (lines[0]?.offset ?? 0) - body.startOffset;
-  const maxLength = getQuantile(lengths, 0.75) * MAX_QUARTILE_MULTIPLE;
-  const excessLength = sumBy(lengths, (length) => Math.max(0, length - maxLength));
-  const bodyLength = Math.max(MIN_BODY_LENGTH, body.endOffset - body.startOffset);
-  const coverage = 1 - (frontLength + excessLength) / bodyLength;
-
+  const minCoverage = getMedian(lengths) > 0 ? (rule.minCoverage ?? 0) : 0;
+  const coverage = Math.max(minCoverage, measureCoverage(lines, lengths, body));
   const regularity = rule.isNumbered
     ? rateOrder(lines)
     : rateTitles(lines, medianLength, mean(lengths));

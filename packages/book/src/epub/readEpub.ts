@@ -2,7 +2,7 @@ import type { BookContent, Heading } from '../BookContent';
 import { sortByOffset } from '../detection/Line';
 import { HtmlTextExtractor } from '../html/HtmlTextExtractor';
 import { scaleProgress, type Task } from '../Task';
-import { unifyLineEnds } from '../text/characters';
+import { normalizeCharacters } from '../text/characters';
 import { formatTitle } from '../text/titles';
 import { splitIntoWindows } from '../text/windows';
 import type { EpubArchive } from './EpubArchive';
@@ -48,7 +48,7 @@ function* readSpine(
     );
     offsetByTarget.set(path, extractor.nextOffset);
     for (const [html, fraction] of splitIntoWindows(source)) {
-      parser.write(unifyLineEnds(html));
+      parser.write(normalizeCharacters(html));
       yield (index + fraction) / paths.length;
     }
     parser.end();

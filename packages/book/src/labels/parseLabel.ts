@@ -76,10 +76,12 @@ export function parseLabel(line: string): Label | null {
   const isEastAsian = EAST_ASIAN_CHARACTER.test(line.slice(0, 7));
   const maxLength = isEastAsian ? MAX_CJK_HEADING_LENGTH : MAX_HEADING_LENGTH;
   if (line.length > maxLength) return parseRunInLabel(line, isEastAsian);
-  const text = stripDecoration(line);
+  const text = stripDecoration(line.replaceAll('\xa0', ' '));
   if (DIALOGUE_START.test(text)) return null;
   const label = isEastAsian
     ? matchPatterns(text, CJK_PATTERNS)
     : (parseKeywordLabel(text) ?? matchPatterns(text, WESTERN_PATTERNS) ?? parseSpelledLabel(text));
-  return label?.resemblesProse && endsSentence(text) ? null : label;
+  // The titles of Chinese web novels often end in "！" or "？".
+  const isSentence = isEastAsian ? text.includes('。') : endsSentence(text);
+  return label?.resemblesProse && isSentence ? null : label;
 }

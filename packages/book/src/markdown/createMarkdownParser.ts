@@ -1,4 +1,9 @@
-import createMarkdownIt, { type MarkdownIt, type StateCore, type Token } from 'markdown-it';
+import createMarkdownIt, {
+  type MarkdownIt,
+  type StateBlock,
+  type StateCore,
+  type Token,
+} from 'markdown-it';
 import { isKnownElement } from '../html/elements';
 import { MIN_WRAP_WIDTH } from '../plain-text/hardWrap';
 import { containsCjk, endsSentence } from '../text/characters';
@@ -27,8 +32,21 @@ function preserveAuthorText({ tokens }: StateCore): void {
   }
 }
 
+/** Without this rule, a footnote without spaces parses as a link definition and disappears. */
+function parseFootnoteLine(state: StateBlock, lineIndex: number): boolean {
+  if (!state.src.startsWith('[^', state.bMarks[lineIndex])) return false;
+  state.line = lineIndex + 1;
+  state.push('paragraph_open', 'p', 1).map = [lineIndex, state.line];
+  const inlineToken = state.push('inline', '', 0);
+  inlineToken.content = state.getLines(lineIndex, state.line, 0, false);
+  inlineToken.children = [];
+  state.push('paragraph_close', 'p', -1);
+  return true;
+}
+
 export function createMarkdownParser(): MarkdownIt {
   const parser = createMarkdownIt({ html: true });
+  parser.block.ruler.before('reference', 'footnote_line', parseFootnoteLine);
   parser.core.ruler.push('preserve_author_text', preserveAuthorText);
   return parser;
 }

@@ -3,6 +3,7 @@ import { getChapterTexts, importText, importTitles, PROSE } from '../../test/imp
 it.each([
   ['emphasis', 'A **bold** and _quiet_ ~~old~~ `word`', 'A bold and quiet old word'],
   ['links', '[Home](https://example.com) and [more][1]\n\n[1]: /more', 'Home and more'],
+  ['footnotes', '风[^1]\n\n[^1]: 东风。', '风[^1]\n\n[^1]: 东风。'],
   ['images', '![A map](map.png)', 'A map'],
   ['bullet lists', '- Rope\n- Lamp', '• Rope\n• Lamp'],
   ['numbered lists', '3. Rope\n\n4. Lamp', '3. Rope\n4. Lamp'],

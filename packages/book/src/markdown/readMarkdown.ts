@@ -3,7 +3,7 @@ import type { BookContent, Heading } from '../BookContent';
 import { HtmlTextExtractor } from '../html/HtmlTextExtractor';
 import { parseLabel } from '../labels/parseLabel';
 import { scaleProgress, type Task } from '../Task';
-import { removeInvisibleCharacters, unifyLineEnds } from '../text/characters';
+import { normalizeCharacters } from '../text/characters';
 import { findWindowEnd, mapWindows, WINDOW_LENGTH } from '../text/windows';
 import { createMarkdownParser } from './createMarkdownParser';
 import { splitFrontMatter } from './splitFrontMatter';
@@ -27,6 +27,7 @@ function readSegment(parser: MarkdownIt, markdown: string, offset: number, env: 
 
 function* convertMarkdown(markdown: string): Task<BookContent> {
   const parser = createMarkdownParser();
+  // Each call gets a copy: it shares the definitions, and has its own size limits.
   const env: Env = { references: {} };
   // A link can precede its definition, so all segments are read before the first is rendered.
   const segments: string[] = [];
@@ -53,9 +54,8 @@ function findTitleHeading([first, ...others]: Heading[]): string | undefined {
 }
 
 export function* readMarkdown(source: string): Task<BookContent> {
-  const cleanWindow = (text: string): string => removeInvisibleCharacters(unifyLineEnds(text));
   const { metadata, markdown } = splitFrontMatter(
-    yield* scaleProgress(mapWindows(source, cleanWindow), 0, 0.05),
+    yield* scaleProgress(mapWindows(source, normalizeCharacters), 0, 0.05),
   );
   const content = yield* scaleProgress(convertMarkdown(markdown), 0.05, 1);
   return {

@@ -1,4 +1,4 @@
-import { removeInvisibleCharacters, unifyLineEnds } from '../text/characters';
+import { normalizeCharacters } from '../text/characters';
 import { removeAozoraMarkup } from './aozora';
 
 // The word boundaries spare snake_case identifiers, and the first class spares "____".
@@ -10,7 +10,7 @@ const PADDING_STARTS = [' ', '\t', '\xa0', '\u3000'].map((space) => space.repeat
 
 /** Removes markup and invisible characters. Lines and their indentation stay as they are. */
 export function cleanSource(source: string): string {
-  let text = removeAozoraMarkup(removeInvisibleCharacters(unifyLineEnds(source)));
+  let text = removeAozoraMarkup(normalizeCharacters(source));
   // A substring search costs far less than a regular expression that finds nothing.
   if (text.includes('_')) text = text.replace(EMPHASIS, '$1');
   if (text.includes('  ') || text.includes('\t')) text = text.replace(INNER_SPACE_RUN, ' ');

@@ -16,6 +16,7 @@ it.each([
   ['drops control characters', 'Fo\u0007g and\u200b wind.\u001a', 'Fog and wind.'],
   ['collapses runs of spaces', '   Fog.   Wind.\tRain.', 'Fog. Wind. Rain.'],
   ['collapses padding', `Fog.${'\u3000'.repeat(20_000)}Wind.`, 'Fog. Wind.'],
+  ['composes accents', 'cafe\u0301', 'caf\u00e9'],
   ['removes emphasis underscores', 'It was _not_ my _own fault_.', 'It was not my own fault.'],
   ['keeps other underscores', 'Set max_line_count to ____.', 'Set max_line_count to ____.'],
   ['removes ruby', '夕方｜折戸《おりど》の蔭《かげ》に', '夕方折戸の蔭に'],

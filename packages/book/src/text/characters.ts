@@ -5,6 +5,7 @@ export const CJK_PUNCTUATION =
 
 const CJK_CHARACTER = new RegExp(`[${CJK_LETTERS}${CJK_PUNCTUATION}]`);
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
+const LINE_END = /\r{1,2}\n|[\r\v\f\x85\u2028\u2029]/g;
 // C0 and C1 controls other than whitespace; soft hyphen, zero-width space, word joiner and BOM.
 const INVISIBLE_CHARACTERS =
   /[^\t\n -~\xa0-\xac\xae-\u200a\u200c-\u205f\u2061-\ufefe\uff00-\ufffd]/g;
@@ -31,8 +32,9 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
 }
 
-export function unifyLineEnds(text: string): string {
-  return text.replace(/\r{1,2}\n|[\r\v\f\x85\u2028\u2029]/g, '\n');
+/** Unifies line ends and composes accents, which some watch fonts cannot place separately. */
+export function normalizeCharacters(text: string): string {
+  return removeInvisibleCharacters(text.replace(LINE_END, '\n')).normalize('NFC');
 }
 
 /** Removes the differences of letter case, accents and character width. */
