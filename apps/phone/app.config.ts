@@ -37,11 +37,15 @@ const appConfig: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
+    // An app built with the iOS 27 SDK does not launch without the scene lifecycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],

@@ -21,7 +21,7 @@
   flex-direction: column;
   gap: 12px;
   min-width: 0;
-  min-height: min(844px, 100dvh - 48px);
+  min-height: min(720px, 100dvh - 48px);
   padding: 24px 0;
 }
 

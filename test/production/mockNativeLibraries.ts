@@ -13,6 +13,7 @@ const mockLocalModules: Partial<Record<string, object>> = {
     configureLink: jest.fn(),
     getStatus: async () => ({ needsGarminConnect: true, devices: [] }),
   },
+  WakeLock: { setHeld: jest.fn() },
   WatchSession: {
     addListener: mockAddListener,
     activateSession: jest.fn(),

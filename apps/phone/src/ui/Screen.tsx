@@ -1,8 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollBody } from './ScrollBody';
 import { spacing, useColors } from './tokens';
+
+/** Appears at the top of every screen, because nothing can be drawn over a native modal. */
+export const AppBannerContext = createContext<ReactNode>(null);
 
 /** The root of a screen. It keeps its content below the status bar and above the keyboard. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
@@ -10,6 +13,7 @@ export function Screen({ children }: PropsWithChildren): ReactNode {
   const backgroundColor = useColors().background;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop, backgroundColor }}>
+      {use(AppBannerContext)}
       {children}
     </KeyboardAvoidingView>
   );

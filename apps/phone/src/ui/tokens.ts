@@ -1,4 +1,5 @@
-import { type TextStyle, useColorScheme } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { useIsDarkMode } from './useIsDarkMode';
 
 export const lightColors = {
   background: '#FAF7F1',
@@ -33,7 +34,7 @@ export const darkColors: Colors = {
 };
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useIsDarkMode() ? darkColors : lightColors;
 }
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32, xxxl: 40 };

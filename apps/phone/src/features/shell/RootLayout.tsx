@@ -8,6 +8,7 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import { MessageScreen } from '../../ui/MessageScreen';
+import { AppBannerContext } from '../../ui/Screen';
 import { useAsyncValue } from '../../ui/useAsyncValue';
 import { LibraryProviders } from '../library/LibraryProviders';
 import { getPhoneRuntime } from './getPhoneRuntime';
@@ -42,10 +43,11 @@ export function RootLayout(): ReactNode {
   return (
     <RuntimeContext value={runtime.value}>
       <StatusBar style="auto" />
-      <LibraryProviders>
-        <RootStack />
-      </LibraryProviders>
-      <SaveFailureBanner />
+      <AppBannerContext value={<SaveFailureBanner />}>
+        <LibraryProviders>
+          <RootStack />
+        </LibraryProviders>
+      </AppBannerContext>
     </RuntimeContext>
   );
 }

@@ -6,9 +6,9 @@ import {
   ThemeProvider,
 } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { useColors } from '../../ui/tokens';
+import { useIsDarkMode } from '../../ui/useIsDarkMode';
 import { BOOK_ROUTES } from '../library/bookRoutes';
 import { WATCH_ROUTES } from '../watches/watchRoutes';
 
@@ -20,7 +20,7 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 export function RootStack(): ReactNode {
   const { sheetPresenter } = useServices();
   const { accent, background, separator, text } = useColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useIsDarkMode() ? DarkTheme : DefaultTheme;
   const colors = { primary: accent, background, card: background, border: separator, text };
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
