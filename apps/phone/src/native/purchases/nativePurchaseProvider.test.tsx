@@ -87,6 +87,12 @@ describe('purchasePlan', () => {
     expect(await outcome).toBe(state);
   });
 
+  it('completes when the store answers with the transaction of the current plan', async () => {
+    store.requestPurchase.mockResolvedValue(createPurchase('purchased'));
+
+    expect(await nativePurchaseProvider.purchasePlan('monthly')).toBe('purchased');
+  });
+
   it.each([
     ['user-cancelled', 'cancelled'],
     ['deferred-payment', 'pending'],

@@ -3,6 +3,7 @@ import {
   type ExpoPurchaseError,
   fetchProducts,
   initConnection,
+  type Purchase,
   purchaseErrorListener,
   type PurchaseState,
   purchaseUpdatedListener,
@@ -43,28 +44,29 @@ async function loadBasePlanOffers(sku: string): Promise<{ sku: string; offerToke
   return offerToken ? [{ sku, offerToken }] : [];
 }
 
-async function openPurchaseSheet(plan: Plan): Promise<void> {
+async function openPurchaseSheet(plan: Plan): Promise<Purchase | Purchase[] | null | undefined> {
   const sku = PRODUCT_IDS[plan];
   await initConnection();
   if (plan === 'lifetime') {
-    await requestPurchase({ type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } });
-  } else {
-    const google = { skus: [sku], subscriptionOffers: await loadBasePlanOffers(sku) };
-    await requestPurchase({ type: 'subs', request: { apple: { sku }, google } });
+    return requestPurchase({
+      type: 'in-app',
+      request: { apple: { sku }, google: { skus: [sku] } },
+    });
   }
+  const google = { skus: [sku], subscriptionOffers: await loadBasePlanOffers(sku) };
+  return requestPurchase({ type: 'subs', request: { apple: { sku }, google } });
 }
 
-/** expo-iap reports the result of a purchase through its listeners. */
+/**
+ * expo-iap reports the result of a purchase through its listeners. StoreKit can also answer the
+ * request with an earlier transaction, which after a change of plan is that of another product.
+ */
 export function purchasePlan(plan: Plan): Promise<PurchaseOutcome> {
   return new Promise((resolve) => {
     const subscriptions = [
-      purchaseUpdatedListener(
-        ({ productId, purchaseState }) => {
-          if (productId === PRODUCT_IDS[plan]) reportOutcome(OUTCOMES_BY_STATE[purchaseState]);
-        },
-        // StoreKit answers the purchase of an owned product with its earlier transaction.
-        { dedupeTransactionIOS: false },
-      ),
+      purchaseUpdatedListener(({ productId, purchaseState }) => {
+        if (productId === PRODUCT_IDS[plan]) reportOutcome(OUTCOMES_BY_STATE[purchaseState]);
+      }),
       purchaseErrorListener((error) => reportOutcome(getErrorOutcome(error))),
     ];
 
@@ -73,6 +75,11 @@ export function purchasePlan(plan: Plan): Promise<PurchaseOutcome> {
       resolve(outcome);
     }
 
-    openPurchaseSheet(plan).catch((error: unknown) => reportOutcome(getErrorOutcome(error)));
+    openPurchaseSheet(plan)
+      .then((result) => {
+        const [purchase] = [result].flat();
+        if (purchase) reportOutcome(OUTCOMES_BY_STATE[purchase.purchaseState]);
+      })
+      .catch((error: unknown) => reportOutcome(getErrorOutcome(error)));
   });
 }
