@@ -71,6 +71,16 @@ it('removes the failure from the lock screen on Retry', async () => {
   expect(mockActivity.end).toHaveBeenLastCalledWith('immediate');
 });
 
+it('removes the failure from the lock screen on a late confirmation', async () => {
+  const notifier = createLiveActivityNotifier();
+  await notifier.showNotice(createNotice());
+  await notifier.endNotice(createNotice({ state: 'failed' }));
+
+  await notifier.endNotice(createNotice({ state: 'saved' }));
+
+  expect(mockActivity.end).toHaveBeenLastCalledWith('immediate');
+});
+
 it('ends the activities of an earlier process', async () => {
   await createLiveActivityNotifier().endOrphanedNotices();
 

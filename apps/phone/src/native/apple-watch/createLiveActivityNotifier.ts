@@ -14,7 +14,7 @@ function getStaleDate(): Date {
   return new Date(Date.now() + STALE_DELAY_MS);
 }
 
-/** A failure stays on the lock screen until Retry, or until the user or the system removes it. */
+/** A failure stays on the lock screen until Retry, a late `saved` or its dismissal. */
 function getDismissalPolicy({ state }: TransferNotice): LiveActivityDismissalPolicy {
   if (state === 'saved') return { after: new Date(Date.now() + SAVED_DISMISSAL_DELAY_MS) };
   return state === 'failed' ? 'default' : 'immediate';
@@ -25,6 +25,12 @@ export function createLiveActivityNotifier(): TransferNotifier {
   const { transferActivity } = require('./transferActivity') as typeof ActivityModule;
   const activities = new Map<string, LiveActivity<ActivityProps>>();
   const failedActivities = new Map<string, LiveActivity<ActivityProps>>();
+
+  async function dismissFailure(transferId: string): Promise<void> {
+    const activity = failedActivities.get(transferId);
+    failedActivities.delete(transferId);
+    await activity?.end('immediate');
+  }
 
   return {
     async showNotice(notice) {
@@ -37,14 +43,13 @@ export function createLiveActivityNotifier(): TransferNotifier {
         // ActivityKit starts an activity only in the foreground.
         const url = createURL(`transfers/${transferId}`);
         activities.set(transferId, transferActivity.start(props, url, getStaleDate()));
-        await failedActivities.get(transferId)?.end('immediate');
-        failedActivities.delete(transferId);
+        await dismissFailure(transferId);
       }
     },
 
     async endNotice(notice) {
       const activity = activities.get(notice.transferId);
-      if (!activity) return;
+      if (!activity) return dismissFailure(notice.transferId);
       activities.delete(notice.transferId);
       if (notice.state === 'failed') failedActivities.set(notice.transferId, activity);
       await activity.end(getDismissalPolicy(notice), createActivityProps(notice));
