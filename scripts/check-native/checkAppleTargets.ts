@@ -45,6 +45,10 @@ function checkPhoneTarget(target: PBXNativeTarget, iosDirectory: string): void {
     NSSupportsLiveActivities: true,
     ExpoWidgetsAppGroupIdentifier: APP_GROUP,
   });
+  assert.ok(
+    'UIApplicationSceneManifest' in (target.getDefaultConfiguration().getInfoPlist() as object),
+    'An app built with the iOS 27 SDK must declare UIApplicationSceneManifest to launch',
+  );
 
   assert.ok(listFileNames(target.getResourcesBuildPhase()).includes('PrivacyInfo.xcprivacy'));
   const manifest = readFileSync(join(iosDirectory, 'EbookReader/PrivacyInfo.xcprivacy'), 'utf8');
