@@ -30,6 +30,10 @@ export class File extends Entry {
     return disk.files.has(this.uri);
   }
 
+  get size() {
+    return this.bytesSync()?.length ?? 0;
+  }
+
   create() {
     this.write('');
   }

@@ -1,6 +1,6 @@
 import { StorageFullError } from '@reader/platform';
 import { noop } from 'es-toolkit';
-import { disk } from '../../../../test/production/expoFileSystemMock';
+import { disk, File } from '../../../../test/production/expoFileSystemMock';
 import { nativeFileStore } from './nativeFileStore';
 
 jest.mock('expo-file-system', () =>
@@ -41,6 +41,22 @@ it('reports a full disk as StorageFullError', async () => {
   disk.capacityBytes = 5;
 
   await expect(nativeFileStore.writeFile('books/a.json', 'new')).rejects.toThrow(StorageFullError);
+});
+
+it("reports Android's ENOSPC as StorageFullError although reserved blocks are free", async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  });
+
+  await expect(nativeFileStore.writeFile('books/a.json', 'new')).rejects.toThrow(StorageFullError);
+});
+
+it('reports a short write as StorageFullError', async () => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValueOnce(2);
+
+  const write = nativeFileStore.writeFile('books/a.json', Uint8Array.of(1, 2, 3));
+
+  await expect(write).rejects.toThrow(StorageFullError);
 });
 
 it.each(['books', 'books/a.json'])('reads null after the deletion of %s', async (path) => {

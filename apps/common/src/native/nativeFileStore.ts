@@ -45,10 +45,16 @@ export const nativeFileStore: FileStore = {
     try {
       partialFile.create({ intermediates: true, overwrite: true });
       partialFile.write(content);
+      // On Android, bytes are written in one system call, which a full disk shortens without error.
+      if (typeof content !== 'string' && partialFile.size < content.length) {
+        throw new Error(`ENOSPC: wrote ${partialFile.size} of ${content.length} bytes`);
+      }
     } catch (error) {
-      // expo-file-system has no error code for a full disk.
+      // expo-file-system has no error code for a full disk. Android names it in the message, and
+      // its `availableDiskSpace` includes the blocks that only the system can use.
       const requiredBytes = content.length * MAX_UTF8_BYTES_PER_CODE_UNIT + MIN_FREE_BYTES;
-      const isStorageFull = Paths.availableDiskSpace < requiredBytes;
+      const isStorageFull =
+        String(error).includes('ENOSPC') || Paths.availableDiskSpace < requiredBytes;
       deleteEntry(partialFile);
       throw isStorageFull ? new StorageFullError(path, { cause: error }) : error;
     }
