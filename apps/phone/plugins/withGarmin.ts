@@ -1,21 +1,27 @@
 import { union } from 'es-toolkit';
 import {
+  CodeGenerator,
   type ConfigPlugin,
   withInfoPlist,
   withPlugins,
-  withPodfileProperties,
+  withPodfile,
 } from 'expo/config-plugins';
 import { GARMIN_LINK_OPTIONS } from '../src/native/garmin/linkOptions';
 
 /** The path is relative to the generated Podfile. */
-const CONNECT_IQ_POD = { name: 'ConnectIQ', podspec: '../modules/garmin-link/ConnectIQ.podspec' };
+const CONNECT_IQ_POD = "  pod 'ConnectIQ', :podspec => '../modules/garmin-link/ConnectIQ.podspec'";
 
+/** `apple.extraPods` would also link the SDK into the widget extension. */
 const withConnectIqPod: ConfigPlugin = (config) =>
-  withPodfileProperties(config, (podfileConfig) => {
-    const properties = podfileConfig.modResults;
-    const pods = JSON.parse(properties['apple.extraPods'] ?? '[]') as { name: string }[];
-    const otherPods = pods.filter(({ name }) => name !== CONNECT_IQ_POD.name);
-    properties['apple.extraPods'] = JSON.stringify([...otherPods, CONNECT_IQ_POD]);
+  withPodfile(config, (podfileConfig) => {
+    podfileConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: podfileConfig.modResults.contents,
+      newSrc: CONNECT_IQ_POD,
+      tag: 'connect-iq',
+      anchor: /use_expo_modules!/,
+      offset: 1,
+      comment: '#',
+    }).contents;
     return podfileConfig;
   });
 
