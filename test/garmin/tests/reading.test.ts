@@ -159,7 +159,7 @@ describe('the contents', () => {
 
     watch.pressButtons('start', 'start', 'down', 'down', 'up');
 
-    expect(watch.getTexts()).toEqual(['10:09', 'Fog', 'Bookmark', 'Fog Rain.…', 'Sun']);
+    expect(watch.getTexts()).toEqual(['10:09', 'Fog', 'Bookmark', 'Fog Rain.', 'Sun']);
   });
 
   it('refuses a 41st bookmark', async () => {

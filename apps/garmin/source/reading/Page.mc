@@ -20,7 +20,7 @@ class Page {
         layout = pageLayout;
     }
 
-    // Returns the leading lines that fit in `maxLength` code points, and an ellipsis.
+    // Returns the leading lines that fit in `maxLength` code points.
     function getExcerpt(maxLength as Number) as String {
         var excerpt = lines.size() > 0 ? Texts.getPrefix(lines[0], maxLength) : "";
         for (
@@ -33,6 +33,6 @@ class Page {
                 line.length() > 0 && line.toCharArray()[0].toNumber() < FIRST_CJK_CODE_POINT;
             excerpt += needsSpace ? " " + line : line;
         }
-        return excerpt + "…";
+        return excerpt;
     }
 }
