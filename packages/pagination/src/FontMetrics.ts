@@ -8,6 +8,7 @@ export interface FontMetrics {
   defaultAdvance: number;
 }
 
+const LINE_FEED = 0x0a;
 const MAX_BMP_CODE_POINT = 0xffff;
 
 function getFallbackAdvance(metrics: FontMetrics, codePoint: number): number {
@@ -26,4 +27,24 @@ export function measureText(text: string, metrics: FontMetrics, fontSize: number
     advance += metrics.advanceByCodePoint[codePoint] ?? getFallbackAdvance(metrics, codePoint);
   }
   return (advance * fontSize) / metrics.unitsPerEm;
+}
+
+/**
+ * Returns the offset of the first code point from `startOffset` that is a line feed or that ends
+ * beyond `maxAdvance` font units, or else the length of `text`.
+ */
+export function findOverflowOffset(
+  text: string,
+  startOffset: number,
+  maxAdvance: number,
+  metrics: FontMetrics,
+): number {
+  let advance = 0;
+  for (let offset = startOffset; offset < text.length; offset++) {
+    const codePoint = text.codePointAt(offset) ?? 0;
+    advance += metrics.advanceByCodePoint[codePoint] ?? getFallbackAdvance(metrics, codePoint);
+    if (advance > maxAdvance || codePoint === LINE_FEED) return offset;
+    if (codePoint > MAX_BMP_CODE_POINT) offset++;
+  }
+  return text.length;
 }

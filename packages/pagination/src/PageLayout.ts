@@ -35,3 +35,13 @@ export function getLineWidth({ screen, insets, glyphHeight }: PageLayout, top: n
   const distanceFromCenter = Math.max(centerY - top, top + glyphHeight - centerY);
   return 2 * Math.sqrt(Math.max((maxWidth / 2) ** 2 - distanceFromCenter ** 2, 0));
 }
+
+/** Returns the width of the widest line of a page without paragraph breaks. */
+export function getMaxLineWidth(layout: PageLayout): number {
+  const { minTop, maxTop } = getLineTopRange(layout);
+  let maxWidth = 0;
+  for (let top = minTop; top <= maxTop; top += layout.lineHeight) {
+    maxWidth = Math.max(maxWidth, getLineWidth(layout, top));
+  }
+  return maxWidth;
+}

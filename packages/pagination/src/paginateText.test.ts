@@ -52,6 +52,12 @@ describe('line breaking', () => {
     expect(getLineTexts(cluster + cluster)).toEqual([cluster, cluster]);
   });
 
+  it('moves a word to a wider line instead of splitting it', () => {
+    expect(getLines('watched', roundLayout)).toEqual([
+      { text: 'watched', startOffset: 0, top: 20 },
+    ]);
+  });
+
   it('gives each line of a round screen the width of its chord', () => {
     const lengths = getLineTexts('字'.repeat(64), roundLayout).map((text) => text.length);
 

@@ -1,6 +1,5 @@
-import { fillLine, HYPHEN } from './fillLine';
-import { getLineTopRange, getLineWidth, type PageLayout } from './PageLayout';
-import { type Segment, SegmentReader } from './SegmentReader';
+import { breakLine, HYPHEN, skipWhiteSpace } from './breakLine';
+import { getLineTopRange, getLineWidth, getMaxLineWidth, type PageLayout } from './PageLayout';
 
 export interface Line {
   /** What to draw: no surrounding white space, and a hyphen where a word had to be split. */
@@ -20,17 +19,18 @@ export interface Page {
   height: number;
 }
 
-const CONTROL_CHARACTER = /\p{Cc}/gu;
-const BLANK_LINE = /\n\s*\n/;
+const CONTROL_CHARACTER = /[\p{Cc}\p{Zl}\p{Zp}]/gu;
 
-function formatLine({ text, breakType }: Segment): string {
-  const visibleText = text.replace(CONTROL_CHARACTER, ' ').trim();
-  return breakType === 'hyphen' ? visibleText + HYPHEN : visibleText;
+function formatLine(sourceText: string, isHyphenated: boolean): string {
+  const visibleText = sourceText.replace(CONTROL_CHARACTER, ' ').trim();
+  return isHyphenated ? visibleText + HYPHEN : visibleText;
 }
 
-function getSpacingAfter({ text, breakType }: Segment, layout: PageLayout): number {
-  if (breakType !== 'required') return 0;
-  return BLANK_LINE.test(text) ? layout.blankLineSpacing : layout.paragraphSpacing;
+function getSpacingAfter(sourceText: string, layout: PageLayout): number {
+  const lineFeedIndex = sourceText.indexOf('\n');
+  if (lineFeedIndex === -1) return 0;
+  const hasBlankLine = sourceText.includes('\n', lineFeedIndex + 1);
+  return hasBlankLine ? layout.blankLineSpacing : layout.paragraphSpacing;
 }
 
 /** Lays out one page per step. `baseOffset` is the book offset of the start of `text`. */
@@ -43,21 +43,35 @@ export function* iteratePages(
     throw new RangeError(`layout.lineHeight must be positive, got ${layout.lineHeight}`);
   }
   const { minTop, maxTop } = getLineTopRange(layout);
-  const reader = new SegmentReader(text);
-  let startOffset = baseOffset;
+  const maxLineWidth = getMaxLineWidth(layout);
+  const { metrics, fontSize } = layout;
+  let pageOffset = 0;
+  let offset = skipWhiteSpace(text, 0);
 
-  while (startOffset < baseOffset + text.length) {
+  while (pageOffset < text.length) {
     const lines: Line[] = [];
     let top = minTop;
-    while (reader.segment && top <= maxTop) {
-      const lineOffset = baseOffset + reader.offset;
-      const line = fillLine(reader, getLineWidth(layout, top), layout);
-      lines.push({ text: formatLine(line), startOffset: lineOffset, top });
-      top += layout.lineHeight + getSpacingAfter(line, layout);
+    while (offset < text.length && top <= maxTop) {
+      const bounds = { metrics, fontSize, lineWidth: getLineWidth(layout, top), maxLineWidth };
+      const { endOffset, isHyphenated } = breakLine(text, offset, bounds);
+      const sourceText = text.slice(offset, endOffset);
+      if (sourceText !== '') {
+        lines.push({
+          text: formatLine(sourceText, isHyphenated),
+          startOffset: baseOffset + offset,
+          top,
+        });
+      }
+      top += layout.lineHeight + getSpacingAfter(sourceText, layout);
+      offset = endOffset;
     }
-    const endOffset = baseOffset + reader.offset;
-    yield { startOffset, endOffset, lines, height: top - minTop };
-    startOffset = endOffset;
+    yield {
+      startOffset: baseOffset + pageOffset,
+      endOffset: baseOffset + offset,
+      lines,
+      height: top - minTop,
+    };
+    pageOffset = offset;
   }
 }
 

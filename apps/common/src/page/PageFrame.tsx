@@ -2,15 +2,14 @@ import type { ReadingPrefs, WatchScreen } from '@reader/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { READING_THEMES } from '../design/readingThemes';
+import { RING_INNER_INSET } from './createPageLayout';
 import { formatPercent, ProgressBar } from './ProgressBar';
 import { ProgressRing } from './ProgressRing';
 import { StatusLine, StatusText } from './StatusLine';
 
-const RING_MARGIN = 2;
 const RING_STROKE_WIDTH = 3;
+const RING_MARGIN = RING_INNER_INSET - RING_STROKE_WIDTH;
 const FOOTER_RING_SIZE = 14;
-/** Distance from the rim of a round screen to the inner edge of the countdown ring. */
-export const RING_INNER_INSET = RING_MARGIN + RING_STROKE_WIDTH;
 
 export interface PageFrameProps {
   screen: WatchScreen;

@@ -14,6 +14,8 @@ interface PageLinesProps {
   lines: readonly Line[];
   layout: PageLayout;
   prefs: Pick<ReadingPrefs, 'theme' | 'brightness'>;
+  /** The lines that start before this offset are drawn as a heading. */
+  headingEndOffset?: number;
 }
 
 /** Draws each line where pagination placed it, so the platform never breaks lines itself. */
@@ -21,15 +23,16 @@ export const PageLines = memo(function PageLines({
   lines,
   layout,
   prefs,
+  headingEndOffset = 0,
 }: PageLinesProps): ReactElement {
   const { fontSize, insets, screen } = layout;
   const isRound = screen.shape === 'round';
+  const colors = READING_THEMES[prefs.theme];
   const lineStyle: TextStyle = {
     left: isRound ? 0 : insets.edge,
     // Half of the inset remains for kerning, which the metrics omit.
     right: isRound ? 0 : insets.edge / 2,
     textAlign: isRound ? 'center' : 'left',
-    color: READING_THEMES[prefs.theme].text,
     fontSize,
     lineHeight: fontSize * TEXT_BOX_HEIGHT_EM,
   };
@@ -43,7 +46,14 @@ export const PageLines = memo(function PageLines({
           allowFontScaling={false}
           numberOfLines={1}
           ellipsizeMode="clip"
-          style={[styles.line, lineStyle, { top: line.top - fontSize * TEXT_BOX_ASCENT_EM }]}
+          style={[
+            styles.line,
+            lineStyle,
+            {
+              top: line.top - fontSize * TEXT_BOX_ASCENT_EM,
+              color: line.startOffset < headingEndOffset ? colors.accent : colors.text,
+            },
+          ]}
         >
           {line.text}
         </Text>

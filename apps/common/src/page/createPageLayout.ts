@@ -6,8 +6,10 @@ export type PageShape = WatchScreen['shape'];
 
 /** Height of the clock and of the footer. */
 export const STATUS_LINE_HEIGHT = 14;
-/** Leaves room for the countdown ring and for kerning, which the metrics omit. */
-const EDGE_INSET = 9;
+/** Distance from the rim of a round screen to the inner edge of the countdown ring. */
+export const RING_INNER_INSET = 4;
+/** Also leaves room for kerning, which the metrics omit. */
+const EDGE_INSET = RING_INNER_INSET + 3;
 const GLYPH_HEIGHT_EM = 1.15;
 const PARAGRAPH_SPACING_EM = 0.4;
 const BLANK_LINE_SPACING_EM = 0.5;
