@@ -7,8 +7,8 @@ export const englishCatalog = {
   toast: {
     bookmarkAdded: 'Bookmarked',
     bookmarkRemoved: 'Bookmark removed',
-    saveFailed: 'Couldn’t save. Free up watch storage.',
-    actionFailed: 'That didn’t work. Try again.',
+    saveFailed: 'Couldn’t save.\nFree up storage.',
+    actionFailed: 'That didn’t work.\nTry again.',
   },
   bookshelf: {
     title: 'Bookshelf',
@@ -74,10 +74,16 @@ export const englishCatalog = {
   },
   autoPaging: {
     title: 'Auto-paging',
-    modes: { off: 'Off', page: 'Page by page', scroll: 'Scroll' },
+    modes: { off: 'Off', page: 'Page', scroll: 'Scroll' },
+    interval: '{{seconds}} s a page',
     help: 'A tap or the crown pauses. One more tap resumes.',
   },
-  receiving: { title: 'Receiving', keepOpen: 'Keep this app open', readNow: 'Read now' },
+  receiving: {
+    title: 'Receiving',
+    complete: 'Received',
+    keepOpen: 'Keep this app open',
+    readNow: 'Read now',
+  },
   phone: {
     title: 'Phone',
     status: {
@@ -103,7 +109,7 @@ export const englishCatalog = {
   },
   pairing: {
     waitingTitle: 'Ready to pair',
-    waitingBody: 'In the phone app, open Watches and tap Add watch.',
+    waitingBody: 'In the phone app, open Watches and tap Add\u00a0watch.',
     bluetoothProblems: {
       off: 'Bluetooth is off',
       permissionDenied: 'Allow Bluetooth',

@@ -10,8 +10,8 @@ export const chineseCatalog: ChineseCatalog<typeof englishCatalog> = {
   toast: {
     bookmarkAdded: '已添加书签',
     bookmarkRemoved: '已移除书签',
-    saveFailed: '无法保存，请清理手表存储空间',
-    actionFailed: '操作失败，请重试',
+    saveFailed: '无法保存\n请清理存储空间',
+    actionFailed: '操作失败\n请重试',
   },
   bookshelf: {
     title: '书架',
@@ -77,10 +77,16 @@ export const chineseCatalog: ChineseCatalog<typeof englishCatalog> = {
   },
   autoPaging: {
     title: '自动翻页',
-    modes: { off: '关闭', page: '逐页翻动', scroll: '连续滚动' },
+    modes: { off: '关闭', page: '翻页', scroll: '滚动' },
+    interval: '每页 {{seconds}} 秒',
     help: '轻点或转动表冠可暂停，\n再轻点一次即可继续。',
   },
-  receiving: { title: '正在接收', keepOpen: '请保持应用打开', readNow: '立即阅读' },
+  receiving: {
+    title: '正在接收',
+    complete: '接收完成',
+    keepOpen: '请保持应用打开',
+    readNow: '立即阅读',
+  },
   phone: {
     title: '手机',
     status: { notPaired: '未配对', idle: '已配对', connected: '已连接' },

@@ -1,4 +1,4 @@
-import type { WatchBook } from '@reader/protocol';
+import type { IncomingTransfer, WatchBook } from '@reader/protocol';
 import { createContext, use, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { ReaderState } from '../storage/readerStateFormat';
@@ -18,6 +18,10 @@ export function useReaderState<Value>(selectValue: (state: ReaderState) => Value
 
 export function useBooks(): readonly WatchBook[] {
   return useStore(useRuntime().receiver.library.state, (state) => state.books);
+}
+
+export function useIncomingTransfer(): IncomingTransfer | null {
+  return useStore(useRuntime().receiver.state, (state) => state.incoming);
 }
 
 export function useWakeLock(isEnabled: boolean): void {

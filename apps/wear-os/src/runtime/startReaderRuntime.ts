@@ -1,5 +1,5 @@
 import type { ReadableStore, Unsubscribe } from '@reader/platform';
-import type { IncomingTransfer, WatchLibraryState, WatchReceiver } from '@reader/protocol';
+import type { WatchLibraryState, WatchReceiver } from '@reader/protocol';
 import { debounce, throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { PhoneConnection } from '../connection/PhoneConnection';
@@ -26,7 +26,6 @@ export interface RuntimeOptions {
 /** The state that the screens of one running reader share. */
 export interface ReaderRuntime extends RuntimeOptions {
   navigator: Navigator;
-  incoming: ReadableStore<IncomingTransfer | null>;
   toast: ReadableStore<ToastMessage | null>;
   showToast: (message: ToastMessage) => void;
   reportSaveError: () => void;
@@ -69,9 +68,8 @@ export function startReaderRuntime(options: RuntimeOptions): ReaderRuntime {
   if (lastBook) navigator.openBook(lastBook.id);
   applyPushedPrefs(libraryState);
 
-  const { incoming, unsubscribe } = followIncomingTransfer(receiver, navigator);
   const cleanups = [
-    unsubscribe,
+    followIncomingTransfer(receiver, navigator),
     store.state.subscribe(() => void store.saveState().catch(reportSaveError)),
     receiver.library.state.subscribe(applyPushedPrefs),
     navigator.state.subscribe(recordOpenBook),
@@ -85,7 +83,6 @@ export function startReaderRuntime(options: RuntimeOptions): ReaderRuntime {
   return {
     ...options,
     navigator,
-    incoming,
     toast,
     showToast,
     reportSaveError,

@@ -6,9 +6,9 @@ import { SwipeToDismiss } from './SwipeToDismiss';
 import { Toast } from './Toast';
 
 export function ScreenHost(): ReactElement {
-  const { services, navigator, incoming } = useRuntime();
+  const { services, navigator, receiver } = useRuntime();
   const { key, route } = useStore(navigator.state);
-  useWakeLock(useStore(incoming, (transfer) => transfer !== null));
+  useWakeLock(useStore(receiver.state, ({ incoming }) => incoming !== null));
   useEffect(
     () => services.input.addBackListener(() => navigator.popRoute()),
     [services, navigator],

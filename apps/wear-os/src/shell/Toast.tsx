@@ -23,12 +23,12 @@ export function Toast(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    bottom: '14%',
-    alignSelf: 'center',
-    maxWidth: '76%',
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-    borderRadius: 22,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: '19%',
+    paddingTop: 9,
+    paddingBottom: '12%',
     backgroundColor: colors.control,
     boxShadow: '0 2px 12px rgba(0, 0, 0, 0.5)',
     pointerEvents: 'none',

@@ -1,7 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { Animated, type FlatList, StyleSheet, View } from 'react-native';
-import type { NativeScrollEvent } from 'react-native';
+import { Animated, type FlatList, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { AppText } from './AppText';
 import { computeListLayout, ITEM_GAP, type ListItem, type PositionedItem } from './listLayout';
@@ -24,7 +23,7 @@ function createTitleItem(title: string): ListItem {
     key: 'title',
     height: TITLE_HEIGHT,
     renderContent: () => (
-      <AppText role="heading" variant="title" isCentered numberOfLines={1} style={styles.title}>
+      <AppText role="heading" variant="value" isCentered numberOfLines={1}>
         {title}
       </AppText>
     ),
@@ -107,5 +106,4 @@ export function ListScreen({ title, items, initialKey }: ListScreenProps): React
 
 const styles = StyleSheet.create({
   item: { paddingBottom: ITEM_GAP },
-  title: { paddingTop: 1 },
 });

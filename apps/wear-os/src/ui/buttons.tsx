@@ -33,18 +33,27 @@ export function TextButton({ label, tone = 'primary', onPress }: ButtonProps): R
   );
 }
 
+export interface IconButtonProps extends ButtonProps {
+  icon: LucideIcon;
+  isDisabled?: boolean;
+  /** Makes it a radio button. */
+  isChecked?: boolean;
+}
+
 export function IconButton({
   label,
   icon: Icon,
   tone = 'neutral',
   isDisabled = false,
+  isChecked,
   onPress,
-}: ButtonProps & { icon: LucideIcon; isDisabled?: boolean }): ReactElement {
+}: IconButtonProps): ReactElement {
   const { backgroundColor, color } = TONES[tone];
   return (
     <Pressable
-      role="button"
+      role={isChecked === undefined ? 'button' : 'radio'}
       aria-label={label}
+      aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
       style={({ pressed }) => [

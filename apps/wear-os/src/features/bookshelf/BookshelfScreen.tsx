@@ -4,8 +4,7 @@ import { orderBy } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useBooks, useRuntime } from '../../runtime/RuntimeContext';
+import { useBooks, useIncomingTransfer, useRuntime } from '../../runtime/RuntimeContext';
 import type { ListItem } from '../../ui/listLayout';
 import { ListScreen } from '../../ui/ListScreen';
 import { IconRow, ProgressRow } from '../../ui/rows';
@@ -17,9 +16,9 @@ import { EmptyBookshelf } from './EmptyBookshelf';
 
 export function BookshelfScreen(): ReactElement {
   const { t } = useTranslation('wear');
-  const { navigator, connection, incoming } = useRuntime();
+  const { navigator, connection } = useRuntime();
   const books = orderBy(useBooks(), ['positionUpdatedAt', 'title'], ['desc', 'asc']);
-  const transfer = useStore(incoming);
+  const transfer = useIncomingTransfer();
   if (books.length === 0 && !transfer) return <EmptyBookshelf />;
 
   function createArrivingItem({ title, fraction }: IncomingTransfer): ListItem {

@@ -7,11 +7,9 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { IconRow, ProgressRow } from '../../ui/rows';
 import { colors } from '../../ui/theme';
+import { shortenChapterTitle } from '../reading/shortenChapterTitle';
 import { BookmarkRow } from './BookmarkRow';
 import type { ContentsEntry } from './buildContents';
-
-/** A row has room for about 18 characters, so "Chapter 3. The Inn" is shown as "3. The Inn". */
-const REDUNDANT_PREFIX = /^chapter\s+(?=(?:\d+|[ivxlc]+)\b[.:]?\s+\S)/i;
 
 interface ContentsRowProps {
   bookId: string;
@@ -24,10 +22,8 @@ export function ContentsRow({ bookId, entry }: ContentsRowProps): ReactElement {
   const { offset } = entry;
 
   function jumpToEntry(): void {
-    void receiver.library
-      .saveReadingOffset(bookId, offset)
-      .catch(reportSaveError)
-      .then(() => navigator.popToRoute('reader'));
+    receiver.library.saveReadingOffset(bookId, offset).catch(reportSaveError);
+    navigator.popToRoute('reader');
   }
 
   switch (entry.type) {
@@ -38,7 +34,7 @@ export function ContentsRow({ bookId, entry }: ContentsRowProps): ReactElement {
             title: entry.title,
             percent: formatPercent(entry.fraction),
           })}
-          title={entry.title.replace(REDUNDANT_PREFIX, '')}
+          title={shortenChapterTitle(entry.title)}
           fraction={entry.fraction}
           caption={entry.isCurrent ? formatPercent(entry.fraction) : undefined}
           backgroundColor={entry.isCurrent ? colors.accentContainer : colors.surface}

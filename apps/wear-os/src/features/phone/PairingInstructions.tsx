@@ -31,7 +31,7 @@ export function PairingInstructions({ connection }: { connection: PhoneConnectio
       <MessageScreen {...warning} body={t('pairing.permissionBody')}>
         <TextButton
           label={t('pairing.allow')}
-          onPress={() => void connection.requestPermissions()}
+          onPress={() => void connection.requestPermissions({ canOpenSettings: true })}
         />
       </MessageScreen>
     );

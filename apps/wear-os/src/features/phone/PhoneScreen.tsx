@@ -41,7 +41,10 @@ export function PhoneScreen({ connection }: { connection: PhoneConnection }): Re
     iconColor: bluetooth === 'ready' ? colors.accent : colors.warning,
     label: t('phone.bluetooth'),
     value: t(`phone.bluetoothStates.${bluetooth}`),
-    onPress: bluetooth === 'permissionDenied' ? () => void connection.requestPermissions() : null,
+    onPress:
+      bluetooth === 'permissionDenied'
+        ? () => void connection.requestPermissions({ canOpenSettings: true })
+        : null,
   };
   const wifiRow: RowProps = {
     icon: isWifiConnected ? Wifi : WifiOff,

@@ -3,8 +3,7 @@ import { ProgressRing } from '@reader/common/src/page/ProgressRing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useBooks, useRuntime } from '../../runtime/RuntimeContext';
+import { useBooks, useIncomingTransfer, useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { TextButton } from '../../ui/buttons';
 import { colors, TOUCH_TARGET_SIZE } from '../../ui/theme';
@@ -13,8 +12,8 @@ const RING_MARGIN = 4;
 
 export function ReceivingScreen(): ReactNode {
   const { t } = useTranslation('wear');
-  const { services, navigator, incoming } = useRuntime();
-  const transfer = useStore(incoming);
+  const { services, navigator } = useRuntime();
+  const transfer = useIncomingTransfer();
   const books = useBooks();
   if (!transfer) return null;
 
@@ -26,7 +25,7 @@ export function ReceivingScreen(): ReactNode {
         <ProgressRing size={ringSize} strokeWidth={5} fraction={fraction} color={colors.accent} />
       </View>
       <AppText role="heading" variant="body" color={colors.secondaryText} style={styles.heading}>
-        {t('receiving.title')}
+        {t(fraction < 1 ? 'receiving.title' : 'receiving.complete')}
       </AppText>
       <AppText variant="display">{formatPercent(fraction)}</AppText>
       <AppText variant="bookTitle" numberOfLines={1} style={styles.title}>
@@ -53,5 +52,5 @@ const styles = StyleSheet.create({
   centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   heading: { marginTop: 14 },
   title: { maxWidth: '76%' },
-  footer: { height: TOUCH_TARGET_SIZE, marginTop: 4 },
+  footer: { height: TOUCH_TARGET_SIZE, marginTop: 4, justifyContent: 'center' },
 });

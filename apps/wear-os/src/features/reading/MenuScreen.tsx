@@ -1,18 +1,17 @@
-import { formatPercent } from '@reader/common/src/page/ProgressBar';
+import { formatPercent, ProgressBar } from '@reader/common/src/page/ProgressBar';
 import type { WatchBook } from '@reader/protocol';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import List from 'lucide-react-native/icons/list';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReaderState, useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
-import { IconButton } from '../../ui/buttons';
-import { CenteredScrollView } from '../../ui/CenteredScrollView';
-import { Screen } from '../../ui/Screen';
+import { ButtonRowScreen } from '../../ui/ButtonRowScreen';
 import { colors } from '../../ui/theme';
 import { getBookFraction } from './progress';
+import { shortenChapterTitle } from './shortenChapterTitle';
 
 interface MenuScreenProps {
   book: WatchBook;
@@ -20,72 +19,48 @@ interface MenuScreenProps {
   excerpt: string;
 }
 
-function MenuButton({
-  caption,
-  ...buttonProps
-}: ComponentProps<typeof IconButton> & { caption?: string }): ReactElement {
-  return (
-    <View style={styles.button}>
-      <IconButton {...buttonProps} />
-      <AppText aria-hidden variant="caption">
-        {caption ?? buttonProps.label}
-      </AppText>
-    </View>
-  );
-}
-
 export function MenuScreen({ book, title, excerpt }: MenuScreenProps): ReactElement {
   const { t } = useTranslation('wear');
   const { navigator } = useRuntime();
   const isAutoPaging = useReaderState((state) => state.prefs.autoPageMode !== 'off');
+  const fraction = getBookFraction(book);
 
   return (
-    <Screen>
-      <CenteredScrollView>
-        <AppText
-          role="heading"
-          variant="bookHeading"
-          isCentered
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
+    <ButtonRowScreen
+      header={
+        <AppText role="heading" variant="bookHeading" isCentered numberOfLines={1}>
+          {shortenChapterTitle(title)}
         </AppText>
-        <AppText variant="caption" color={colors.secondaryText}>
-          {t('menu.bookProgress', { percent: formatPercent(getBookFraction(book)) })}
-        </AppText>
-        <View style={styles.buttons}>
-          <MenuButton
-            label={t('contents.title')}
-            icon={List}
-            onPress={() => navigator.pushRoute({ name: 'contents', bookId: book.id })}
-          />
-          <MenuButton
-            label={t('autoPaging.title')}
-            caption={t('menu.autoPaging')}
-            icon={Timer}
-            tone={isAutoPaging ? 'primary' : 'neutral'}
-            onPress={() => navigator.pushRoute({ name: 'autoPaging' })}
-          />
-          <MenuButton
-            label={t('settings.title')}
-            icon={ALargeSmall}
-            onPress={() => navigator.pushRoute({ name: 'settings', excerpt })}
-          />
-        </View>
-      </CenteredScrollView>
-    </Screen>
+      }
+      buttons={[
+        {
+          label: t('contents.title'),
+          icon: List,
+          onPress: () => navigator.pushRoute({ name: 'contents', bookId: book.id }),
+        },
+        {
+          label: t('autoPaging.title'),
+          caption: t('menu.autoPaging'),
+          icon: Timer,
+          tone: isAutoPaging ? 'primary' : 'neutral',
+          onPress: () => navigator.pushRoute({ name: 'autoPaging' }),
+        },
+        {
+          label: t('settings.title'),
+          icon: ALargeSmall,
+          onPress: () => navigator.pushRoute({ name: 'settings', excerpt }),
+        },
+      ]}
+      footer={
+        <>
+          <ProgressBar fraction={fraction} color={colors.accent} style={styles.bar} />
+          <AppText variant="caption" color={colors.secondaryText}>
+            {t('menu.bookProgress', { percent: formatPercent(fraction) })}
+          </AppText>
+        </>
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  title: { maxWidth: '70%', marginBottom: 2 },
-  buttons: {
-    width: '90%',
-    flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    marginTop: 8,
-    marginBottom: 18,
-  },
-  button: { alignItems: 'center', gap: 3 },
-});
+const styles = StyleSheet.create({ bar: { width: '42%', marginVertical: 6 } });

@@ -28,6 +28,15 @@ export function getExcerpt({ part, startOffset }: BookPage, maxLength: number): 
     .join('');
 }
 
+/** Returns the end of the chapter's heading line, or 0 when the page's part has none. */
+export function getHeadingEndOffset({ part }: BookPage): number {
+  if (part.startOffset !== part.chapter.startOffset) return 0;
+  const lineLength = part.text.indexOf('\n');
+  const isHeading =
+    lineLength > 0 && part.chapter.title.includes(part.text.slice(0, lineLength).trim());
+  return isHeading ? part.startOffset + lineLength : 0;
+}
+
 /**
  * The pages of one book in one layout. A part is laid out from its start, so a page is the same
  * however it was reached, and only as far as the requested offset.

@@ -1,21 +1,20 @@
 import { READING_THEMES } from '@reader/common/src/design/readingThemes';
-import { PageFrame } from '@reader/common/src/page/PageFrame';
 import { PageLines } from '@reader/common/src/page/PageLines';
 import { StatusText } from '@reader/common/src/page/StatusLine';
 import type { PageLayout } from '@reader/pagination';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Menu from 'lucide-react-native/icons/menu';
 import Pause from 'lucide-react-native/icons/pause';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReaderState, useRuntime } from '../../runtime/RuntimeContext';
 import { useClockText } from '../../ui/useClockText';
-import { type BookPage, getExcerpt } from './PageSource';
+import { CountdownFrame } from './CountdownFrame';
+import { type BookPage, getExcerpt, getHeadingEndOffset } from './PageSource';
 import { getRangeFraction } from './progress';
 import { ScrollingLines } from './ScrollingLines';
 import { TapZone } from './TapZone';
 import type { AutoPagingStatus } from './useAutoPaging';
-import { useCountdown } from './useCountdown';
 import { usePageBookmark } from './usePageBookmark';
 
 /** Fills a preview page at the smallest font size. */
@@ -32,18 +31,6 @@ interface PageViewProps {
   stepDurationMs: number;
   onTurn: (direction: 1 | -1) => void;
   onPauseChange: (isPaused: boolean) => void;
-}
-
-/** Owns the countdown, so that a tick redraws the frame and not the text. */
-function CountdownFrame({
-  countdownKey,
-  durationMs,
-  ...frameProps
-}: ComponentProps<typeof PageFrame> & {
-  countdownKey: number | null;
-  durationMs: number;
-}): ReactElement {
-  return <PageFrame {...frameProps} countdownFraction={useCountdown(countdownKey, durationMs)} />;
 }
 
 export function PageView(props: PageViewProps): ReactElement {
@@ -96,7 +83,12 @@ export function PageView(props: PageViewProps): ReactElement {
           durationMs={isPaused ? null : stepDurationMs}
         />
       ) : (
-        <PageLines lines={page.lines} layout={layout} prefs={prefs} />
+        <PageLines
+          lines={page.lines}
+          layout={layout}
+          prefs={prefs}
+          headingEndOffset={getHeadingEndOffset(page)}
+        />
       )}
       <TapZone
         area="left"

@@ -9,7 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { GestureHint } from './GestureHint';
 import { BoundaryNotice, PageErrorNotice } from './notices';
 import { PageView } from './PageView';
-import { countVisibleLines, createScrollLayout } from './scrollLayout';
+import { countFittingLines, countVisibleLines, createScrollLayout } from './scrollLayout';
 import { useAutoPaging } from './useAutoPaging';
 import { useReadingSession } from './useReadingSession';
 
@@ -49,6 +49,13 @@ function OpenBook({ book }: { book: WatchBook }): ReactElement {
   }
   useRotarySteps(moveManually);
 
+  function scrollByScreen(direction: 1 | -1): void {
+    const lines = position?.nearbyPages ?? [];
+    const topIndex = lines.findIndex((line) => line === page);
+    const passedLines = direction > 0 ? lines.slice(topIndex) : lines.slice(0, topIndex).reverse();
+    moveManually(direction * countFittingLines(passedLines, screen, layout));
+  }
+
   if (hasFailed) return <PageErrorNotice book={book} onRetry={() => void session.loadPosition()} />;
   if (!position) return <Screen />;
   if (!page) return <BoundaryNotice book={book} offset={position.offset} onTurn={moveManually} />;
@@ -60,7 +67,7 @@ function OpenBook({ book }: { book: WatchBook }): ReactElement {
       layout={layout}
       status={status}
       stepDurationMs={stepDurationMs}
-      onTurn={(direction) => moveManually(direction * stepsPerScreen)}
+      onTurn={isScrolling ? scrollByScreen : moveManually}
       onPauseChange={setIsPaused}
     />
   );

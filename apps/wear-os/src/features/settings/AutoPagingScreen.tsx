@@ -1,56 +1,48 @@
-import type { ReadingPrefs } from '@reader/protocol';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Timer from 'lucide-react-native/icons/timer';
+import { readingPrefsSchema } from '@reader/protocol';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReaderState, useRuntime } from '../../runtime/RuntimeContext';
-import type { ListItem } from '../../ui/listLayout';
-import { ListScreen } from '../../ui/ListScreen';
-import { IconRow } from '../../ui/rows';
-import { colors } from '../../ui/theme';
-import { formatSetting } from './numericSettings';
+import { AppText } from '../../ui/AppText';
+import { ButtonRowScreen } from '../../ui/ButtonRowScreen';
+import { TextButton } from '../../ui/buttons';
+
+const MODE_ICONS = { off: TimerOff, page: BookOpen, scroll: ChevronsDown };
 
 /** Choosing a mode returns to the page, where it starts at once. */
 export function AutoPagingScreen(): ReactElement {
   const { t } = useTranslation('wear');
   const { store, navigator } = useRuntime();
-  const prefs = useReaderState((state) => state.prefs);
+  const { autoPageMode, autoPageSeconds } = useReaderState((state) => state.prefs);
 
-  function createModeItem(mode: ReadingPrefs['autoPageMode']): ListItem {
-    const isSelected = mode === prefs.autoPageMode;
-    return {
-      key: mode,
-      renderContent: () => (
-        <IconRow
-          role="radio"
-          aria-checked={isSelected}
-          icon={isSelected ? CircleCheck : Circle}
-          iconColor={isSelected ? colors.accent : colors.secondaryText}
-          backgroundColor={isSelected ? colors.accentContainer : colors.surface}
-          label={t(`autoPaging.modes.${mode}`)}
-          onPress={() => {
-            store.updatePrefs({ autoPageMode: mode });
-            navigator.popToRoute('reader');
-          }}
+  return (
+    <ButtonRowScreen
+      header={
+        <AppText role="heading" variant="title" isCentered numberOfLines={1}>
+          {t('autoPaging.title')}
+        </AppText>
+      }
+      buttons={readingPrefsSchema.shape.autoPageMode.options.map((mode) => ({
+        label: t(`autoPaging.modes.${mode}`),
+        icon: MODE_ICONS[mode],
+        tone: mode === autoPageMode ? 'primary' : 'neutral',
+        isChecked: mode === autoPageMode,
+        onPress() {
+          store.updatePrefs({ autoPageMode: mode });
+          navigator.popToRoute('reader');
+        },
+      }))}
+      footer={
+        <TextButton
+          label={t('autoPaging.interval', { seconds: autoPageSeconds })}
+          tone="neutral"
+          onPress={() =>
+            navigator.pushRoute({ name: 'stepper', setting: 'autoPageSeconds', excerpt: '' })
+          }
         />
-      ),
-    };
-  }
-
-  const intervalItem: ListItem = {
-    key: 'interval',
-    renderContent: () => (
-      <IconRow
-        icon={Timer}
-        label={t('settings.autoPageSeconds')}
-        value={formatSetting('autoPageSeconds', prefs.autoPageSeconds, t)}
-        onPress={() =>
-          navigator.pushRoute({ name: 'stepper', setting: 'autoPageSeconds', excerpt: '' })
-        }
-      />
-    ),
-  };
-  const modeItems = (['page', 'scroll', 'off'] as const).map(createModeItem);
-  return <ListScreen title={t('autoPaging.title')} items={[intervalItem, ...modeItems]} />;
+      }
+    />
+  );
 }

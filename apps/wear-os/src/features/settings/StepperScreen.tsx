@@ -13,7 +13,7 @@ import { formatSetting, stepSetting } from './numericSettings';
 import { SettingLayout } from './SettingLayout';
 import { TextPreview } from './TextPreview';
 
-const LINE_SPACING_PREVIEW_FONT_SIZE = 18;
+const LINE_SPACING_PREVIEW_FONT_SIZE = 15;
 
 interface StepperScreenProps {
   setting: NumericSetting;

@@ -2,13 +2,24 @@ import { READING_THEMES } from '@reader/common/src/design/readingThemes';
 import { createPageLayout } from '@reader/common/src/page/createPageLayout';
 import { PageLines } from '@reader/common/src/page/PageLines';
 import { iteratePages, type PageLayout } from '@reader/pagination';
+import type { WatchScreen } from '@reader/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReaderState } from '../../runtime/RuntimeContext';
 import { useServices } from '../../services/ServicesContext';
-import { colors } from '../../ui/theme';
 
-const INSETS = { top: 3, bottom: 3, edge: 10 };
+const INSETS = { top: 2, bottom: 2, edge: 8 };
+
+/** The clock, the title, the controls and the gaps between them. */
+const RESERVED_HEIGHT = 111;
+
+function getPreviewSize({ shape, width, height }: WatchScreen): { width: number; height: number } {
+  const usableFraction = shape === 'round' ? 0.86 : 0.92;
+  return {
+    width: width * (usableFraction - 0.02),
+    height: height * usableFraction - RESERVED_HEIGHT,
+  };
+}
 
 interface TextPreviewProps {
   text: string;
@@ -20,13 +31,10 @@ interface TextPreviewProps {
 export function TextPreview({ text, maxFontSize = Infinity }: TextPreviewProps): ReactElement {
   const { screen } = useServices();
   const prefs = useReaderState((state) => state.prefs);
-  const size =
-    screen.shape === 'round'
-      ? { width: screen.width * 0.82, height: screen.height * 0.33 }
-      : { width: screen.width * 0.9, height: screen.height * 0.42 };
+  const size = getPreviewSize(screen);
   const fontSize = Math.min(prefs.fontSize, maxFontSize);
   const layout: PageLayout = {
-    ...createPageLayout({ shape: 'square', ...size }, { ...prefs, fontSize }),
+    ...createPageLayout({ ...screen, ...size }, { ...prefs, fontSize }),
     insets: INSETS,
   };
   const page = iteratePages(text, layout).next().value;
@@ -41,5 +49,5 @@ export function TextPreview({ text, maxFontSize = Infinity }: TextPreviewProps):
 }
 
 const styles = StyleSheet.create({
-  preview: { borderRadius: 16, boxShadow: `0 0 0 1px ${colors.control}` },
+  preview: { borderRadius: 16 },
 });
