@@ -45,6 +45,20 @@ it('ends the notice when the watch has saved the book', async () => {
   });
 });
 
+it('reports a confirmation that arrives after a failure', async () => {
+  const { fixture, notifier } = await startTransfer();
+  const { transfers } = fixture.phone.database;
+  transfers.updateRow(fixture.transferId, { state: 'failed' });
+
+  transfers.updateRow(fixture.transferId, { state: 'saved' });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(notifier.state.getState().endedNotices).toMatchObject([
+    { state: 'failed' },
+    { state: 'saved' },
+  ]);
+});
+
 it('ends the notice when the book is deleted', async () => {
   const { fixture, notifier } = await startTransfer();
 

@@ -40,8 +40,11 @@ export function startTransferNotices({
       shownNotices.set(transferId, notice);
       enqueueCall(() => transferNotifier.showNotice(notice));
     } else if (shownNotice) {
-      shownNotices.delete(transferId);
       const finalNotice: TransferNotice = notice ?? { ...shownNotice, state: 'cancelled' };
+      if (finalNotice.state === shownNotice.state) return;
+      // A failure stays on the lock screen, and a late `saved` must remove it.
+      if (finalNotice.state === 'failed') shownNotices.set(transferId, finalNotice);
+      else shownNotices.delete(transferId);
       enqueueCall(() => transferNotifier.endNotice(finalNotice));
     }
   }
