@@ -12,7 +12,7 @@ describe('Sending to a Wear OS watch on another Wi-Fi network', () => {
     await app.sendTo('Pixel Watch 3');
     await advanceTime(5_000);
 
-    expect(screen.getByText('Bluetooth')).toBeVisible();
+    expect(screen.getByText(/received · Bluetooth$/)).toBeVisible();
   });
 
   it('is saved', async () => {

@@ -1,10 +1,10 @@
-import { createChineseNovel } from '../support/sending/bookFiles';
+import { createGbkNovelFile } from '../support/bookFiles';
 import { test } from '../support/sending/sendFlowTest';
 
 test.use({ locale: 'zh-CN' });
 
 test('Sending in Chinese', async ({ flow, simulator }) => {
-  await flow.openPicker(createChineseNovel(100));
+  await flow.openPicker(createGbkNovelFile('江湖夜雨', 2_000));
   await flow.captureScreen('zh-picker', '只选接下来 5 章');
   await simulator.setCondition('Garmin', 'Slow link', true);
   await flow.pressButton('发送到 Forerunner 265');

@@ -1,4 +1,5 @@
-import { createChineseNovel, createNovel } from '../support/sending/bookFiles';
+import { createGbkNovelFile } from '../support/bookFiles';
+import { createNovel } from '../support/sending/bookFiles';
 import { editStoredRows } from '../support/sending/editStoredRows';
 import { test } from '../support/sending/sendFlowTest';
 
@@ -46,7 +47,7 @@ test('Watch Picker with a long selection for a Garmin', async ({ flow, simulator
 });
 
 test('Watch Picker with Chinese text for a Garmin', async ({ flow }) => {
-  await flow.openPicker(createChineseNovel(2));
+  await flow.openPicker(createGbkNovelFile('江湖夜雨', 5));
   await flow.captureScreen('picker-fonts-unknown', 'Many Garmin watches');
   await flow.pressButton('Check watch');
   await flow.captureScreen('picker-font-missing', 'Send anyway');

@@ -4,7 +4,7 @@ test('Settings', async ({ flow, simulator }) => {
   await simulator.openPage('/settings');
   await flow.captureScreen('settings', 'Free plan');
   await flow.pressButton(/Reading options/);
-  await flow.captureScreen('reading-options', 'Call me Ishmael');
+  await flow.captureScreen('reading-options', 'Text brightness');
   await flow.selectOption('Sepia');
   await flow.pressButton('Increase Font size');
   await flow.selectOption('Page');

@@ -1,3 +1,4 @@
+import { createFile } from '../bookFiles';
 import { generateProse } from '../generateBook';
 
 const CHAPTER_TITLES = [
@@ -9,11 +10,7 @@ const CHAPTER_TITLES = [
   'The Street',
 ];
 
-function createMarkdownFile(title: string, chapters: string[]) {
-  const buffer = Buffer.from(`---\ntitle: ${title}\n---\n\n${chapters.join('\n\n')}`);
-  return { name: 'book.md', mimeType: 'text/markdown', buffer };
-}
-
+/** A Markdown file whose size, and so its transfer time, the test chooses. */
 export function createNovel({
   title = 'Moby-Dick',
   chapterCount = 5,
@@ -24,14 +21,5 @@ export function createNovel({
     const chapterTitle = chapterTitles[index % chapterTitles.length] ?? '';
     return `# Chapter ${index + 1}. ${chapterTitle}\n\n${generateProse(chapterLength, index + 1)}`;
   });
-  return createMarkdownFile(title, chapters);
-}
-
-export function createChineseNovel(chapterCount: number) {
-  const text = '春雨落在山间，行人沿着小路慢慢走向远处的村庄。\n\n'.repeat(120);
-  const chapters = Array.from(
-    { length: chapterCount },
-    (_, index) => `# 第${index + 1}回 山中遇雨\n\n${text}`,
-  );
-  return createMarkdownFile('西游记', chapters);
+  return createFile('book.md', `---\ntitle: ${title}\n---\n\n${chapters.join('\n\n')}`);
 }

@@ -35,7 +35,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { titleVariant, isSelected, isDisabled, onPress } = props;
   const content = (
     <>
-      {leading}
+      {leading !== undefined && <View style={styles.leading}>{leading}</View>}
       <View style={styles.text}>
         <AppText variant={titleVariant} color={titleColor} numberOfLines={3}>
           {title}
@@ -71,6 +71,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  leading: { minWidth: 40, alignItems: 'center', paddingVertical: spacing.sm },
   text: { flex: 1, paddingVertical: spacing.md },
   value: { maxWidth: '55%', textAlign: 'right' },
 });

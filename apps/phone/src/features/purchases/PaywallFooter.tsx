@@ -25,7 +25,7 @@ interface PaywallFooterProps {
 
 export function PaywallFooter({ flow, offer, isLoading, onReload }: PaywallFooterProps): ReactNode {
   const { t } = useTranslation(['paywall', 'common']);
-  const notice = offer || isLoading ? flow.notice : 'storeUnreachable';
+  const { notice } = flow;
   return (
     <ScreenFooter>
       {notice === 'pending' && (

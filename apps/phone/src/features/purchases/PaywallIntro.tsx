@@ -12,7 +12,8 @@ import { useRuntime } from '../shell/RuntimeContext';
 
 const BENEFIT_KEYS = ['books', 'watches', 'privacy'] as const;
 
-export function PaywallIntro(): ReactNode {
+/** The benefits give their space to a notice, so that the plans stay in view. */
+export function PaywallIntro({ hasNotice }: { hasNotice: boolean }): ReactNode {
   const { t } = useTranslation('paywall');
   const { database, transferQueue } = useRuntime();
   const { syncsUsed } = useSingleton(database.entitlement);
@@ -20,8 +21,13 @@ export function PaywallIntro(): ReactNode {
   return (
     <View style={styles.intro}>
       {!isShortScreen && <CoverFan coverWidth={72} />}
-      <View>
-        <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.3} isCentered>
+      <View style={styles.heading}>
+        <AppText
+          role="heading"
+          variant={isShortScreen ? 'title' : 'largeTitle'}
+          maxFontSizeMultiplier={1.3}
+          isCentered
+        >
           {t('title')}
         </AppText>
         {transferQueue.isPaywallRequired() && (
@@ -30,21 +36,25 @@ export function PaywallIntro(): ReactNode {
           </AppText>
         )}
       </View>
-      <View style={styles.benefits}>
-        {BENEFIT_KEYS.map((key) => (
-          <View key={key} style={styles.benefit}>
-            <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />
-            <AppText style={styles.benefitText}>{t(`benefits.${key}`)}</AppText>
-          </View>
-        ))}
-      </View>
+      {!hasNotice && (
+        <View style={[styles.benefits, !isShortScreen && styles.regularBenefits]}>
+          {BENEFIT_KEYS.map((key) => (
+            <View key={key} style={styles.benefit}>
+              <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />
+              <AppText style={styles.benefitText}>{t(`benefits.${key}`)}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.md },
-  benefits: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
+  heading: { gap: spacing.xs },
+  benefits: { alignSelf: 'center', maxWidth: '100%' },
+  regularBenefits: { gap: spacing.sm, paddingVertical: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flexShrink: 1 },
 });

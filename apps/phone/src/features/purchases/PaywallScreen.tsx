@@ -25,6 +25,7 @@ function PlanChooser(): ReactNode {
   } = useAsyncValue(useCallback(() => purchaseProvider.loadOffers(), [purchaseProvider]));
   const [preferredPlan, setPreferredPlan] = useState<Plan>('yearly');
   const offer = offers.find(({ plan }) => plan === preferredPlan) ?? offers[0];
+  const notice = offer || isLoading ? flow.notice : 'storeUnreachable';
 
   function selectPlan(plan: Plan): void {
     haptics.playEffect('selection');
@@ -43,14 +44,20 @@ function PlanChooser(): ReactNode {
         />
       </ScreenHeader>
       <ScreenContent hasFooter>
-        <PaywallIntro />
+        <PaywallIntro hasNotice={notice !== null} />
         <PlanOptions
           offers={offers}
+          isLoading={isLoading}
           selectedPlan={offer?.plan ?? preferredPlan}
           onSelect={selectPlan}
         />
       </ScreenContent>
-      <PaywallFooter flow={flow} offer={offer} isLoading={isLoading} onReload={reload} />
+      <PaywallFooter
+        flow={{ ...flow, notice }}
+        offer={offer}
+        isLoading={isLoading}
+        onReload={reload}
+      />
     </Screen>
   );
 }

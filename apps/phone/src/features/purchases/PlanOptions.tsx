@@ -6,17 +6,25 @@ import { AppText } from '../../ui/AppText';
 import { CheckCircle } from '../../ui/CheckCircle';
 import { radii, spacing, useColors } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsShortScreen } from '../../ui/useIsShortScreen';
 
 interface PlanOptionsProps {
-  /** Without offers, every plan appears with a placeholder for its price. */
+  /** Without offers, every plan appears without a price. */
   offers: PlanOffer[];
+  isLoading: boolean;
   selectedPlan: Plan;
   onSelect: (plan: Plan) => void;
 }
 
-export function PlanOptions({ offers, selectedPlan, onSelect }: PlanOptionsProps): ReactNode {
+export function PlanOptions({
+  offers,
+  isLoading,
+  selectedPlan,
+  onSelect,
+}: PlanOptionsProps): ReactNode {
   const { t } = useTranslation('paywall');
   const { accent, fill, separator, surface } = useColors();
+  const minHeight = useIsShortScreen() ? 56 : 68;
 
   function renderOption(plan: Plan): ReactNode {
     const offer = offers.find((candidate) => candidate.plan === plan);
@@ -31,7 +39,7 @@ export function PlanOptions({ offers, selectedPlan, onSelect }: PlanOptionsProps
         role="radio"
         aria-checked={isSelected}
         onPress={() => onSelect(plan)}
-        style={[styles.option, { backgroundColor: surface }]}
+        style={[styles.option, { minHeight, backgroundColor: surface }]}
       >
         <View style={[styles.border, border]} />
         <CheckCircle isChecked={isSelected} />
@@ -41,11 +49,8 @@ export function PlanOptions({ offers, selectedPlan, onSelect }: PlanOptionsProps
             {t(`plans.${plan}.period`)}
           </AppText>
         </View>
-        {offer ? (
-          <AppText variant="label">{offer.displayPrice}</AppText>
-        ) : (
-          <View style={[styles.pricePlaceholder, { backgroundColor: fill }]} />
-        )}
+        {offer && <AppText variant="label">{offer.displayPrice}</AppText>}
+        {isLoading && <View style={[styles.pricePlaceholder, { backgroundColor: fill }]} />}
       </Touchable>
     );
   }
@@ -60,7 +65,6 @@ export function PlanOptions({ offers, selectedPlan, onSelect }: PlanOptionsProps
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   option: {
-    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Watch } from '../../storage/rows/watch';
 import { Separator } from '../../ui/Separator';
@@ -7,7 +7,11 @@ import type { TransferSettings } from './registry/WatchRegistry';
 import { ChaptersPerSendRow, ChunkSizeRow } from './transferSettingRows';
 
 /** The two rows that edit the transfer settings of one watch. Each change is saved at once. */
-export function WatchTransferSettings({ watch }: { watch: Watch }): ReactNode {
+export const WatchTransferSettings = memo(function WatchTransferSettings({
+  watch,
+}: {
+  watch: Watch;
+}): ReactNode {
   const { t } = useTranslation('watches');
   const { watchRegistry } = useRuntime();
 
@@ -30,4 +34,4 @@ export function WatchTransferSettings({ watch }: { watch: Watch }): ReactNode {
       />
     </>
   );
-}
+});

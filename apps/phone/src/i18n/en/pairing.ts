@@ -2,15 +2,15 @@ export const pairing = {
   title: 'Pair your watch',
   scanning: {
     title: 'Looking for your watch',
-    message: 'Open Ebook Reader on your watch and tap “Pair phone”.',
+    message: 'Open Ebook Reader on your watch, tap “Pair phone” and keep it close to this phone.',
   },
-  found: { title: 'Choose your watch', message: 'These watches are ready to pair.' },
+  found: { title: 'Choose your watch', message: 'Tap it to get a pairing code.' },
   scanHint:
     'Nothing yet. Keep the watch’s screen on, and put both on the same network or turn on Bluetooth on both.',
   connecting: { title: 'Connecting', message: 'Keep {{watchName}} close to your phone.' },
   comparing: {
     title: 'Do the codes match?',
-    message: 'Check that {{watchName}} shows the same six digits.',
+    message: '{{watchName}} should show these digits.',
   },
   awaitingWatch: {
     title: 'Now confirm on your watch',
@@ -27,7 +27,7 @@ export const pairing = {
   },
   connectionLost: {
     title: 'Lost the connection',
-    message: 'Keep your watch close, with its pairing screen open.',
+    message: 'Keep your watch close to your phone, with its pairing screen open.',
   },
   code: 'Pairing code {{digits}}',
   confirm: 'The codes match',

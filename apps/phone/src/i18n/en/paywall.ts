@@ -21,24 +21,23 @@ export const paywall = {
     },
     lifetime: { name: 'Lifetime', period: 'Pay once', action: 'Buy for {{price}}' },
   },
-  subscriptionTerms:
-    'Renews automatically until you cancel in your store account. Books on your watch stay readable.',
-  lifetimeTerms:
-    'One payment through your store account, with no renewal. Yours on every watch you own.',
+  subscriptionTerms: 'Renews automatically until you cancel.\nBooks on your watch stay readable.',
+  lifetimeTerms: 'One payment, with no renewal.\nYours on every watch you own.',
   restore: 'Restore',
   terms: 'Terms',
   privacy: 'Privacy',
   loading: 'Loading prices',
   notices: {
-    pending: 'Your purchase is waiting for approval. Sending unlocks as soon as it goes through.',
+    pending: 'Your purchase is waiting for approval. You can send once it goes through.',
     failed: 'The purchase didn’t go through. Check your payment method, then try again.',
     storeUnreachable: 'Can’t reach the store. Check your internet connection, then try again.',
-    nothingToRestore: 'This store account has no active plan to restore.',
+    nothingToRestore:
+      'There is no active plan to restore. Check that you use the same store account.',
   },
   success: {
     title: 'You’re all set',
     message: 'Send as many books as you like, to every watch you own.',
-    continuing: 'Thank you. Your chapters are next.',
+    continuing: 'Thank you. Sending continues in a moment.',
     continue: 'Continue',
   },
 };

@@ -12,12 +12,11 @@ export const picker = {
   longSend: 'Garmin watches receive slowly. A few chapters at a time is quicker.',
   selectNext_one: 'Select only the next chapter',
   selectNext_other: 'Select only the next {{count}} chapters',
-  partlyFits:
-    'This watch has room for {{fittingCount, number}} of these {{chapterCount, number}} chapters.',
+  partlyFits: 'There’s room for {{fittingCount, number}} of {{chapterCount, number}} chapters.',
   watchFull: 'This watch is full. Delete a book in its reader to make room.',
   checkAgain: 'Check again',
   missingFont:
-    'This watch has no font for {{script}}, which would show as boxes. Changing the watch’s language may add one.',
+    'This watch has no font for {{script}} and would show boxes instead. Try setting it to the book’s language.',
   unknownFont:
     'Many Garmin watches show {{script}} as boxes, unless they are set to the book’s language.',
   fontCheck: {

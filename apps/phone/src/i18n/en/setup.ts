@@ -82,7 +82,7 @@ export const setup = {
     },
   },
   modelsFooter: {
-    fitness: 'Older models have too little room for books.',
+    fitness: 'Older models and those with a monochrome screen don’t work.',
     phoneMaker: 'With several watches, books go to the one that you are wearing.',
     openPlatform:
       'Some models receive only over Wi-Fi. Watches that run another system, such as HarmonyOS, Zepp OS or Tizen, don’t work.',
@@ -91,6 +91,7 @@ export const setup = {
   findAnother: 'Find another watch',
   installOn: 'Install the reader on {{name}}',
   notFound: 'No new watch was found. Check the steps, then try again.',
+  readerStillMissing: 'The reader isn’t on your watch yet. Installing it can take a few minutes.',
   needsIphone: {
     summary: 'Works only with an iPhone',
     title: 'Apple Watch needs an iPhone',

@@ -1,7 +1,7 @@
 export const transfer = {
   progress: 'Transfer progress',
   queued: {
-    fitness: 'Sending starts by itself when your watch is nearby.',
+    fitness: 'Sending starts when your watch is nearby.',
     phoneMaker: 'Your iPhone delivers it in the background. You can leave this screen.',
     openPlatform: 'Open Ebook Reader on your watch, and sending starts by itself.',
     otherTransfer: 'Another transfer to this watch goes first.',
@@ -10,13 +10,13 @@ export const transfer = {
   timeLeft: 'About {{duration}} left. {{hint}}',
   keepReaderOpen: 'Keep the reader open.',
   canLeave: 'You can leave this screen.',
-  awaitingConfirm: 'Everything has arrived. Your watch is checking it.',
-  saved_one: '{{count, number}} chapter is ready to read, even without your phone.',
-  saved_other: '{{count, number}} chapters are ready to read, even without your phone.',
-  cancelled: 'Nothing more will be sent.',
+  awaitingConfirm: 'It has all arrived and is being checked.',
+  saved_one: '{{count, number}} chapter is ready to read offline.',
+  saved_other: '{{count, number}} chapters are ready to read offline.',
+  cancelled: 'You can continue at any time.',
   bytes: '{{sent}} sent · {{acked}} of {{total}} received',
   resumePoint:
-    '{{ackedChapterCount, number}} of {{chapterCount, number}} chapters arrived. Sending continues from there.',
+    '{{ackedChapterCount, number}} of {{chapterCount, number}} chapters have already arrived.',
   resume: 'Continue sending',
   chapterStatus: {
     received: 'Received',
@@ -27,7 +27,6 @@ export const transfer = {
   allChapters: 'All {{count, number}} chapters',
   settingsTitle: 'If sending stalls, try smaller values',
   remedies: {
-    setupGuide: 'Open the setup guide',
     readerStorePage: 'Update the reader',
     garminConnectStorePage: 'Update Garmin Connect',
   },
@@ -75,7 +74,7 @@ export const transfer = {
     },
     storageFull: {
       title: 'Your watch is full',
-      message: 'Delete a book in the reader on your watch to make room.',
+      message: 'To make room, delete a book that you have read in the reader on your watch.',
     },
     phoneAppOutdated: {
       title: 'Update the app on your phone',

@@ -1,9 +1,10 @@
 export const watches = {
   addWatch: 'Add watch',
   setUp: 'Set up',
+  openGuide: 'Open the setup guide',
   empty: {
     title: 'Add your watch',
-    message: 'Set it up once, then send it any book in your library.',
+    message: 'Set it up once, and you can send it any book in your library.',
     action: 'Add a watch',
   },
   availability: {

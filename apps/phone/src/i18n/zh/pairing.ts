@@ -4,7 +4,7 @@ import type { pairing as englishCatalog } from '../en/pairing';
 export const pairing: ChineseCatalog<typeof englishCatalog> = {
   title: '配对手表',
   scanning: { title: '正在查找你的手表', message: '请在手表上打开电子书阅读器，轻点“配对手机”。' },
-  found: { title: '选择你的手表', message: '以下手表可以配对。' },
+  found: { title: '选择你的手表', message: '轻点手表以获取配对码。' },
   scanHint: '暂未找到。请保持手表亮屏，并将两者连接到同一网络，或同时打开蓝牙。',
   connecting: { title: '正在连接', message: '请将 {{watchName}} 靠近手机。' },
   comparing: { title: '配对码一致吗？', message: '请确认 {{watchName}} 上显示相同的六位数字。' },

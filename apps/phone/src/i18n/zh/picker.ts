@@ -17,7 +17,7 @@ export const picker: ChineseCatalog<typeof englishCatalog> = {
     '所选的 {{chapterCount, number}} 章中，这块手表只放得下 {{fittingCount, number}} 章。',
   watchFull: '手表空间已满。请在手表的阅读器中删除一本书。',
   checkAgain: '重新检查',
-  missingFont: '这块手表没有{{script}}的字体，文字会显示为方框。更改手表的语言可能会解决。',
+  missingFont: '这块手表没有{{script}}的字体，文字会显示为方框。请尝试将手表设为这本书的语言。',
   unknownFont: '许多 Garmin 手表会把{{script}}显示为方框。请确认手表的语言与这本书一致。',
   fontCheck: {
     idle: '检查手表',

@@ -61,7 +61,7 @@ export const setup: ChineseCatalog<typeof englishCatalog> = {
     wear: { title: 'Wear OS 3 或更高版本', text: '如 Pixel Watch、Galaxy Watch 4 及更新机型' },
   },
   modelsFooter: {
-    fitness: '更早的机型没有足够的空间存放图书。',
+    fitness: '不支持更早的机型和单色屏机型。',
     phoneMaker: '如果有多块手表，图书会发送到你正佩戴的那一块。',
     openPlatform:
       '部分机型只能通过 Wi-Fi 接收。不支持 HarmonyOS、Zepp OS、Tizen 等其他系统的手表。',
@@ -70,6 +70,7 @@ export const setup: ChineseCatalog<typeof englishCatalog> = {
   findAnother: '查找其他手表',
   installOn: '在 {{name}} 上安装阅读器',
   notFound: '没有找到新的手表。请检查各个步骤后重试。',
+  readerStillMissing: '手表上还没有阅读器。安装可能需要几分钟。',
   needsIphone: {
     summary: '只能搭配 iPhone 使用',
     title: 'Apple Watch 需要 iPhone',

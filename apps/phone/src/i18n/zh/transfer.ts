@@ -15,16 +15,14 @@ export const transfer: ChineseCatalog<typeof englishCatalog> = {
   canLeave: '你可以离开此页面。',
   awaitingConfirm: '内容已全部送达，手表正在校验。',
   saved_other: '{{count, number}} 章已就绪，不带手机也能阅读。',
-  cancelled: '不会再继续发送。',
+  cancelled: '你可以随时继续发送。',
   bytes: '已发送 {{sent}} · 已接收 {{acked}} / {{total}}',
-  resumePoint:
-    '已送达 {{ackedChapterCount, number}} / {{chapterCount, number}} 章，之后会从中断处继续。',
+  resumePoint: '已送达 {{ackedChapterCount, number}} / {{chapterCount, number}} 章',
   resume: '继续发送',
   chapterStatus: { received: '已接收', sending: '正在发送', queued: '等待中', notSent: '未发送' },
   allChapters: '全部 {{count, number}} 章',
   settingsTitle: '如果发送卡住，请调小数值',
   remedies: {
-    setupGuide: '查看设置指南',
     readerStorePage: '更新阅读器',
     garminConnectStorePage: '更新 Garmin Connect',
   },

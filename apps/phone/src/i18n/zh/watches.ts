@@ -4,6 +4,7 @@ import type { watches as englishCatalog } from '../en/watches';
 export const watches: ChineseCatalog<typeof englishCatalog> = {
   addWatch: '添加手表',
   setUp: '去设置',
+  openGuide: '查看设置指南',
   empty: {
     title: '添加你的手表',
     message: '只需设置一次，就能发送书库里的任何一本书。',

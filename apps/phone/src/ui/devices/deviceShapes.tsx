@@ -6,7 +6,7 @@ export type DeviceKind = WatchFamily | 'phone';
 
 /** A drawn device looks the same in both color schemes. */
 export const DEVICE_COLORS = {
-  case: '#55575C',
+  case: '#6B6E75',
   bezel: '#2A2B2E',
   tick: '#8A8D93',
   screen: '#000000',

@@ -9,11 +9,12 @@ import { useWatchInfoRequest } from './useWatchInfoRequest';
 export function FontWarning({ watch, script }: { watch: Watch; script: MissingScript }): ReactNode {
   const { t } = useTranslation('picker');
   const { status, requestWatchInfo } = useWatchInfoRequest(watch);
+  const label = watch.info && status === 'idle' ? t('checkAgain') : t(`fontCheck.${status}`);
   return (
     <Banner
       icon={Languages}
       message={t(watch.info ? 'missingFont' : 'unknownFont', { script: t(`scripts.${script}`) })}
-      action={{ label: t(`fontCheck.${status}`), onPress: requestWatchInfo }}
+      action={{ label, onPress: requestWatchInfo }}
     />
   );
 }

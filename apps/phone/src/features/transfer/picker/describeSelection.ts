@@ -15,5 +15,6 @@ export function describeSelection(
     const duration = formatDuration(estimate.seconds, { t });
     facts.push(formatBytes(estimate.payloadBytes), t('picker:duration', { duration }));
   }
-  return facts.join(' · ');
+  // No-break spaces let the line wrap only between two facts.
+  return facts.map((fact) => fact.replaceAll(' ', '\u00A0')).join(' · ');
 }

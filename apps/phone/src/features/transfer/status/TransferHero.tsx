@@ -1,13 +1,9 @@
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Check from 'lucide-react-native/icons/check';
-import Link from 'lucide-react-native/icons/link';
-import Wifi from 'lucide-react-native/icons/wifi';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import type { Transfer } from '../../../storage/rows/transfer';
-import { Badge } from '../../../ui/Badge';
 import { Footnote } from '../../../ui/Footnote';
 import { Hero } from '../../../ui/Hero';
 import { IconCircle } from '../../../ui/IconCircle';
@@ -18,19 +14,20 @@ import { BookCover } from '../../library/BookCover';
 import { describeProgress, describeTransfer } from './describeTransfer';
 import type { TransferDetails } from './TransferDetails';
 
-const LINK_ICONS = { ble: Bluetooth, wifi: Wifi, nativeLink: Link };
 const RING_COLORS: Partial<Record<Transfer['state'], ColorName>> = {
   failed: 'warning',
   cancelled: 'secondaryText',
 };
 const COVER_WIDTH_FRACTION = 0.42;
+/** Progress updates ten times a second, and the cover does not depend on it. */
+const MemoizedBookCover = memo(BookCover);
 
 export function TransferHero({ details }: { details: TransferDetails }): ReactNode {
-  const { t, i18n } = useTranslation(['transfer', 'watches']);
+  const { t, i18n } = useTranslation('transfer');
   const backgroundColor = useColors().background;
   const ringSize = useIsShortScreen() ? 132 : 172;
   const { state } = details.transfer;
-  const { fraction, link } = details.figures;
+  const { fraction } = details.figures;
   const progressText = describeProgress(details, i18n);
 
   const picture = (
@@ -41,7 +38,7 @@ export function TransferHero({ details }: { details: TransferDetails }): ReactNo
         size={ringSize}
         color={RING_COLORS[state]}
       >
-        <BookCover book={details.book} width={ringSize * COVER_WIDTH_FRACTION} />
+        <MemoizedBookCover book={details.book} width={ringSize * COVER_WIDTH_FRACTION} />
       </ProgressRing>
       {state === 'saved' && (
         <Animated.View entering={ZoomIn} style={[styles.savedMark, { backgroundColor }]}>
@@ -53,11 +50,6 @@ export function TransferHero({ details }: { details: TransferDetails }): ReactNo
   return (
     <Hero picture={picture} {...describeTransfer(details, i18n)}>
       {progressText !== null && <Footnote>{progressText}</Footnote>}
-      {link && (
-        <View style={styles.link}>
-          <Badge tone="neutral" icon={LINK_ICONS[link]} label={t(`watches:links.${link}`)} />
-        </View>
-      )}
     </Hero>
   );
 }
@@ -70,5 +62,4 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.pill,
   },
-  link: { alignSelf: 'center', paddingTop: spacing.xs },
 });

@@ -14,7 +14,7 @@ async function sendToUnreachableGarmin() {
   return app;
 }
 
-/** Each chapter takes about 10.5 KB. */
+/** Each chapter takes about 10.5 KB, and the reader reserves some of `freeBytes` for its own records. */
 async function sendTenChaptersToGarmin(freeBytes: number) {
   const chapterTexts = generateChapterTexts({ chapterCount: 10, chapterLength: 10_000 });
   const app = await renderSendFlow({ chapterTexts });
@@ -26,10 +26,10 @@ async function sendTenChaptersToGarmin(freeBytes: number) {
 }
 
 describe('TransferScreen', () => {
-  it('says that a queued transfer starts by itself', async () => {
+  it('says that a queued transfer waits for the watch', async () => {
     await sendToUnreachableGarmin();
 
-    expect(screen.getByText('Sending starts by itself when your watch is nearby.')).toBeVisible();
+    expect(screen.getByText('Sending starts when your watch is nearby.')).toBeVisible();
   });
 
   it('marks the chapters of a cancelled transfer as not sent', async () => {
@@ -109,10 +109,10 @@ describe('TransferScreen', () => {
   it('sends the chapters that fit on a full watch', async () => {
     const app = await sendTenChaptersToGarmin(50_000);
 
-    await app.pressButton('Send the 4 chapters that fit');
+    await app.pressButton('Send the 3 chapters that fit');
     await advanceTime(5_000);
 
-    expect(screen.getByText(/^4 chapters are ready to read/)).toBeVisible();
+    expect(screen.getByText(/^3 chapters are ready to read/)).toBeVisible();
   });
 
   it('lets the Watch Picker offer the chapters that fit after the watch reported its space', async () => {
@@ -121,7 +121,7 @@ describe('TransferScreen', () => {
 
     await app.reopenPicker();
 
-    expect(screen.getByRole('button', { name: 'Send the 4 chapters that fit' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Send the 3 chapters that fit' })).toBeEnabled();
   });
 
   it('explains a link to a deleted transfer', async () => {

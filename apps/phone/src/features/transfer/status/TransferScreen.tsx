@@ -1,3 +1,4 @@
+import type { TransferErrorCode } from '@reader/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../../ui/Group';
@@ -13,12 +14,20 @@ import { TransferHero } from './TransferHero';
 import { useOutcomeEffects } from './useOutcomeEffects';
 import { useTransferDetails } from './useTransferDetails';
 
+/** The failures that smaller transfer settings can prevent. */
+const STALL_ERROR_CODES: TransferErrorCode[] = [
+  'connectionLost',
+  'dataCorrupted',
+  'noConfirmation',
+];
+
 function TransferStatus({ details }: { details: TransferDetails }): ReactNode {
   const { t } = useTranslation('transfer');
   useOutcomeEffects(details);
   const { watch } = details;
-  const { state, contentHash } = details.transfer;
-  const hasSettings = watch.family === 'fitness' && state !== 'saved';
+  const { state, error, contentHash } = details.transfer;
+  const canSettingsHelp = error ? STALL_ERROR_CODES.includes(error) : state !== 'saved';
+  const hasSettings = watch.family === 'fitness' && canSettingsHelp;
   return (
     <Screen>
       <ScreenHeader title={watch.name} dismissKind="minimize" />

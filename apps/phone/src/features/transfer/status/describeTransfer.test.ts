@@ -82,8 +82,10 @@ describe('describeTransfer', () => {
 });
 
 describe('describeProgress', () => {
-  it('gives the sent and acknowledged bytes while sending', () => {
-    expect(describeProgress(sendingTransfer, english)).toBe('17 KB sent · 16 KB of 30 KB received');
+  it('gives the sent and acknowledged bytes and the link while sending', () => {
+    expect(describeProgress(sendingTransfer, english)).toBe(
+      '17 KB sent · 16 KB of 30 KB received · Bluetooth',
+    );
   });
 
   it('gives the resume point after a failure', () => {

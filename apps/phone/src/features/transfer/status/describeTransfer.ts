@@ -42,16 +42,17 @@ export function describeTransfer(
   }
 }
 
-/** Returns the byte counts of a running transfer, or the resume point of a stopped one. */
+/** Returns the byte counts and link of a running transfer, or the resume point of a stopped one. */
 export function describeProgress(
   { transfer, figures }: DescribedTransfer,
   { t }: Translator,
 ): string | null {
   const { state, chapterCount } = transfer;
-  const { ackedChapterCount, bytesSent, bytesAcked, bytesTotal } = figures;
+  const { ackedChapterCount, bytesSent, bytesAcked, bytesTotal, link } = figures;
   if (state === 'sending' || state === 'awaitingConfirm') {
     const [sent, acked, total] = [bytesSent, bytesAcked, bytesTotal].map(formatBytes);
-    return t('transfer:bytes', { sent, acked, total });
+    const byteCounts = t('transfer:bytes', { sent, acked, total });
+    return link ? `${byteCounts} · ${t(`watches:links.${link}`)}` : byteCounts;
   }
   const isPartial = ackedChapterCount > 0 && ackedChapterCount < chapterCount;
   return isPartial ? t('transfer:resumePoint', { ackedChapterCount, chapterCount }) : null;

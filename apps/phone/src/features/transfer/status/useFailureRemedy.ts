@@ -17,7 +17,7 @@ export function useFailureRemedy(
   { transfer, watch }: TransferDetails,
   startTransfer: SendActions['startTransfer'],
 ): FailureRemedy | null {
-  const { t } = useTranslation(['transfer', 'picker']);
+  const { t } = useTranslation(['transfer', 'picker', 'watches']);
   const { transferQueue, transports } = useRuntime();
   const { value: fittingRequest } = useAsyncValue(
     useCallback(() => findFittingRequest(transferQueue, transfer), [transferQueue, transfer]),
@@ -30,7 +30,7 @@ export function useFailureRemedy(
     };
   }
   if (transfer.error === 'readerMissing') {
-    return { label: t('remedies.setupGuide'), onPress: () => openSetupGuide(watch.family) };
+    return { label: t('watches:openGuide'), onPress: () => openSetupGuide(watch.family) };
   }
   if (watch.family === 'fitness' && transfer.error === 'watchAppOutdated') {
     return {

@@ -7,7 +7,10 @@ import { openSetupGuide } from '../../watches/setup/openSetupGuide';
 import { describeTransfer } from './describeTransfer';
 import type { TransferDetails } from './TransferDetails';
 
-/** Announces a transfer that ends while it is on screen. A missing reader opens its setup guide. */
+/** A transfer can end while its screen is still opening. */
+const MAX_OUTCOME_AGE_MS = 2_000;
+
+/** Announces, once, a transfer that has just ended. A missing reader opens its setup guide. */
 export function useOutcomeEffects(details: TransferDetails): void {
   const { i18n } = useTranslation();
   const { haptics } = useServices();
@@ -15,12 +18,13 @@ export function useOutcomeEffects(details: TransferDetails): void {
   const { state, error, finishedAt } = details.transfer;
   const { family } = details.watch;
   const { title } = describeTransfer(details, i18n);
-  const handledFinishTimeRef = useRef(finishedAt);
+  const handledFinishTimeRef = useRef<string>(null);
 
   useEffect(() => {
-    if (handledFinishTimeRef.current === finishedAt) return;
+    if (finishedAt === null || finishedAt === handledFinishTimeRef.current) return;
     handledFinishTimeRef.current = finishedAt;
-    if (!isFocused || (state !== 'saved' && state !== 'failed')) return;
+    const isRecent = Date.now() - Date.parse(finishedAt) < MAX_OUTCOME_AGE_MS;
+    if (!isRecent || !isFocused || state === 'cancelled') return;
     haptics.playEffect(state === 'saved' ? 'success' : 'error');
     AccessibilityInfo.announceForAccessibility(title);
     if (error === 'readerMissing') openSetupGuide(family);

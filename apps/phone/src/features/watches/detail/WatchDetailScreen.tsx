@@ -57,7 +57,7 @@ export function WatchDetailScreen(): ReactNode {
         </Hero>
         <TransportIssueBanners families={[watch.family]} />
         {needsSetup(watch) && (
-          <Button label={t('setUp')} onPress={() => openSetupGuide(watch.family)} />
+          <Button label={t('openGuide')} onPress={() => openSetupGuide(watch.family)} />
         )}
         <WatchBooks watch={watch} />
         <WatchFacts watch={watch} />

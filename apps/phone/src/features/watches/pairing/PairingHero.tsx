@@ -5,11 +5,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { PairingState } from '../../../transports/wear-os/WearOsTransport';
 import { DeviceIllustration } from '../../../ui/devices/DeviceIllustration';
 import { Hero } from '../../../ui/Hero';
 import { useIsShortScreen } from '../../../ui/useIsShortScreen';
 
+const SHORT_LAYOUT = { height: 112, paddingTop: 0 };
+const REGULAR_LAYOUT = { height: 208, paddingTop: 72 };
 const ICONS_BY_TEXT_KEY = {
   scanning: Search,
   found: Link,
@@ -30,20 +33,22 @@ function getTextKey(state: PairingState): keyof typeof ICONS_BY_TEXT_KEY {
 
 export function PairingHero({ state }: { state: PairingState }): ReactNode {
   const { t } = useTranslation('pairing');
-  const height = useIsShortScreen() ? 112 : 196;
+  const { height, paddingTop } = useIsShortScreen() ? SHORT_LAYOUT : REGULAR_LAYOUT;
   const textKey = getTextKey(state);
   const watchName = 'watchName' in state ? state.watchName : '';
   return (
-    <Hero
-      picture={
-        <DeviceIllustration
-          device="openPlatform"
-          icon={ICONS_BY_TEXT_KEY[textKey]}
-          height={height}
-        />
-      }
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`, { watchName })}
-    />
+    <View aria-live="polite" style={{ paddingTop }}>
+      <Hero
+        picture={
+          <DeviceIllustration
+            device="openPlatform"
+            icon={ICONS_BY_TEXT_KEY[textKey]}
+            height={height}
+          />
+        }
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`, { watchName })}
+      />
+    </View>
   );
 }

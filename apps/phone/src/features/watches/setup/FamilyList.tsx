@@ -33,4 +33,4 @@ export function FamilyList({ title }: { title?: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ picture: { paddingVertical: spacing.lg } });
+const styles = StyleSheet.create({ picture: { paddingVertical: spacing.sm } });

@@ -1,4 +1,5 @@
 import type { WatchFamily } from '@reader/protocol';
+import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +17,27 @@ interface SetupActionsProps {
   watches: WatchEntry[];
 }
 
+interface WatchCounts {
+  pairedCount: number;
+  /** Paired watches that have the reader. */
+  readyCount: number;
+}
+
+function countWatches(watches: WatchEntry[]): WatchCounts {
+  return {
+    pairedCount: watches.filter(({ availability }) => availability !== 'unpaired').length,
+    readyCount: watches.filter((watch) => !needsSetup(watch)).length,
+  };
+}
+
 export function SetupActions({ family, watches }: SetupActionsProps): ReactNode {
   const { t } = useTranslation(['setup', 'common']);
   const { transports, watchRegistry } = useRuntime();
   const closeSetup = useCloseSetup();
-  const [search, setSearch] = useState<{ isRunning: boolean; initialReadyCount: number }>();
-  const readyCount = watches.filter((watch) => !needsSetup(watch)).length;
+  const [search, setSearch] = useState<{ isRunning: boolean; initialCounts: WatchCounts }>();
+  const counts = countWatches(watches);
+  const { pairedCount, readyCount } = counts;
+  const isSearchUnsuccessful = search?.isRunning === false && isEqual(search.initialCounts, counts);
   const garminWithoutReader = watches.find(
     (watch) => watch.family === 'fitness' && watch.availability === 'readerMissing',
   );
@@ -32,10 +48,10 @@ export function SetupActions({ family, watches }: SetupActionsProps): ReactNode 
       router.push('/watches/add/pair');
       return;
     }
-    setSearch({ isRunning: true, initialReadyCount: readyCount });
+    setSearch({ isRunning: true, initialCounts: counts });
     if (family === 'fitness') await transports.fitness.selectWatches().catch(console.warn);
     else await transports.phoneMaker?.refreshWatches();
-    setSearch({ isRunning: false, initialReadyCount: readyCount });
+    setSearch({ isRunning: false, initialCounts: counts });
   }
 
   function openReaderStorePage(deviceId: string): void {
@@ -45,8 +61,8 @@ export function SetupActions({ family, watches }: SetupActionsProps): ReactNode 
   const hasOtherAction = garminWithoutReader !== undefined || readyCount > 0;
   return (
     <ScreenFooter>
-      {search && !search.isRunning && readyCount <= search.initialReadyCount && (
-        <Banner message={t('notFound')} />
+      {isSearchUnsuccessful && (
+        <Banner message={t(pairedCount > readyCount ? 'readerStillMissing' : 'notFound')} />
       )}
       {garminWithoutReader && (
         <Button
