@@ -71,7 +71,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  leading: { minWidth: 40, alignItems: 'center', paddingVertical: spacing.sm },
+  leading: { paddingVertical: spacing.sm },
   text: { flex: 1, paddingVertical: spacing.md },
   value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { useSingleton } from '../../storage/databaseHooks';
 import { DeviceIllustration } from '../../ui/devices/DeviceIllustration';
@@ -16,6 +17,8 @@ import { useRuntime } from '../shell/RuntimeContext';
 import { openSetupGuide } from '../watches/setup/openSetupGuide';
 import { PlanGroup } from './PlanGroup';
 
+const PICTURE_SIZE = 40;
+
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'legal']);
   const { appVersion } = useServices().system;
@@ -27,13 +30,13 @@ export function SettingsScreen(): ReactNode {
         <PlanGroup />
         <Group>
           <ListRow
-            leading={<IconCircle icon={ALargeSmall} tone="neutral" size={40} />}
+            leading={<IconCircle icon={ALargeSmall} tone="neutral" size={PICTURE_SIZE} />}
             title={t('reading.title')}
             subtitle={t('reading.summary', { theme: t(`reading.themes.${theme}`), fontSize })}
             onPress={() => router.push('/settings/reading')}
           />
           <ListRow
-            leading={<IconCircle icon={Gauge} tone="neutral" size={40} />}
+            leading={<IconCircle icon={Gauge} tone="neutral" size={PICTURE_SIZE} />}
             title={t('defaults.title')}
             subtitle={t('defaults.summary')}
             onPress={() => router.push('/settings/transfers')}
@@ -43,7 +46,11 @@ export function SettingsScreen(): ReactNode {
           {watchFamilySchema.options.map((family) => (
             <ListRow
               key={family}
-              leading={<DeviceIllustration device={family} height={36} />}
+              leading={
+                <View style={styles.picture}>
+                  <DeviceIllustration device={family} height={PICTURE_SIZE} />
+                </View>
+              }
               title={t(`common:families.${family}`)}
               onPress={() => openSetupGuide(family)}
             />
@@ -58,3 +65,5 @@ export function SettingsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ picture: { width: PICTURE_SIZE, alignItems: 'center' } });

@@ -69,12 +69,16 @@ export const setup = {
   permissionNote: 'Your phone may ask for Bluetooth and network access, only to reach your watch.',
   modelsTitle: 'Supported watches',
   models: {
-    forerunner: { title: 'Forerunner', text: '165, 255, 265, 570, 955, 965 and 970' },
+    forerunner: { title: 'Forerunner', text: '70, 165, 170, 255, 265, 570, 955, 965 and 970' },
     outdoor: {
       title: 'Outdoor watches',
       text: 'fēnix 7 and later, fēnix E, epix (Gen 2), epix Pro, Enduro 3 and Instinct 3 AMOLED',
     },
     venu: { title: 'Venu and vívoactive', text: 'Venu 2, 3, 4, Sq 2 and X1; vívoactive 5 and 6' },
+    specialist: {
+      title: 'Golf, dive, aviation and MARQ',
+      text: 'Approach S50 and S70; Descent G2 and Mk3; D2 Air X10, Mach 1 and Mach 2; MARQ (Gen 2)',
+    },
     apple: { title: 'watchOS 10 or later', text: 'Series 4 and later, SE and Ultra' },
     wear: {
       title: 'Wear OS 3 or later',

@@ -51,12 +51,16 @@ export const setup: ChineseCatalog<typeof englishCatalog> = {
   permissionNote: '手机可能会请求蓝牙和网络权限，仅用于连接手表。',
   modelsTitle: '支持的手表',
   models: {
-    forerunner: { title: 'Forerunner', text: '165、255、265、570、955、965 和 970' },
+    forerunner: { title: 'Forerunner', text: '70、165、170、255、265、570、955、965 和 970' },
     outdoor: {
       title: '户外手表',
       text: 'fēnix 7 及更新机型、fēnix E、epix (Gen 2)、epix Pro、Enduro 3 和 Instinct 3 AMOLED',
     },
     venu: { title: 'Venu 和 vívoactive', text: 'Venu 2、3、4、Sq 2 和 X1；vívoactive 5 和 6' },
+    specialist: {
+      title: '高尔夫、潜水、航空和 MARQ',
+      text: 'Approach S50 和 S70；Descent G2 和 Mk3；D2 Air X10、Mach 1 和 Mach 2；MARQ (Gen 2)',
+    },
     apple: { title: 'watchOS 10 或更高版本', text: 'Series 4 及更新机型、SE 和 Ultra' },
     wear: { title: 'Wear OS 3 或更高版本', text: '如 Pixel Watch、Galaxy Watch 4 及更新机型' },
   },

@@ -30,7 +30,7 @@ export const SETUP_GUIDES: Record<WatchFamily, SetupGuide> = {
       { textKey: 'garminFind', device: 'phone', icon: Search },
     ],
     permissionKeys: { ios: ['bluetooth'], android: ['notifications'] },
-    modelKeys: ['forerunner', 'outdoor', 'venu'],
+    modelKeys: ['forerunner', 'outdoor', 'venu', 'specialist'],
   },
   phoneMaker: {
     steps: [
