@@ -25,8 +25,9 @@ export async function runTask<Result>(
       reportedPercent = percent;
       onProgress?.(percent / 100);
     }
-    if (step.done) return step.value;
+    // Also after the last step, because the next task starts a full slice.
     await yieldIfDue();
+    if (step.done) return step.value;
   }
   throw new ImportError('cancelled', 'signal was aborted');
 }
@@ -42,6 +43,7 @@ export function* scaleProgress<Result>(
     yield startFraction + step.value * (endFraction - startFraction);
     step = task.next();
   }
+  yield endFraction;
   return step.value;
 }
 

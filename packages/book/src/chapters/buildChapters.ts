@@ -40,7 +40,6 @@ export function* buildChapters(
     chapters.push(
       createChapter({ title, startOffset, endOffset, wordCount, manuallyEdited: false }),
     );
-    yield endOffset / text.length;
   }
   return chapters;
 }

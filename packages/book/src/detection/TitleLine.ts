@@ -8,6 +8,8 @@ export const NO_LEVEL = 5;
 const PROMINENT_LEVEL = 2;
 const MAX_SHORT_LENGTH = 60;
 const BRIEF_PHRASE = /^\p{L}[\p{L} ]{0,15}[.!?]$/u;
+// Japanese speech, and the clause that introduces it, end without a full stop.
+const CJK_CLAUSE = /^[「『]|\p{L}[、，]/u;
 const SPEECH_OR_CJK_SENTENCE = /^["“‘«「]|。/;
 
 /** A line that may be an unnumbered title, with the traits by which titles are grouped. */
@@ -39,6 +41,7 @@ function isOrdinaryText(title: TitleLine, body: Body): boolean {
   const { line, level, isSentence } = title;
   if (level <= PROMINENT_LEVEL || title.isUpperCase) return false;
   if (isSentence && (level === NO_LEVEL || SPEECH_OR_CJK_SENTENCE.test(line.text))) return true;
+  if (!line.hasBlankBefore && CJK_CLAUSE.test(line.text)) return true;
   return startsStanza(line, body);
 }
 

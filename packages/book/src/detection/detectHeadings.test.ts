@@ -84,6 +84,13 @@ describe('lines that only resemble headings', () => {
     ['years', joinSections(['1914', '1915', '1916'])],
     ['stanza numbers', joinSections(['1', '2', '3', '4'], STANZA)],
     ['a numbered list', `1. Rope\n2. Lamp\n3. Bread\n\n${PROSE}`],
+    [
+      'Japanese dialogue',
+      ['寒い', '雪だ', '帰ろう', 'ええ']
+        .map((speech) => `${'雪が降った。'.repeat(50)}\n「${speech}」\n`)
+        .join('')
+        .repeat(2),
+    ],
     ['speaker names', joinSections(['GUARD', 'KING'], PROSE.slice(0, 449)).repeat(6)],
   ])('does not split at %s', async (_, source) => {
     expect(await importTitles(source)).toHaveLength(1);
