@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import type { PhoneServices } from '../services/PhoneServices';
 import { createLiveActivityNotifier } from './apple-watch/createLiveActivityNotifier';
 import { createNativeWatchSession } from './apple-watch/createNativeWatchSession';
-import { createAndroidNotifier } from './createAndroidNotifier';
+import { createAndroidNotifier } from './android-notifier/createAndroidNotifier';
 import { createNativeDocumentSource } from './documents/createNativeDocumentSource';
 import { createNativeFitnessTransport } from './garmin/createNativeFitnessTransport';
 import { nativeBackgroundScheduler } from './nativeBackgroundScheduler';

@@ -1,13 +1,14 @@
 import { delay } from 'es-toolkit';
 import { AppState } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
-import type { TransferNotice } from '../services/TransferNotifier';
+import type { TransferNotice } from '../../services/TransferNotifier';
 import { createAndroidNotifier } from './createAndroidNotifier';
 
 jest.mock('react-native-notify-kit', () =>
   jest.requireActual<object>('react-native-notify-kit/jest-mock'),
 );
 jest.mock('expo', () => ({ requireNativeModule: () => mockWakeLock }));
+jest.useFakeTimers({ advanceTimers: true });
 const library = jest.mocked(notifee);
 const mockWakeLock = { setHeld: jest.fn() };
 
@@ -31,6 +32,7 @@ function getLastNotification() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.clearAllTimers();
   AppState.currentState = 'active';
 });
 
@@ -142,4 +144,15 @@ it('reports a press of Cancel in the background', async () => {
   });
 
   expect(cancelListener).toHaveBeenCalledWith('t1');
+});
+
+it.each([
+  ['queued', 1],
+  ['sending', 0],
+] as const)('after 15 minutes of %s, stops the service %d times', async (state, stopCount) => {
+  await createAndroidNotifier().showNotice({ ...notice, state });
+
+  await jest.advanceTimersByTimeAsync(15 * 60_000);
+
+  expect(library.stopForegroundService.mock.calls).toHaveLength(stopCount);
 });

@@ -1,53 +1,23 @@
-import { escape as escapeHtml, limitAsync, once } from 'es-toolkit';
+import { debounce, limitAsync, once } from 'es-toolkit';
 import { EventEmitter } from 'eventemitter3';
 import { requireNativeModule } from 'expo';
 import { AppState } from 'react-native';
-import notifee, {
-  AndroidForegroundServiceType,
-  AndroidImportance,
-  type Event,
-  EventType,
-  type Notification,
-} from 'react-native-notify-kit';
-import type { TransferNotice, TransferNotifier } from '../services/TransferNotifier';
-import { lightColors } from '../ui/tokens';
+import notifee, { AndroidImportance, type Event, EventType } from 'react-native-notify-kit';
+import type { TransferNotice, TransferNotifier } from '../../services/TransferNotifier';
+import {
+  CANCEL_ACTION_ID,
+  CHANNEL_ID,
+  createNotification,
+  NOTIFICATION_ID,
+} from './createNotification';
 
-const CHANNEL_ID = 'transfers';
-const NOTIFICATION_ID = 'transfer-progress';
-const CANCEL_ACTION_ID = 'cancel';
+/** The service keeps searching for an absent watch, which costs battery. */
+const QUEUED_TIMEOUT_MS = 15 * 60_000;
 
 /** modules/wake-lock */
 interface WakeLockModule {
   /** The lock expires 10 minutes after the last call. */
   setHeld(isHeld: boolean): void;
-}
-
-function createNotification(notice: TransferNotice, asForegroundService: boolean): Notification {
-  const cancelAction = { title: notice.cancelLabel, pressAction: { id: CANCEL_ACTION_ID } };
-  return {
-    id: NOTIFICATION_ID,
-    // The library parses these fields as HTML.
-    title: escapeHtml(notice.bookTitle),
-    subtitle: escapeHtml(notice.watchName),
-    body: escapeHtml(notice.statusText),
-    data: { transferId: notice.transferId },
-    android: {
-      channelId: CHANNEL_ID,
-      asForegroundService,
-      foregroundServiceTypes: [
-        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
-      ],
-      // Without the service, the notification can outlive the process and its transfer queue.
-      ongoing: asForegroundService,
-      actions: asForegroundService ? [cancelAction] : [],
-      autoCancel: false,
-      onlyAlertOnce: true,
-      smallIcon: 'notification_icon',
-      color: lightColors.accent,
-      progress: { max: 100, current: Math.floor(notice.fraction * 100) },
-      pressAction: { id: 'default' },
-    },
-  };
 }
 
 /** An app has one foreground service, so one notification shows the oldest running transfer. */
@@ -69,12 +39,20 @@ export function createAndroidNotifier(): TransferNotifier {
     await notifee.cancelNotification(NOTIFICATION_ID);
   }
 
+  // The transfer stays queued. The background task or the next launch resumes it.
+  const removeAfterTimeout = debounce(
+    () => void removeNotification().catch(console.warn),
+    QUEUED_TIMEOUT_MS,
+  );
+
   const updateNotification = limitAsync(async (): Promise<void> => {
     const activeNotices = [...notices.values()];
     const runningNotice = activeNotices.find(({ state }) => state !== 'queued');
     wakeLock.setHeld(runningNotice !== undefined);
     const notice = runningNotice ?? activeNotices[0];
+    removeAfterTimeout.cancel();
     if (!notice) return removeNotification();
+    if (!runningNotice) removeAfterTimeout();
 
     const importance = AndroidImportance.LOW;
     await notifee.createChannel({ id: CHANNEL_ID, name: notice.channelName, importance });
