@@ -5,7 +5,7 @@ test('Chapter Editor and its sheets', async ({ books, simulator }) => {
   await books.importBook(createNovelFile('Moby-Dick', 135, 'Herman Melville'));
   await books.getButton('Edit chapters').click();
   await books.captureScreen('editor');
-  await books.getTextBox('Chapter text').click({ position: { x: 20, y: 200 } });
+  await books.getTextBox('Chapter text').click({ position: { x: 20, y: 254 } });
   await books.captureScreen('editor-cursor');
   await books.getButton('Split here').click();
   await books.expectText('2 of 136');
@@ -36,6 +36,6 @@ test('Chapter Editor and its sheets', async ({ books, simulator }) => {
 test('one chapter of 20 MB', async ({ books }) => {
   await books.importBook(createOneChapterFile('Collected Works', 20_000_000));
   await books.getButton('Edit chapters').click();
-  await books.getButton('Next part').click();
+  await books.getTextBox('Chapter text').waitFor();
   await books.captureScreen('editor-long-chapter');
 });

@@ -61,8 +61,8 @@ test('books on watches', async ({ books, simulator }) => {
   await books.getButton('Select 3 chapters').click();
   await books.sendToWatch('Forerunner 265');
   await books.readOnGarmin('Moby-Dick');
-  await books.getRadio('Next 5').click();
-  await books.scrollToTop();
+  await simulator.page.reload();
+  await books.expectText('Reading now');
   await books.captureScreen('book-detail-on-watch');
 
   await books.getButton(/Preview Chapter 2\./).click();
@@ -73,7 +73,7 @@ test('books on watches', async ({ books, simulator }) => {
   await books.captureScreen('library-reading');
 
   await simulator.setCondition('Garmin', 'Slow link', true);
-  await books.importBook(createNovelFile('Candide', 60, 'Voltaire'));
+  await books.importBook(createNovelFile('Candide', 30, 'Voltaire'));
   await books.getRadio('All').click();
   await books.startTransfer('Forerunner 265');
   await books.getButton('Minimize').click();
@@ -82,6 +82,6 @@ test('books on watches', async ({ books, simulator }) => {
   await books.captureScreen('library-sending');
 
   await simulator.setCondition('Garmin', 'Storage full', true);
-  await books.expectText('Sending to Forerunner 265 stopped');
+  await books.expectText('Forerunner 265 · Stopped');
   await books.captureScreen('library-sending-stopped');
 });

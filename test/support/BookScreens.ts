@@ -75,10 +75,6 @@ export class BookScreens {
     await this.expectText('Reading now');
   }
 
-  scrollToTop() {
-    return this.getButton(/^Rename /).evaluate((title) => title.scrollIntoView({ block: 'end' }));
-  }
-
   goBack() {
     return this.getButton(/^(Back|返回)$/).click();
   }

@@ -1,3 +1,4 @@
+import { StorageFullError } from '@reader/platform';
 import { act, screen } from '@testing-library/react-native';
 import { createDocument } from '../../../../../test/fakes/documents/createFakeDocumentSource';
 import { renderBookScreens } from '../../../../../test/support/renderBookScreens';
@@ -62,11 +63,12 @@ it('explains a picker that fails', async () => {
 
 it('imports on Try again once the phone has free space', async () => {
   const { importDocuments, phone, pressButton } = await renderBookScreens();
-  phone.conditions.setState({ isStorageFull: true });
+  jest
+    .spyOn(phone.services.fileStore, 'writeFile')
+    .mockRejectedValueOnce(new StorageFullError('text'));
   await importDocuments([NOTE]);
   expect(screen.getByText('Your phone is full')).toBeOnTheScreen();
 
-  phone.conditions.setState({ isStorageFull: false });
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Send 1 chapter' })).toBeOnTheScreen();
@@ -103,14 +105,13 @@ it('reports each outcome of several files', async () => {
   expect(screen.getByText('File is empty')).toBeOnTheScreen();
 });
 
-it('imports an undetected file in the encoding whose preview the user chooses', async () => {
+it('imports a file that looks binary once the user chooses an encoding', async () => {
   const { importDocuments, pressButton, pressControl } = await renderBookScreens();
-  const utf16WithoutBom = Buffer.from('一丁七万丈三上下不与丑专且世丘', 'utf16le');
-  await importDocuments([createDocument('字.txt', new Uint8Array(utf16WithoutBom))]);
+  await importDocuments([createDocument('Poem.txt', 'Snow fell.\x01\x02\x03\x04\x05')]);
 
   await pressButton('Choose encoding');
-  await pressControl('radio', /一丁七万丈/);
-  await pressButton('Use UTF-16 LE');
+  await pressControl('radio', /UTF-8/);
+  await pressButton('Use UTF-8');
 
   expect(await screen.findByRole('button', { name: 'Send 1 chapter' })).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import { WatchPreview } from '../preview/WatchPreview';
 
 /** Below this window height, the full-size picture would push the import button off the screen. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
+const SAMPLE_PREFS = { ...DEFAULT_READING_PREFS, fontSize: 15, lineSpacing: 1.55 };
 
 export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactNode {
   const { t } = useTranslation('library');
@@ -21,7 +22,7 @@ export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactNode 
       <View style={{ marginTop: -0.74 * coverWidth }}>
         <WatchPreview
           family="openPlatform"
-          prefs={DEFAULT_READING_PREFS}
+          prefs={SAMPLE_PREFS}
           text={t('empty.sampleText')}
           size={1.32 * coverWidth}
           countdownFraction={0.7}

@@ -11,9 +11,10 @@ export const chapterEditor = {
   merge: 'Merge with next',
   detect: 'Detect again',
   goToChapter: 'Go to chapter',
-  failures: {
-    split: 'The chapter can’t be split there.',
-    save: 'Your edits aren’t saved. Free up some space on your phone, then save again.',
+  splitFailure: 'The chapter can’t be split there.',
+  saveFailure: {
+    title: 'Your edits aren’t saved',
+    message: 'Free up some space on your phone, then try again.',
   },
   discard: {
     question: 'Discard your edits?',

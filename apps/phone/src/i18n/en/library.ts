@@ -26,7 +26,7 @@ export const library = {
     queued: 'Waiting for {{watchName}}',
     sending: 'Sending to {{watchName}}',
     awaitingConfirm: 'Saving on {{watchName}}',
-    failed: 'Sending to {{watchName}} stopped',
+    failed: '{{watchName}} · Stopped',
   },
   reading: {
     onWatch: 'Reading on {{watchName}}',

@@ -14,10 +14,8 @@ export const chapterEditor: ChineseCatalog<typeof englishCatalog> = {
   merge: '与下一章合并',
   detect: '重新识别',
   goToChapter: '跳转到章节',
-  failures: {
-    split: '无法在此处拆分章节。',
-    save: '编辑尚未保存。请清理手机的存储空间，然后再次保存。',
-  },
+  splitFailure: '无法在此处拆分章节。',
+  saveFailure: { title: '编辑尚未保存', message: '请清理手机的存储空间，然后重试。' },
   discard: {
     question: '放弃编辑？',
     explanation: '你对章节的更改尚未保存。',

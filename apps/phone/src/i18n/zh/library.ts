@@ -28,7 +28,7 @@ export const library: ChineseCatalog<typeof englishCatalog> = {
     queued: '正在等待 {{watchName}}',
     sending: '正在发送到 {{watchName}}',
     awaitingConfirm: '{{watchName}} 正在保存',
-    failed: '发送到 {{watchName}} 已中断',
+    failed: '{{watchName}} · 发送中断',
   },
   reading: {
     onWatch: '正在 {{watchName}} 上阅读',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fontFamilies } from '../tokens';
-import { COVER_VIEW_BOX } from './coverPatterns';
+import { COVER_ASPECT_RATIO, COVER_VIEW_BOX } from './coverPatterns';
 import { getCoverTitleSize, TITLE_BOX, TITLE_LINE_HEIGHT } from './coverTitleSize';
 
 const FOREGROUND_COLOR = '#F6EEDD';
@@ -21,7 +21,7 @@ export interface CoverArtProps {
 
 /** Decorative: the title also appears as text beside every cover. */
 export function CoverArt({ title, width, color, pattern, imageUri }: CoverArtProps): ReactNode {
-  const height = (width * COVER_VIEW_BOX.height) / COVER_VIEW_BOX.width;
+  const height = width * COVER_ASPECT_RATIO;
   const fontSize = getCoverTitleSize(title) * width;
   const lineHeight = fontSize * TITLE_LINE_HEIGHT;
   const titleBox = {

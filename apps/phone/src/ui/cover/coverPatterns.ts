@@ -2,6 +2,8 @@ import { COVER_COLORS, sumCodeUnits } from '@reader/common/src/design/coverColor
 import { range } from 'es-toolkit';
 
 export const COVER_VIEW_BOX = { width: 100, height: 146 };
+/** Height divided by width. */
+export const COVER_ASPECT_RATIO = COVER_VIEW_BOX.height / COVER_VIEW_BOX.width;
 
 function repeatPath(count: number, createPath: (index: number) => string): string {
   return range(count).map(createPath).join(' ');

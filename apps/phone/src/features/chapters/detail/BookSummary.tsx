@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useIsCompactWidth } from '../../../ui/useIsCompactWidth';
 import { CopyBadges } from '../../library/badges/CopyBadges';
 import { EMPTY_WATCH_SUMMARY } from '../../library/badges/summarizeWatches';
 import { TransferLink } from '../../library/badges/TransferLink';
@@ -17,19 +18,17 @@ import type { BookProps } from '../../library/withRouteBook';
 
 /** A longer title gets the smaller font. */
 const MAX_LARGE_TITLE_LENGTH = 30;
-const MIN_WIDE_WINDOW_WIDTH = 360;
 
 /** Everything above the chapter list. */
 export const BookSummary = memo(function BookSummary({ book }: BookProps): ReactNode {
   const { t } = useTranslation(['bookDetail', 'common']);
   const { id, title, author, chapterCount } = book;
   const { copies, transfers } = useWatchSummaries().get(id) ?? EMPTY_WATCH_SUMMARY;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDE_WINDOW_WIDTH;
+  const isCompact = useIsCompactWidth();
   return (
     <View style={styles.summary}>
       <View style={styles.book}>
-        <BookCover book={book} width={isNarrow ? 80 : 104} />
+        <BookCover book={book} width={isCompact ? 80 : 104} />
         <View style={styles.text}>
           <Touchable
             aria-label={t('renameTitle', { title })}
@@ -37,11 +36,14 @@ export const BookSummary = memo(function BookSummary({ book }: BookProps): React
             onPress={() => router.navigate(`/books/${id}/rename`)}
           >
             <AppText
-              variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+              variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+              style={styles.title}
             >
               {title}
               <View style={styles.pencil}>
-                <Icon icon={Pencil} size={15} color="secondaryText" />
+                <View style={styles.pencilIcon}>
+                  <Icon icon={Pencil} size={15} color="secondaryText" />
+                </View>
               </View>
             </AppText>
           </Touchable>
@@ -83,7 +85,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1, gap: spacing.xs },
-  pencil: { paddingLeft: spacing.sm },
+  // The pencil has no width and hangs into the title's padding, so it never wraps onto its own line.
+  title: { paddingRight: spacing.xl },
+  pencil: { width: 0 },
+  pencilIcon: { width: spacing.xl, alignItems: 'flex-end' },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

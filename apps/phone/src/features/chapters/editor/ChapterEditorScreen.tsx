@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen, ScreenFooter } from '../../../ui/Screen';
@@ -62,7 +61,6 @@ export function ChapterEditorScreen(): ReactNode {
       />
       <View style={[styles.panel, { backgroundColor: useColors().surface }]}>
         <ScreenFooter>
-          {saveStatus === 'failed' && <Banner message={t('failures.save')} />}
           <SplitControl splitPoint={splitPoint} />
           <EditorToolbar isLastChapter={chapterIndex === chapters.length - 1} />
         </ScreenFooter>

@@ -38,7 +38,7 @@ export function SplitControl({ splitPoint }: { splitPoint: SplitPoint | null }):
         isCentered
         numberOfLines={2}
       >
-        {hasFailed ? t('failures.split') : hint}
+        {hasFailed ? t('splitFailure') : hint}
       </AppText>
       <Button
         label={t('split')}

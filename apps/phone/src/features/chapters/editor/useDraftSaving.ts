@@ -8,7 +8,7 @@ import { closeScreen } from '../../../ui/closeScreen';
 import { useRuntime } from '../../shell/RuntimeContext';
 import { useEditor } from './EditorContext';
 
-type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';
+type SaveStatus = 'idle' | 'saving' | 'saved';
 
 interface DraftSaving {
   hasEdits: boolean;
@@ -18,7 +18,7 @@ interface DraftSaving {
 
 /** Saves the draft and closes the editor. Any other exit with edits asks for confirmation. */
 export function useDraftSaving(): DraftSaving {
-  const { t } = useTranslation('chapterEditor');
+  const { t } = useTranslation(['chapterEditor', 'common']);
   const { dialogs, haptics } = useServices();
   const { bookRepository } = useRuntime();
   const { book, draft } = useEditor();
@@ -52,7 +52,14 @@ export function useDraftSaving(): DraftSaving {
       setSaveStatus('saved');
     } catch {
       haptics.playEffect('error');
-      setSaveStatus('failed');
+      setSaveStatus('idle');
+      const shouldRetry = await dialogs.requestConfirmation({
+        title: t('saveFailure.title'),
+        message: t('saveFailure.message'),
+        confirmLabel: t('common:tryAgain'),
+        cancelLabel: t('discard.cancel'),
+      });
+      if (shouldRetry) await saveDraft();
     }
   }
 

@@ -11,7 +11,8 @@ import { Touchable } from '../../../ui/Touchable';
 interface SwipeToDeleteProps {
   title: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** The row must ignore presses while `isRevealed`, or the end of a swipe would count as one. */
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 /** Reveals a Delete button behind a row that is swiped to the left. */
@@ -45,7 +46,7 @@ export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps)
       onSwipeableClose={() => setIsRevealed(false)}
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
-      {children}
+      {children(isRevealed)}
     </Swipeable>
   );
 }

@@ -8,12 +8,13 @@ import type { Book } from '../../../storage/rows/book';
 import type { WatchCopy } from '../../../storage/rows/watchCopy';
 import { AppText } from '../../../ui/AppText';
 import { ProgressBar } from '../../../ui/ProgressBar';
-import { radii, spacing } from '../../../ui/tokens';
+import { radii, spacing, useColors } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useIsCompactWidth } from '../../../ui/useIsCompactWidth';
 import { BookCover } from '../BookCover';
 
-/** The opacity of the cover color behind the card, as two hexadecimal digits. */
-const TINT_ALPHA = { light: '1A', dark: '4D' };
+/** The opacity of the cover color over the card's surface. */
+const TINT_OPACITY = { light: 0.13, dark: 0.28 };
 
 interface ReadingCardProps {
   book: Book;
@@ -25,13 +26,17 @@ interface ReadingCardProps {
 
 export function ReadingCard({ book, watchName, position, children }: ReadingCardProps): ReactNode {
   const { t } = useTranslation('library');
-  const tintAlpha = useColorScheme() === 'dark' ? TINT_ALPHA.dark : TINT_ALPHA.light;
+  const opacity = useColorScheme() === 'dark' ? TINT_OPACITY.dark : TINT_OPACITY.light;
+  const coverWidth = useIsCompactWidth() ? 60 : 84;
   const fraction = position.offset / book.charCount;
   const openBook = (): void => router.navigate(`/books/${book.id}`);
   return (
-    <View style={[styles.card, { backgroundColor: getCoverColor(book.id) + tintAlpha }]}>
+    <View style={[styles.card, { backgroundColor: useColors().surface }]}>
+      <View
+        style={[StyleSheet.absoluteFill, { backgroundColor: getCoverColor(book.id), opacity }]}
+      />
       <Touchable aria-hidden tabIndex={-1} onPress={openBook}>
-        <BookCover book={book} width={84} />
+        <BookCover book={book} width={coverWidth} />
       </Touchable>
       <View style={styles.fill}>
         <Touchable onPress={openBook} style={styles.text}>
@@ -61,6 +66,7 @@ export function ReadingCard({ book, watchName, position, children }: ReadingCard
 
 const styles = StyleSheet.create({
   card: {
+    overflow: 'hidden',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
