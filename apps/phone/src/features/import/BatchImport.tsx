@@ -83,6 +83,7 @@ export function BatchImport({ jobs }: BatchProps): ReactNode {
         ListHeaderComponentStyle={styles.header}
         contentContainerStyle={styles.list}
       />
+      <Separator />
       <ScreenFooter>
         {isRunning ? (
           <Button

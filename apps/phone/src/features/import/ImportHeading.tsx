@@ -29,6 +29,6 @@ export function ImportHeading({ title, subtitle, children }: ImportHeadingProps)
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  text: { gap: spacing.xs },
+  heading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  text: { alignSelf: 'stretch', gap: spacing.xs },
 });
