@@ -3,6 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { MIN_TARGET_SIZE, radii, spacing, useColors } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsDarkMode } from './useIsDarkMode';
+
+/** The dark `surface` is darker than the track, so it would look sunken. */
+const DARK_THUMB_COLOR = '#4A463F';
 
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
@@ -19,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { fill, surface } = useColors();
+  const thumbColor = useIsDarkMode() ? DARK_THUMB_COLOR : surface;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: fill }]}>
       {options.map((option) => {
@@ -31,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            {isSelected && <View style={[styles.thumb, { backgroundColor: surface }]} />}
+            {isSelected && <View style={[styles.thumb, { backgroundColor: thumbColor }]} />}
             <AppText variant={isSelected ? 'label' : 'body'} isCentered style={styles.label}>
               {option.label}
             </AppText>

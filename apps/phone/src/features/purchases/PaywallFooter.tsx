@@ -7,6 +7,7 @@ import type { PlanOffer } from '../../services/PurchaseProvider';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { closeScreen } from '../../ui/closeScreen';
 import { Footnote } from '../../ui/Footnote';
 import { ScreenFooter } from '../../ui/Screen';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/tokens';
@@ -32,14 +33,18 @@ export function PaywallFooter({ flow, offer, isLoading, onReload }: PaywallFoote
         <Banner tone="accent" icon={Hourglass} message={t('notices.pending')} />
       )}
       {notice && notice !== 'pending' && <Banner message={t(`notices.${notice}`)} />}
-      {offer ? (
+      {notice === 'pending' && (
+        <Button variant="secondary" label={t('common:done')} onPress={closeScreen} />
+      )}
+      {offer && notice !== 'pending' && (
         <Button
           label={t(`plans.${offer.plan}.action`, { price: offer.displayPrice })}
           isBusy={flow.runningRequest === 'purchase'}
-          isDisabled={flow.runningRequest === 'restore' || notice === 'pending'}
+          isDisabled={flow.runningRequest === 'restore'}
           onPress={() => flow.purchasePlan(offer.plan)}
         />
-      ) : (
+      )}
+      {!offer && (
         <Button
           label={t(isLoading ? 'loading' : 'common:tryAgain')}
           isBusy={isLoading}

@@ -29,7 +29,7 @@ export const paywall = {
   loading: 'Loading prices',
   notices: {
     pending: 'Your purchase is waiting for approval. You can send once it goes through.',
-    failed: 'The purchase didn’t go through. Check your payment method, then try again.',
+    failed: 'The purchase didn’t go through. Check your payment method.',
     storeUnreachable: 'Can’t reach the store. Check your internet connection, then try again.',
     nothingToRestore:
       'There is no active plan to restore. Check that you use the same store account.',

@@ -34,8 +34,7 @@ export const settings = {
   defaults: {
     title: 'Transfer defaults',
     summary: 'Chunk size and chapters per send',
-    intro:
-      'A watch starts with these values when you add it. To change one that you already have, open it in Watches.',
+    intro: 'New watches start with these values. Change an existing watch in the Watches tab.',
     chunkSizeFooter: 'How much text travels in one message. Larger is faster; smaller is steadier.',
     chaptersFooter: 'How many chapters the watch saves at a time. The rest follow by themselves.',
   },

@@ -16,7 +16,7 @@ export const transfer = {
   cancelled: 'You can continue at any time.',
   bytes: '{{sent}} sent · {{acked}} of {{total}} received',
   resumePoint:
-    '{{ackedChapterCount, number}} of {{chapterCount, number}} chapters have already arrived.',
+    '{{ackedChapterCount, number}} of {{chapterCount, number}} chapters already arrived.',
   resume: 'Continue sending',
   chapterStatus: {
     received: 'Received',
@@ -57,7 +57,7 @@ export const transfer = {
     },
     readerMissing: {
       title: 'Your watch needs the reader',
-      message: 'Install Ebook Reader on your watch, then try again.',
+      message: 'Install Ebook Reader on it, then try again.',
     },
     readerNotOpen: {
       title: 'The reader wasn’t opened',
@@ -77,11 +77,11 @@ export const transfer = {
       message: 'To make room, delete a book that you have read in the reader on your watch.',
     },
     phoneAppOutdated: {
-      title: 'Update the app on your phone',
+      title: 'Update the phone app',
       message: 'The reader on your watch is newer. Update Ebook Reader in your phone’s app store.',
     },
     watchAppOutdated: {
-      title: 'Update the app on your watch',
+      title: 'Update the watch app',
       message: 'The reader on your watch is too old for this app. Update it, then try again.',
     },
     dataCorrupted: {

@@ -19,7 +19,7 @@ export const watches = {
   issues: {
     bluetoothOff: { message: 'Bluetooth is off', action: 'Open Settings' },
     permissionDenied: {
-      message: 'This app isn’t allowed to use Bluetooth',
+      message: 'No Bluetooth access',
       action: 'Open Settings',
     },
     garminConnectMissing: { message: 'Garmin Connect isn’t installed', action: 'Get it' },

@@ -21,7 +21,7 @@ export const watches: ChineseCatalog<typeof englishCatalog> = {
   },
   issues: {
     bluetoothOff: { message: '蓝牙已关闭', action: '打开设置' },
-    permissionDenied: { message: '本应用没有使用蓝牙的权限', action: '打开设置' },
+    permissionDenied: { message: '没有蓝牙权限', action: '打开设置' },
     garminConnectMissing: { message: '尚未安装 Garmin Connect', action: '去安装' },
   },
   syncedAt: '上次同步：{{date}}',

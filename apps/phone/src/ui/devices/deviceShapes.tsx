@@ -24,12 +24,10 @@ export const DEVICE_SHAPES: Record<DeviceKind, ReactNode> = {
       {GARMIN_BUTTON_ANGLES.map((angle) => (
         <Rect
           key={angle}
-          x={29}
-          y={-3.5}
           width={7}
           height={7}
           rx={1.5}
-          transform={`rotate(${angle})`}
+          transform={`rotate(${angle}) translate(29 -3.5)`}
         />
       ))}
       <Circle r={32} {...caseProps} fill={DEVICE_COLORS.bezel} />
@@ -45,23 +43,23 @@ export const DEVICE_SHAPES: Record<DeviceKind, ReactNode> = {
   ),
   phoneMaker: (
     <G fill={DEVICE_COLORS.case}>
-      <Rect x={25} y={-16} width={6} height={11} rx={2} />
-      <Rect x={25} y={2} width={3.6} height={15} rx={1.2} />
-      <Rect x={-26} y={-31} width={52} height={62} rx={15} {...caseProps} />
+      <Rect transform="translate(25 -16)" width={6} height={11} rx={2} />
+      <Rect transform="translate(25 2)" width={3.6} height={15} rx={1.2} />
+      <Rect transform="translate(-26 -31)" width={52} height={62} rx={15} {...caseProps} />
     </G>
   ),
   openPlatform: (
     <G fill={DEVICE_COLORS.case}>
-      <Rect x={30} y={-5} width={6.5} height={10} rx={2.5} />
+      <Rect transform="translate(30 -5)" width={6.5} height={10} rx={2.5} />
       <Circle r={31} {...caseProps} />
     </G>
   ),
   phone: (
     <G fill={DEVICE_COLORS.case}>
-      <Rect x={22} y={-20} width={3.6} height={14} rx={1.2} />
-      <Rect x={-23} y={-45} width={46} height={90} rx={10} {...caseProps} />
-      <Rect x={-7} y={-40} width={14} height={4} rx={2} fill={DEVICE_COLORS.bezel} />
-      <Rect x={-8} y={39} width={16} height={1.5} rx={0.75} />
+      <Rect transform="translate(22 -20)" width={3.6} height={14} rx={1.2} />
+      <Rect transform="translate(-23 -45)" width={46} height={90} rx={10} {...caseProps} />
+      <Rect transform="translate(-7 -40)" width={14} height={4} rx={2} fill={DEVICE_COLORS.bezel} />
+      <Rect transform="translate(-8 39)" width={16} height={1.5} rx={0.75} />
     </G>
   ),
 };

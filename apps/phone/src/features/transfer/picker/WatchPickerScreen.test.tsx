@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { generateChapterTexts } from '../../../../../../test/support/generateBook';
-import { advanceTime } from '../../../../../../test/support/renderPhoneApp';
 import {
   renderSendFlow,
   updateConditions,

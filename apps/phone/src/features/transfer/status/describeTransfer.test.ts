@@ -68,8 +68,8 @@ describe('describeTransfer', () => {
   });
 
   it.each([
-    ['phoneAppOutdated', 'Update the app on your phone'],
-    ['watchAppOutdated', 'Update the app on your watch'],
+    ['phoneAppOutdated', 'Update the phone app'],
+    ['watchAppOutdated', 'Update the watch app'],
   ] as const)('names the app to update for %s', (code, expectedTitle) => {
     expect(describeTransfer(createFailure(code), english).title).toBe(expectedTitle);
   });
