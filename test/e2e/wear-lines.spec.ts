@@ -32,7 +32,7 @@ async function measureAllPages(watch: BrowserWatch, screenSize: number) {
     lines.push(...(await measureLines(watch, screenSize)));
     const firstLine = await watch.lines.first().elementHandle();
     await watch.rotateCrown(1);
-    await firstLine?.waitForElementState('hidden');
+    await firstLine.waitForElementState('hidden');
   }
   return lines;
 }

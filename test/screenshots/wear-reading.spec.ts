@@ -43,14 +43,14 @@ testEachVariant('auto-paging', async ({ watch, text, book, launchReader, capture
   await watch.pressButton('10');
   await captureScreen('auto-paging-interval');
   await watch.pressBack();
-  await watch.pressButton(text.autoPaging.modes.page);
+  await watch.selectOption(text.autoPaging.modes.page);
   await watch.page.waitForTimeout(2_500);
   await captureScreen('auto-paging-countdown');
   await watch.rotateCrown(1);
   await captureScreen('auto-paging-paused');
   await watch.pressButton(text.reader.menu);
   await watch.pressButton(text.autoPaging.title);
-  await watch.pressButton(text.autoPaging.modes.scroll);
+  await watch.selectOption(text.autoPaging.modes.scroll);
   await watch.page.waitForTimeout(2_000);
   await captureScreen('auto-paging-scroll');
 });
@@ -130,6 +130,6 @@ testEachVariant('settings', async ({ watch, text, book, screen, launchReader, ca
   await watch.rotateCrown(10);
   await captureScreen('settings-end');
   await watch.pressButton(text.settings.theme);
-  await watch.pressButton(text.settings.themes.sepia);
+  await watch.selectOption(text.settings.themes.sepia);
   await captureScreen('settings-theme');
 });

@@ -32,11 +32,17 @@ export class BrowserWatch {
   }
 
   getButton(name: string | RegExp) {
-    return this.screen.getByRole('button', { name }).or(this.screen.getByRole('radio', { name }));
+    return this.screen.getByRole('button', { name });
   }
 
   async pressButton(name: string | RegExp) {
+    // A list item still moves and grows in the frames after it has scrolled into view.
+    await this.getButton(name).hover();
     await this.getButton(name).click();
+  }
+
+  async selectOption(name: string) {
+    await this.screen.getByRole('radio', { name }).click();
   }
 
   async holdButton(name: string | RegExp) {

@@ -76,7 +76,7 @@ export const englishCatalog = {
     title: 'Auto-paging',
     modes: { off: 'Off', page: 'Page', scroll: 'Scroll' },
     interval: '{{seconds}} s a page',
-    help: 'A tap or the crown pauses. One more tap resumes.',
+    help: 'A tap or the crown pauses.\nOne more tap resumes.',
   },
   receiving: {
     title: 'Receiving',

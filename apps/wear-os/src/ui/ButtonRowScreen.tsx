@@ -41,7 +41,7 @@ export function ButtonRowScreen({ header, buttons, footer }: ButtonRowScreenProp
 const styles = StyleSheet.create({
   header: {
     flex: 1,
-    width: '74%',
+    width: '70%',
     alignSelf: 'center',
     justifyContent: 'flex-end',
     marginBottom: '5%',

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { Animated, type FlatList, type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactElement, useMemo, useRef, useState } from 'react';
+import { Animated, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { AppText } from './AppText';
 import { computeListLayout, ITEM_GAP, type ListItem, type PositionedItem } from './listLayout';
@@ -47,8 +47,8 @@ export function ListScreen({ title, items, initialKey }: ListScreenProps): React
     return { offset, index: Math.max(index, 0) };
   });
   const [scrollOffset] = useState(() => new Animated.Value(initial.offset));
-  const listRef = useRef<FlatList<PositionedItem>>(null);
-  const hasContent = useRef(false);
+  const listRef = useRef<ComponentRef<typeof Animated.FlatList<PositionedItem>>>(null);
+  const hasScrolled = useRef(false);
 
   const handleScroll = useMemo(
     () =>
@@ -59,17 +59,20 @@ export function ListScreen({ title, items, initialKey }: ListScreenProps): React
     [navigator, scrollOffset],
   );
 
+  function scrollToOffset(offset: number, animated = true): void {
+    hasScrolled.current = true;
+    listRef.current?.scrollToOffset({ offset, animated });
+  }
+
   // initialScrollIndex alone would align the item with the top edge, under the clock.
   function applyInitialOffset(): void {
-    if (hasContent.current) return;
-    hasContent.current = true;
-    listRef.current?.scrollToOffset({ offset: initial.offset, animated: false });
+    if (!hasScrolled.current) scrollToOffset(initial.offset, false);
   }
 
   useRotaryScroll({
     maxOffset,
     getOffset: () => navigator.getScrollOffset() ?? initial.offset,
-    scrollTo: (offset) => listRef.current?.scrollToOffset({ offset }),
+    scrollTo: scrollToOffset,
   });
 
   return (

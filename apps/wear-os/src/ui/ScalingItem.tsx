@@ -2,14 +2,14 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Animated } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 
-/** `distance` from the center and `shift` toward it are fractions of the screen's radius. */
+/** `distance` from the center is a fraction of the radius. `shift` toward it, in dp, closes gaps. */
 const KEYFRAMES = [
-  { distance: 1.1, scale: 0.5, shift: 0.25, opacity: 0.3 },
-  { distance: 0.6, scale: 0.8, shift: 0.06, opacity: 1 },
+  { distance: 1.1, scale: 0.5, shift: 17, opacity: 0.3 },
+  { distance: 0.6, scale: 0.8, shift: 4, opacity: 1 },
   { distance: 0.24, scale: 1, shift: 0, opacity: 1 },
   { distance: -0.24, scale: 1, shift: 0, opacity: 1 },
-  { distance: -0.6, scale: 0.8, shift: -0.06, opacity: 1 },
-  { distance: -1.1, scale: 0.5, shift: -0.25, opacity: 0.3 },
+  { distance: -0.6, scale: 0.8, shift: -4, opacity: 1 },
+  { distance: -1.1, scale: 0.5, shift: -17, opacity: 0.3 },
 ];
 
 interface ScalingItemProps {
@@ -38,7 +38,7 @@ export function ScalingItem({
     return {
       opacity: interpolate(KEYFRAMES.map(({ opacity }) => opacity)),
       transform: [
-        { translateY: interpolate(KEYFRAMES.map(({ shift }) => -shift * radius)) },
+        { translateY: interpolate(KEYFRAMES.map(({ shift }) => -shift)) },
         { scale: interpolate(KEYFRAMES.map(({ scale }) => scale)) },
       ],
     };

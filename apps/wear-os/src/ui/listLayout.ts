@@ -27,7 +27,7 @@ export function computeListLayout(items: readonly ListItem[], screen: WatchScree
   const padding = {
     paddingTop: getContentTop(screen),
     paddingBottom: isRound ? (screen.height - ROW_HEIGHT) / 2 - ITEM_GAP : SQUARE_BOTTOM_PADDING,
-    paddingHorizontal: Math.round(screen.width * (isRound ? 0.062 : 0.045)),
+    paddingHorizontal: Math.round(screen.width * (isRound ? 0.072 : 0.05)),
   };
   const positionedItems: PositionedItem[] = [];
   let top = padding.paddingTop;

@@ -1,6 +1,5 @@
 import { formatPercent } from '@reader/common/src/page/ProgressBar';
 import type { IncomingTransfer, WatchBook } from '@reader/protocol';
-import { orderBy } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +12,12 @@ import { PhoneRow } from '../phone/PhoneRow';
 import { getBookFraction } from '../reading/progress';
 import { BOOK_CARD_HEIGHT, BookCard } from './BookCard';
 import { EmptyBookshelf } from './EmptyBookshelf';
+import { sortBooks } from './sortBooks';
 
 export function BookshelfScreen(): ReactElement {
   const { t } = useTranslation('wear');
   const { navigator, connection } = useRuntime();
-  const books = orderBy(useBooks(), ['positionUpdatedAt', 'title'], ['desc', 'asc']);
+  const books = sortBooks(useBooks());
   const transfer = useIncomingTransfer();
   if (books.length === 0 && !transfer) return <EmptyBookshelf />;
 

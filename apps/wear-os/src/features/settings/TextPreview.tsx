@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReaderState } from '../../runtime/RuntimeContext';
 import { useServices } from '../../services/ServicesContext';
 
-const INSETS = { top: 2, bottom: 2, edge: 8 };
+const INSETS = { top: 3, bottom: 3, edge: 8 };
 
 /** The clock, the title, the controls and the gaps between them. */
 const RESERVED_HEIGHT = 111;
