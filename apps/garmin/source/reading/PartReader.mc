@@ -4,6 +4,7 @@ import Toybox.Lang;
 // than a block, so one that starts in the first block ends in the second.
 class PartReader {
     private const FORM_FEED_CODE = 12;
+    private const PARAGRAPH_BREAK = "\n\n";
 
     var entry as RangeEntry;
     private var _payloadId as Number;
@@ -41,10 +42,32 @@ class PartReader {
             return null;
         }
 
-        var startOffset = Numbers.getMax(payloadOffset + readStartOffset(text), entry.startOffset);
+        var pageOffset = payloadOffset + readStartOffset(text);
+        var startOffset = Numbers.getMax(pageOffset, entry.startOffset);
         var endOffset = Numbers.getMin(payloadOffset + readStartOffset(nextText), entry.endOffset);
         var body = Texts.getTextAfter(Texts.getTextBefore(text, _pageBreak), "\n");
-        return new Page([startOffset, endOffset], Texts.splitLines(body), _layout);
+        var lines = Texts.splitLines(getVisibleParagraphs(body, pageOffset));
+        return new Page([startOffset, endOffset], lines, _layout);
+    }
+
+    // Omits the paragraphs outside `entry`, which a newer part shows. `body` ends with the length
+    // of each paragraph but the last, each after a tab.
+    private function getVisibleParagraphs(body as String, pageOffset as Number) as String {
+        var unreadLengths = Texts.getTextAfter(body, "\t");
+        var unreadText = Texts.getTextBefore(body, "\t");
+        var visibleText = "";
+        var offset = pageOffset;
+        var length = unreadLengths.toNumber();
+        while (length != null && offset < entry.endOffset) {
+            offset += length;
+            if (offset > entry.startOffset) {
+                visibleText += Texts.getTextBefore(unreadText, PARAGRAPH_BREAK) + PARAGRAPH_BREAK;
+            }
+            unreadText = Texts.getTextAfter(unreadText, PARAGRAPH_BREAK);
+            unreadLengths = Texts.getTextAfter(unreadLengths, "\t");
+            length = unreadLengths.toNumber();
+        }
+        return offset < entry.endOffset ? visibleText + unreadText : visibleText;
     }
 
     private function loadBlocks(offset as Number) as Void {

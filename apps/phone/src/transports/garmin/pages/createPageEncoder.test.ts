@@ -25,8 +25,12 @@ it('measures an accented letter as its base letter', () => {
 
 it('writes the layout line, the pages and the length of the text', () => {
   expect(formatPages('Fog\n\nIt rained.\n', createLayout(15))).toBe(
-    '0 38 12 77 0\f0\nFog\n\nIt rained.\f16\n',
+    '0 38 12 77 0\f0\nFog\n\nIt rained.\t5\f16\n',
   );
+});
+
+it('counts indentation as part of the paragraph that follows it', () => {
+  expect(formatPages('Fog\n  Rain\n  Sun', createLayout(15))).toContain('Sun\t4\t7\f');
 });
 
 it('has one layoutKey for the font sizes that share a font', () => {

@@ -10,14 +10,33 @@ const MAX_PART_CHAR_COUNT = 8_000;
  * marks reaches this length.
  */
 const MAX_PAGE_LENGTH = 1_900;
+const INDENTATION_CHARACTER = /[^\S\n]/;
 
-function formatPage({ startOffset, lines }: Page, { lineHeight }: GarminPageLayout): string {
-  const formattedLines = lines.map(({ text, top }, index) => {
-    const previousTop = lines[index - 1]?.top ?? top;
-    const startsParagraph = Math.round(top - previousTop) > lineHeight;
-    return startsParagraph ? `\n${text}` : text;
-  });
-  return `\f${startOffset}\n${formattedLines.join('\n')}`.slice(0, MAX_PAGE_LENGTH);
+/** A paragraph starts before its indentation, as a chapter does. */
+function findParagraphStart(text: string, firstLineOffset: number): number {
+  let offset = firstLineOffset;
+  while (INDENTATION_CHARACTER.test(text.charAt(offset - 1))) offset--;
+  return offset;
+}
+
+/** Lists the length of each paragraph but the last, so that the watch can omit replaced ones. */
+function formatParagraphLengths(pageOffset: number, breakOffsets: number[]): string {
+  return breakOffsets
+    .map((offset, index) => `\t${offset - (breakOffsets[index - 1] ?? pageOffset)}`)
+    .join('');
+}
+
+function formatPage(text: string, { startOffset, lines }: Page, lineHeight: number): string {
+  const linesAfterBreak = lines.filter(
+    ({ top }, index) => Math.round(top - (lines[index - 1]?.top ?? top)) > lineHeight,
+  );
+  // A line of control characters has no text, and an empty line would read as a paragraph break.
+  const body = lines
+    .map((line) => (linesAfterBreak.includes(line) ? '\n' : '') + line.text.padEnd(1))
+    .join('\n');
+  const breakOffsets = linesAfterBreak.map((line) => findParagraphStart(text, line.startOffset));
+  const lengths = formatParagraphLengths(startOffset, breakOffsets);
+  return `\f${startOffset}\n${body}`.slice(0, MAX_PAGE_LENGTH - lengths.length) + lengths;
 }
 
 /** Returns the payload format that docs/garmin.md describes and `PartReader.mc` reads. */
@@ -27,7 +46,8 @@ export function formatPages(text: string, layout: GarminPageLayout): string {
   const top = Math.round(pages[0]?.lines[0]?.top ?? insets.top);
   const left = screen.shape === 'round' ? 0 : insets.edge;
   const layoutLine = [fontIndex, lineHeight, paragraphSpacing, top, left].join(' ');
-  return `${layoutLine}${pages.map((page) => formatPage(page, layout)).join('')}\f${text.length}\n`;
+  const formattedPages = pages.map((page) => formatPage(text, page, lineHeight));
+  return `${layoutLine}${formattedPages.join('')}\f${text.length}\n`;
 }
 
 export function createPageEncoder(layout: GarminPageLayout): PayloadEncoder {
