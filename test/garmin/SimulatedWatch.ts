@@ -90,8 +90,8 @@ export class SimulatedWatch {
     this.dispatchInput('onSelect', 'onTap', this.createClickEvent(xPercent, yPercent));
   }
 
-  holdScreen() {
-    this.dispatchInput(null, 'onHold', this.createClickEvent(50, 50));
+  holdScreen(xPercent = 50, yPercent = 50) {
+    this.dispatchInput(null, 'onHold', this.createClickEvent(xPercent, yPercent));
   }
 
   private createClickEvent(xPercent: number, yPercent: number) {

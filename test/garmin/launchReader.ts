@@ -1,6 +1,7 @@
 import { mapValues, once } from 'es-toolkit';
 import { parseMonkeyC } from '../../scripts/check-monkeyc/parseMonkeyC';
 import { readReaderSources, readReaderStrings } from '../../scripts/check-monkeyc/readerProject';
+import { CallStack } from './interpreter/CallStack';
 import { loadPrograms } from './interpreter/declarations';
 import { asScope, createScope, Scope } from './interpreter/Scope';
 import { callValue, type Class, type Value } from './interpreter/values';
@@ -50,7 +51,8 @@ export function launchReader(device: Device) {
     return asScope(watchdog.runCallback(() => callValue(construct, args)));
   }
 
-  watchdog.runCallback(() => loadPrograms(parseReader(), { scope: globals, watchdog }));
+  const context = { scope: globals, watchdog, callStack: new CallStack() };
+  watchdog.runCallback(() => loadPrograms(parseReader(), context));
   const app: Scope = createInstance('ReaderApp');
   watchdog.runCallback(() => {
     app.callMember('onStart', null);

@@ -20,3 +20,10 @@ export function selectRow(watch: SimulatedWatch, text: string) {
   }
   throw new Error(`No row contains "${text}"`);
 }
+
+/** Acts on the focused book of the bookshelf. */
+export function confirmStorageAction(watch: SimulatedWatch, label: string) {
+  watch.pressButtons('menu');
+  selectRow(watch, label);
+  watch.pressButtons('down', 'start');
+}

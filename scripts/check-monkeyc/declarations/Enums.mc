@@ -45,6 +45,6 @@ module Toybox {
   module WatchUi {
     enum Key { KEY_ENTER = 4, KEY_ESC = 5 }
     enum SlideType { SLIDE_IMMEDIATE = 0, SLIDE_LEFT = 1, SLIDE_RIGHT = 2 }
-    enum SwipeDirection { SWIPE_RIGHT = 1, SWIPE_LEFT = 3 }
+    enum SwipeDirection { SWIPE_UP = 0, SWIPE_RIGHT = 1, SWIPE_DOWN = 2, SWIPE_LEFT = 3 }
   }
 }

@@ -9,6 +9,7 @@ module Toybox {
         module Storage {
             typedef ValueType as
                 Number or Float or String or Boolean or Array or Dictionary or Null;
+            function clearValues() as Void;
             function deleteValue(key as String) as Void;
             function getValue(key as String) as ValueType;
             function setValue(key as String, value as ValueType) as Void;
@@ -66,6 +67,7 @@ module Toybox {
         class ClockTime {
             var hour as Number;
             var min as Number;
+            var sec as Number;
         }
         class DeviceSettings {
             var is24Hour as Boolean;
@@ -74,7 +76,6 @@ module Toybox {
             var screenShape as ScreenShape;
             var screenWidth as Number;
             var systemLanguage as Language;
-            var uniqueIdentifier as String?;
         }
         function getClockTime() as ClockTime;
         function getDeviceSettings() as DeviceSettings;

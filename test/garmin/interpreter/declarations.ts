@@ -1,10 +1,14 @@
 import type { mctree } from '@markw65/prettier-plugin-monkeyc';
+import { memoize } from 'es-toolkit';
+import { countLocalVariables } from './CallStack';
 import { type Context, evaluateExpression } from './expressions';
 import { createScope, Scope } from './Scope';
 import { createChildContext, executeStatement, getDeclaredName } from './statements';
 import { Class, type Value } from './values';
 
 type Declaration = mctree.Statement | mctree.ImportStatement;
+
+const getLocalVariableCount = memoize(countLocalVariables);
 
 function createFunction({ id, params, body }: mctree.FunctionDeclaration, outerContext: Context) {
   if (!body) throw new SyntaxError(`Function "${id.name}" has no body`);
@@ -15,17 +19,21 @@ function createFunction({ id, params, body }: mctree.FunctionDeclaration, outerC
     }
     const context = createChildContext(outerContext);
     parameterNames.forEach((name, index) => context.scope.members.set(name, args[index] ?? null));
-    return executeStatement(body, context);
+    const variableCount = params.length + getLocalVariableCount(body);
+    return context.callStack.runFrame(variableCount, () => executeStatement(body, context));
   };
 }
 
 /** Implements `Object.method`, which cannot look up a private function. */
-function createMethod(instance: Scope, node: mctree.ClassDeclaration, name: string) {
+function createMethod({ scope, callStack }: Context, node: mctree.ClassDeclaration, name: string) {
   const isPublic = node.body.body.some(
     ({ item }) => item.type === 'FunctionDeclaration' && item.id.name === name && !item.attrs,
   );
   if (!isPublic) throw new ReferenceError(`${node.id.name} has no public function "${name}"`);
-  return createScope({ invoke: instance.getMember(name) });
+  return createScope({
+    invoke: (...args: Value[]) =>
+      callStack.runFrame(args.length, () => scope.callMember(name, ...args)),
+  });
 }
 
 /** A superclass must be a Toybox class. It contributes only an empty `initialize`. */
@@ -46,7 +54,7 @@ function createClass(node: mctree.ClassDeclaration, outerContext: Context) {
     instance.members.set('self', instance);
     instance.members.set('initialize', () => null);
     instance.members.set('method', (name: symbol) =>
-      createMethod(instance, node, name.description ?? ''),
+      createMethod(context, node, name.description ?? ''),
     );
     for (const { item } of node.body.body) executeDeclaration(item, context);
     instance.callMember('initialize', ...args);

@@ -1,4 +1,5 @@
 import type { mctree } from '@markw65/prettier-plugin-monkeyc';
+import type { CallStack } from './CallStack';
 import { applyBinaryOperator, applyUnaryOperator, asBoolean } from './operators';
 import { type Reference, referenceElement, referenceMember } from './references';
 import type { Scope } from './Scope';
@@ -8,6 +9,7 @@ import type { Watchdog } from './Watchdog';
 export interface Context {
   scope: Scope;
   watchdog: Watchdog;
+  callStack: CallStack;
 }
 
 function evaluateLiteral({ value, raw }: mctree.Literal): Value {

@@ -1,11 +1,12 @@
 import { parseMonkeyC } from '../../../scripts/check-monkeyc/parseMonkeyC';
+import { CallStack } from './CallStack';
 import { loadPrograms } from './declarations';
 import { convertToJson } from './json';
 import { Scope } from './Scope';
 import { Watchdog } from './Watchdog';
 
 function runFunction(body: string, declarations = '') {
-  const context = { scope: new Scope(), watchdog: new Watchdog(1_000) };
+  const context = { scope: new Scope(), watchdog: new Watchdog(1_000), callStack: new CallStack() };
   loadPrograms([parseMonkeyC(`${declarations} function main() { ${body} }`, 'Test.mc')], context);
   return convertToJson(context.watchdog.runCallback(() => context.scope.callMember('main')));
 }
@@ -43,6 +44,7 @@ it.each([
   ['var text = null; return text.length();', 'unsupported for this receiver'],
   ['if (1) {}', 'Expected a Boolean'],
   ['main(1);', 'takes 0 arguments'],
+  ['main();', 'exceeded the stack limit'],
   ['return 1l;', 'Unsupported literal'],
   ['switch (1) { default: }', 'Unsupported statement'],
   ['return new [3];', 'Unsupported expression'],

@@ -11,8 +11,8 @@ export function getDeclaredName(id: mctree.TypedIdentifier) {
   return id.type === 'Identifier' ? id.name : id.left.name;
 }
 
-export function createChildContext({ scope, watchdog }: Context): Context {
-  return { scope: new Scope(scope), watchdog };
+export function createChildContext({ scope, watchdog, callStack }: Context): Context {
+  return { scope: new Scope(scope), watchdog, callStack };
 }
 
 function executeBlock(node: mctree.BlockStatement, outerContext: Context): Completion {

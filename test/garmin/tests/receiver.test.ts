@@ -25,6 +25,25 @@ describe('watchInfo', () => {
     });
   });
 
+  it('keeps its deviceId after a restart', () => {
+    const watch = new SimulatedWatch();
+    const { deviceId } = readWatchState(watch).watchInfo;
+
+    watch.restartReader();
+
+    expect(readWatchState(watch).watchInfo.deviceId).toBe(deviceId);
+  });
+
+  it('has a new deviceId after a reinstallation', () => {
+    const watch = new SimulatedWatch();
+    const { deviceId } = readWatchState(watch).watchInfo;
+
+    watch.storage.clearValues();
+    watch.restartReader();
+
+    expect(readWatchState(watch).watchInfo.deviceId).not.toBe(deviceId);
+  });
+
   it('measures the characters that the phone expects', () => {
     const profile = { ...FORERUNNER_965, fontHeights: [34, 43, 50, 58, 67] };
 

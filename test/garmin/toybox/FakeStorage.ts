@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { estimateByteCount } from '../interpreter/estimateByteCount';
 import { convertFromJson, convertToJson } from '../interpreter/json';
 import { createScope } from '../interpreter/Scope';
@@ -11,6 +12,7 @@ const MAX_VALUE_BYTES = 8_192;
 export class FakeStorage {
   capacityBytes = 10 * 1_024 * 1_024;
   usedBytes = 0;
+  onChange: () => void = noop;
   private readonly entries = new Map<string, { json: unknown; byteCount: number }>();
 
   exportJson() {
@@ -33,17 +35,25 @@ export class FakeStorage {
     }
     this.entries.set(key, { json: convertToJson(value), byteCount });
     this.usedBytes += addedByteCount;
+    this.onChange();
   }
 
   deleteValue(key: string) {
     this.usedBytes -= this.entries.get(key)?.byteCount ?? 0;
-    this.entries.delete(key);
+    if (this.entries.delete(key)) this.onChange();
+  }
+
+  clearValues() {
+    this.usedBytes = 0;
+    this.entries.clear();
+    this.onChange();
   }
 
   createModule() {
     return createScope({
       getValue: (key: string) => convertFromJson(this.entries.get(key)?.json ?? null),
       setValue: (key: string, value: Value) => this.setValue(key, value),
+      clearValues: () => this.clearValues(),
       deleteValue: (key: string) => this.deleteValue(key),
     });
   }

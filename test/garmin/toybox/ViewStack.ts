@@ -50,6 +50,7 @@ export class ViewStack {
       SLIDE_LEFT: 1,
       SLIDE_RIGHT: 2,
       SWIPE_RIGHT: 1,
+      SWIPE_DOWN: 2,
       loadResource,
       popView: () => void this.entries.pop(),
       pushView: (view: Scope, delegate: Scope) => void this.entries.push({ view, delegate }),

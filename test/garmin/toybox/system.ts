@@ -33,7 +33,7 @@ export function createSystemModule(device: DeviceState) {
     SCREEN_SHAPE_ROUND: SCREEN_SHAPES.round,
     ...(profile.isAmoled && { getDisplayMode: () => (device.isDisplayOff ? DISPLAY_MODE_OFF : 0) }),
     getTimer: () => Date.now() - launchTime,
-    getClockTime: () => createScope({ hour: 22, min: 9 }),
+    getClockTime: () => createScope({ hour: 22, min: 9, sec: 30 }),
     getDeviceSettings: () =>
       createScope({
         is24Hour: false,
@@ -42,7 +42,6 @@ export function createSystemModule(device: DeviceState) {
         screenHeight: profile.height,
         screenShape: SCREEN_SHAPES[profile.shape],
         systemLanguage: language === 'zhs' ? LANGUAGES.LANGUAGE_CHS : LANGUAGES.LANGUAGE_ENG,
-        uniqueIdentifier: '0123456789abcdef0123456789abcdef01234567',
       }),
   });
 }

@@ -10,7 +10,7 @@
   <string id="Receiving">正在接收</string>
   <string id="KeepOpen">请保持应用开启</string>
   <string id="Saved">可以阅读了</string>
-  <string id="Footer">第$1$章 $2$</string>
+  <string id="ChapterNumber">第$1$章</string>
   <string id="TheEnd">全书完</string>
   <string id="NotOnWatch">后文尚未发送</string>
   <string id="NotOnWatchHint">请从手机发送后续章节</string>

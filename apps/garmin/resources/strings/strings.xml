@@ -10,7 +10,7 @@
   <string id="Receiving">Receiving</string>
   <string id="KeepOpen">Keep this app open</string>
   <string id="Saved">Ready to read</string>
-  <string id="Footer">Ch. $1$ · $2$</string>
+  <string id="ChapterNumber">Ch. $1$</string>
   <string id="TheEnd">The end</string>
   <string id="NotOnWatch">Not on watch yet</string>
   <string id="NotOnWatchHint">Send the next chapters from your phone.</string>

@@ -55,7 +55,7 @@ class AutoPager {
 
     function onTick() as Void {
         _elapsedMs += TICK_MS;
-        if (isDisplayOff()) {
+        if (isDisplayOff() || getReaderApp().isBehindOtherApp) {
             pauseCountdown();
         } else if (_elapsedMs >= _durationMs) {
             _elapsedMs = 0;

@@ -34,11 +34,12 @@ class BookshelfView extends WatchUi.View {
             _dismissedTransferId = request.header.transferId;
         } else if (input.kind == :back) {
             Navigation.popView();
-        } else if (list != null && (input.kind == :menu || input.kind == :hold)) {
-            var menu = new StorageMenu(_bookIds[list.focusedRow.key]);
-            menu.openMenu();
         } else if (list != null) {
             list.onInput(input);
+            if (input.kind == :menu || input.kind == :hold) {
+                var menu = new StorageMenu(_bookIds[list.focusedKey]);
+                menu.openMenu();
+            }
         }
     }
 
@@ -66,7 +67,7 @@ class BookshelfView extends WatchUi.View {
     }
 
     private function getVisibleRequest() as GroupRequest? {
-        var request = getReceiver().request;
+        var request = getReaderApp().receiver.request;
         return request != null && !_dismissedTransferId.equals(request.header.transferId)
             ? request
             : null;
@@ -77,13 +78,16 @@ class BookshelfView extends WatchUi.View {
         if (stateVersion != _loadedStateVersion) {
             _loadedStateVersion = stateVersion;
             _bookIds = Library.getBookIds();
-            var title = Labels.loadText(Rez.Strings.Books);
-            _list =
-                _bookIds.size() > 0
-                    ? new RowList(title, method(:loadRow), method(:openBook), 0)
-                    : null;
+            _list = _bookIds.size() > 0 ? createList() : null;
         }
         return _list;
+    }
+
+    private function createList() as RowList {
+        var title = Labels.loadText(Rez.Strings.Books);
+        var list = new RowList(title, method(:loadRow), method(:openBook), 0);
+        list.loadRows();
+        return list;
     }
 
     private function drawEmptyState(dc as Graphics.Dc) as Void {

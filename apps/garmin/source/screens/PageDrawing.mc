@@ -70,19 +70,23 @@ module PageDrawing {
     // The chapter number is omitted where it would reach the countdown ring.
     function drawFooter(dc as Graphics.Dc, chapter as RangeEntry, page as Page) as Void {
         var progress = Labels.formatPercent(chapter.getPercentAt(page.endOffset));
-        var footer = Labels.formatText(Rez.Strings.Footer, [
-            (chapter.content["index"] as Number) + 1,
-            progress,
-        ]);
-        var fitsWidth =
-            dc.getTextWidthInPixels(footer, Graphics.FONT_XTINY) <=
-            Display.toX(Display.IS_ROUND ? 40 : 80);
-        Drawing.drawCenteredText(
-            dc,
-            100 - STATUS_CENTER_PERCENT,
-            Graphics.FONT_XTINY,
-            fitsWidth ? footer : progress
-        );
+        var chapterNumber = (chapter.content["index"] as Number) + 1;
+        var label = Labels.formatText(Rez.Strings.ChapterNumber, [chapterNumber]);
+        var font = Graphics.FONT_XTINY;
+        var gap = Display.toX(4.5);
+        var labelWidth = dc.getTextWidthInPixels(label, font);
+        var progressWidth = dc.getTextWidthInPixels(progress, font);
+        if (labelWidth + gap + progressWidth > Display.toX(Display.IS_ROUND ? 40 : 80)) {
+            Drawing.drawCenteredText(dc, 100 - STATUS_CENTER_PERCENT, font, progress);
+            return;
+        }
+
+        var dotX = Display.toX(50) + (labelWidth - progressWidth) / 2;
+        var y = Display.toY(100 - STATUS_CENTER_PERCENT);
+        dc.drawText(dotX - (gap + labelWidth) / 2, y, font, label, Drawing.CENTERED);
+        // The Japanese and Korean fonts have no middle dot.
+        dc.fillCircle(dotX, y, Display.toX(0.5));
+        dc.drawText(dotX + (gap + progressWidth) / 2, y, font, progress, Drawing.CENTERED);
     }
 
     function drawStatusIcon(dc as Graphics.Dc, icon as Icon, xPercent as Number) as Void {

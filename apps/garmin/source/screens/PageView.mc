@@ -45,7 +45,7 @@ class PageView extends WatchUi.View {
         } else if (kind == :hold) {
             _session.toggleBookmark();
         } else if (kind == :back) {
-            getReceiver().outbox.sendBookStates([_session.book.id]);
+            getReaderApp().receiver.outbox.sendBookStates([_session.book.id]);
             Navigation.popView();
         } else {
             var menu = new ReadingMenu(_session, _autoPager);

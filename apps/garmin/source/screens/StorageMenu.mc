@@ -58,7 +58,7 @@ class StorageMenu {
 
     private function removeText(endOffset as Number) as Void {
         try {
-            getReceiver().removeText(_book.id, endOffset);
+            getReaderApp().receiver.removeText(_book.id, endOffset);
         } catch (exception instanceof Lang.StorageFullException) {
             WatchUi.showToast(Rez.Strings.StorageFull, null);
         }

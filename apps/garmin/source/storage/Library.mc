@@ -1,4 +1,5 @@
 import Toybox.Lang;
+import Toybox.Time;
 
 // The list of books that have stored text.
 module Library {
@@ -43,6 +44,18 @@ module Library {
             Store.writeValue("formatVersion", FORMAT_VERSION);
         }
         Quota.allocateReserve();
+    }
+
+    // A new id tells the phone that the storage was erased. `uniqueIdentifier` cannot do that,
+    // because it survives a reinstallation.
+    function getInstallationId() as String {
+        var storedId = Store.readValue("installationId");
+        if (storedId instanceof Lang.String) {
+            return storedId;
+        }
+        var newId = Time.now().value().toString();
+        Store.tryWriteValue("installationId", newId);
+        return newId;
     }
 
     function getStateVersion() as Number {

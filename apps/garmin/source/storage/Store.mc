@@ -47,4 +47,18 @@ module Store {
     function deleteValue(key as String) as Void {
         Storage.deleteValue(key);
     }
+
+    // A power loss during the call can delete the values of `keptKeys` too.
+    function deleteValuesExcept(keptKeys as Array<String>) as Void {
+        var keptValues = [] as Array<Object?>;
+        for (var index = 0; index < keptKeys.size(); index++) {
+            keptValues.add(readValue(keptKeys[index]));
+        }
+        Storage.clearValues();
+        for (var index = 0; index < keptKeys.size(); index++) {
+            if (keptValues[index] != null) {
+                writeValue(keptKeys[index], keptValues[index] as StoredValue);
+            }
+        }
+    }
 }

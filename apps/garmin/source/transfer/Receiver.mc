@@ -14,8 +14,8 @@ class Receiver {
     var request as GroupRequest? = null;
     var outbox as Outbox = new Outbox();
 
-    private var _stepTimer as Timer.Timer = new Timer.Timer();
-    private var _inactivityTimer as Timer.Timer = new Timer.Timer();
+    // Runs the next step, or else the inactivity timeout. An app has only three timers.
+    private var _timer as Timer.Timer = new Timer.Timer();
     private var _isStepScheduled as Boolean = false;
     // The phone has one message in flight, so a newer message makes a waiting one stale.
     private var _waitingMessage as Fields? = null;
@@ -41,8 +41,6 @@ class Receiver {
     function onPhoneMessage(message as Communications.PhoneAppMessage) as Void {
         var data = message.data;
         _waitingMessage = (data instanceof Lang.Dictionary ? data : {}) as Fields;
-        _inactivityTimer.stop();
-        _inactivityTimer.start(method(:onInactivity), INACTIVITY_TIMEOUT_MS, false);
         if (!_isStepScheduled) {
             onStep();
         }
@@ -72,6 +70,8 @@ class Receiver {
         if (hasRequestSteps() || _waitingMessage != null || Cleanup.hasTasks()) {
             scheduleStep();
         } else {
+            _timer.stop();
+            _timer.start(method(:onInactivity), INACTIVITY_TIMEOUT_MS, false);
             WatchUi.requestUpdate();
         }
     }
@@ -91,7 +91,8 @@ class Receiver {
     private function scheduleStep() as Void {
         if (!_isStepScheduled) {
             _isStepScheduled = true;
-            _stepTimer.start(method(:onStep), STEP_INTERVAL_MS, false);
+            _timer.stop();
+            _timer.start(method(:onStep), STEP_INTERVAL_MS, false);
         }
     }
 

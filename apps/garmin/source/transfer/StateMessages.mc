@@ -1,17 +1,13 @@
 import Toybox.Lang;
-import Toybox.System;
 
 module StateMessages {
     const PROTOCOL_VERSION = 1;
 
     function createWatchInfo() as Dictionary {
-        var identifier = System.getDeviceSettings().uniqueIdentifier;
         return {
             "type" => "watchInfo",
             "protocolVersion" => PROTOCOL_VERSION,
-            "deviceId" => identifier == null
-                ? "garmin"
-                : Texts.getPrefix(identifier, Validation.MAX_ID_LENGTH),
+            "deviceId" => Library.getInstallationId(),
             "stateVersion" => Library.getStateVersion(),
             "freeBytes" => Quota.getFreeBytes(),
             "screen" => {

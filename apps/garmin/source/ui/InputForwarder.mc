@@ -45,9 +45,13 @@ class InputForwarder extends WatchUi.BehaviorDelegate {
         return event.getKey() == WatchUi.KEY_ENTER && forwardInput(new Input(:select));
     }
 
-    // Vertical swipes arrive as page behaviors.
+    // Receives the swipes that this model does not map to a behavior.
     function onSwipe(event as WatchUi.SwipeEvent) as Boolean {
-        return event.getDirection() == WatchUi.SWIPE_RIGHT ? onBack() : onNextPage();
+        var direction = event.getDirection();
+        if (direction == WatchUi.SWIPE_RIGHT) {
+            return onBack();
+        }
+        return direction == WatchUi.SWIPE_DOWN ? onPreviousPage() : onNextPage();
     }
 
     function onTap(event as WatchUi.ClickEvent) as Boolean {

@@ -10,7 +10,7 @@ class ListView extends WatchUi.View {
     }
 
     function onShow() as Void {
-        _list.reloadRows();
+        _list.loadRows();
     }
 
     function onUpdate(dc as Graphics.Dc) as Void {

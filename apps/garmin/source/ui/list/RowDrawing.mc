@@ -25,19 +25,21 @@ module RowDrawing {
         var title = Drawing.fitText(row.title, titleFont, width, 2);
         var titleHeight = dc.getTextDimensions(title, titleFont)[1];
         var detailHeight = Graphics.getFontHeight(DETAIL_FONT);
-        var captionHeight = row.caption != null ? detailHeight : 0;
         var footerHeight = row.value != null || row.progressPercent != null ? detailHeight : 0;
+        // The card has room for three lines.
+        var caption = titleHeight + footerHeight < 3 * detailHeight ? row.caption : null;
+        var captionHeight = caption != null ? detailHeight : 0;
         var titleTop = Display.toY(50) - (titleHeight + footerHeight - captionHeight) / 2;
         var footerTop = titleTop + titleHeight;
 
         var theme = Themes.getMenuTheme();
         Drawing.setColor(dc, theme.text);
-        if (row.caption != null) {
+        if (caption != null) {
             dc.drawText(
                 left,
                 titleTop - captionHeight,
                 DETAIL_FONT,
-                row.caption,
+                caption,
                 Graphics.TEXT_JUSTIFY_LEFT
             );
         }

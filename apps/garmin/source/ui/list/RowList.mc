@@ -1,16 +1,14 @@
 import Toybox.Graphics;
 import Toybox.Lang;
-import Toybox.WatchUi;
 
 typedef RowLoader as (Method(key as Number) as Row);
 typedef RowCallback as (Method(key as Number) as Void);
 
-// Shows the focused row in the middle of the screen, between its two neighbors.
+// Shows the focused row in the middle of the screen, between its two neighbors. Call `loadRows`
+// before drawing. The constructor runs deep in an input callback, where little stack remains.
 class RowList {
-    private const SCROLL_TRACK_DEGREES = 40;
-    private const SCROLL_THUMB_DEGREES = 12;
-
-    var focusedRow as Row;
+    var focusedKey as Number;
+    private var _focusedRow as Row? = null;
     private var _previousRow as Row? = null;
     private var _nextRow as Row? = null;
     private var _title as String;
@@ -26,8 +24,11 @@ class RowList {
         _title = title;
         _loadRow = loadRow;
         _onSelect = onSelect;
-        focusedRow = loadRow.invoke(initialKey);
-        focusRow(focusedRow);
+        focusedKey = initialKey;
+    }
+
+    function loadRows() as Void {
+        focusRow(_loadRow.invoke(focusedKey));
     }
 
     function onInput(input as Input) as Void {
@@ -38,9 +39,11 @@ class RowList {
         } else if (input.kind == :back) {
             Navigation.popView();
         } else if (input.kind == :select) {
-            selectRow(focusedRow);
+            selectRow(_focusedRow);
         } else if (input.kind == :tap) {
             selectRow(findRowAt(input.yPercent));
+        } else if (input.kind == :hold) {
+            focusRow(findRowAt(input.yPercent));
         }
     }
 
@@ -61,24 +64,14 @@ class RowList {
                 Drawing.fitText(_title, Graphics.FONT_TINY, Display.toX(68), 1)
             );
         }
+        var focusedRow = _focusedRow as Row;
         RowDrawing.drawFocusedRow(dc, focusedRow);
         if (_nextRow != null) {
             RowDrawing.drawNeighborRow(dc, _nextRow, 78);
         }
         if (_previousRow != null || _nextRow != null) {
-            drawScrollIndicator(dc, theme);
+            ScrollIndicator.drawIndicator(dc, theme, focusedRow.scrollPercent);
         }
-    }
-
-    private function drawScrollIndicator(dc as Graphics.Dc, theme as Theme) as Void {
-        var penWidth = Display.toX(1.4);
-        var startDegrees = SCROLL_TRACK_DEGREES / 2;
-        var scrolledDegrees =
-            ((SCROLL_TRACK_DEGREES - SCROLL_THUMB_DEGREES) * focusedRow.scrollPercent) / 100;
-        Drawing.setColor(dc, theme.track);
-        Drawing.drawRimArc(dc, startDegrees, SCROLL_TRACK_DEGREES, penWidth);
-        Drawing.setColor(dc, theme.text);
-        Drawing.drawRimArc(dc, startDegrees - scrolledDegrees, SCROLL_THUMB_DEGREES, penWidth);
     }
 
     private function findRowAt(yPercent as Number) as Row? {
@@ -86,7 +79,7 @@ class RowList {
         if (yPercent < 50 - halfHeightPercent) {
             return _previousRow;
         }
-        return yPercent > 50 + halfHeightPercent ? _nextRow : focusedRow;
+        return yPercent > 50 + halfHeightPercent ? _nextRow : _focusedRow;
     }
 
     private function selectRow(row as Row?) as Void {
@@ -98,7 +91,8 @@ class RowList {
 
     private function focusRow(row as Row?) as Void {
         if (row != null) {
-            focusedRow = row;
+            focusedKey = row.key;
+            _focusedRow = row;
             _previousRow = loadNeighbor(row.previousKey);
             _nextRow = loadNeighbor(row.nextKey);
         }
@@ -106,9 +100,5 @@ class RowList {
 
     private function loadNeighbor(key as Number?) as Row? {
         return key != null ? _loadRow.invoke(key) : null;
-    }
-
-    function reloadRows() as Void {
-        focusRow(_loadRow.invoke(focusedRow.key));
     }
 }

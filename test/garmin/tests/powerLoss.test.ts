@@ -1,0 +1,79 @@
+import { confirmStorageAction } from '../selectRow';
+import { SimulatedWatch } from '../SimulatedWatch';
+import { installBook, readFirstBook, readWatchState } from '../testHelpers';
+
+jest.useFakeTimers();
+
+const CHAPTER_TEXTS = ['Fog\nSun\nIce\n', 'Sea\n'];
+const SPLIT_REVISION = {
+  book: { revision: 2 },
+  chapters: [{ id: 'split', title: 'Sun', index: 1, startOffset: 4, endOffset: 8 }],
+};
+
+/** Returns one restarted watch for each storage operation of `action`, with no later one applied. */
+async function losePowerAfterEachWrite(watch: SimulatedWatch, action: () => unknown) {
+  const snapshots: object[] = [];
+  watch.storage.onChange = () => snapshots.push(watch.storage.exportJson());
+  await action();
+  jest.advanceTimersByTime(5_000);
+  expect(snapshots.length).toBeGreaterThan(10);
+
+  const restartedWatches = snapshots.map((snapshot) => {
+    const restartedWatch = new SimulatedWatch();
+    restartedWatch.storage.importJson(snapshot);
+    return restartedWatch;
+  });
+  jest.advanceTimersByTime(5_000);
+  return restartedWatches;
+}
+
+it('completes an interrupted first send on the next attempt', async () => {
+  const watch = new SimulatedWatch();
+
+  const watches = await losePowerAfterEachWrite(watch, () => installBook(watch, CHAPTER_TEXTS));
+
+  for (const restartedWatch of watches) {
+    await installBook(restartedWatch, CHAPTER_TEXTS);
+    expect(readFirstBook(restartedWatch)).toBe('FogSunIceSea');
+  }
+});
+
+it('keeps a book readable while a new revision replaces its text', async () => {
+  const watch = new SimulatedWatch();
+  await installBook(watch, CHAPTER_TEXTS);
+
+  const watches = await losePowerAfterEachWrite(watch, async () => {
+    await installBook(watch, CHAPTER_TEXTS, SPLIT_REVISION);
+    await installBook(watch, [CHAPTER_TEXTS.join('')], { book: { revision: 3 } });
+  });
+
+  expect(new Set(watches.map(readFirstBook))).toEqual(new Set(['FogSunIceSea']));
+});
+
+it('keeps the unread chapters while the read ones are removed', async () => {
+  const watch = new SimulatedWatch();
+  await installBook(watch, CHAPTER_TEXTS);
+  await installBook(watch, CHAPTER_TEXTS, SPLIT_REVISION);
+  watch.pressButtons('start', 'down', 'back');
+
+  const watches = await losePowerAfterEachWrite(watch, () =>
+    confirmStorageAction(watch, 'Remove read chapters'),
+  );
+
+  expect(new Set(watches.map(readFirstBook))).toEqual(new Set(['SunIceSea']));
+});
+
+it('deletes a book completely or not at all', async () => {
+  const watch = new SimulatedWatch();
+  await installBook(watch, ['Hail'], { book: { transferId: 't0', bookId: 'b0' } });
+  await installBook(watch, CHAPTER_TEXTS);
+
+  const watches = await losePowerAfterEachWrite(watch, () =>
+    confirmStorageAction(watch, 'Delete book'),
+  );
+
+  for (const restartedWatch of watches) {
+    const isKept = readWatchState(restartedWatch).watchInfo.bookIds.includes('b1');
+    expect(readFirstBook(restartedWatch)).toBe(isKept ? 'FogSunIceSea' : 'Hail');
+  }
+});
