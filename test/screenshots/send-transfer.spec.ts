@@ -42,9 +42,9 @@ test('Transfer of 2,000 chapters with long titles', async ({ flow, simulator }) 
       chapterTitles: ['In Which I Go to Sea and Am Driven by a Storm'],
     }),
   );
+  await simulator.setCondition('Wear OS', 'Slow link', true);
   await flow.sendTo('Pixel Watch 3');
   await flow.waitForText(/Sending chapter \d{2,} of/, 90_000);
-  await simulator.setCondition('Wear OS', 'Slow link', true);
   await flow.captureScreen('transfer-2000-chapters', 'All 2,000 chapters');
   await flow.pressButton('All 2,000 chapters');
   await flow.captureScreen('transfer-chapter-list', 'Queued');

@@ -16,11 +16,11 @@ export function Hero({ picture, title, message, children }: HeroProps): ReactNod
   return (
     <View style={styles.hero}>
       <View style={styles.picture}>{picture}</View>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText role="heading" variant="title" isCentered isTabular>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="secondaryText" isCentered>
+        <AppText color="secondaryText" isCentered isTabular>
           {message}
         </AppText>
       )}

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: spacing.xs,
   },
-  summary: { flex: 1 },
+  summary: { flex: 1, paddingVertical: spacing.sm },
 });

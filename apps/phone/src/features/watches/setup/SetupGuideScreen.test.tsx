@@ -34,6 +34,18 @@ describe('SetupGuideScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/No new watch/);
   });
 
+  it('shows no error when the search finds a watch without the reader', async () => {
+    const app = await renderSendFlow({
+      initialUrl: '/watches/add/fitness',
+      watchConditions: { fitness: { isPaired: false, isReaderInstalled: false } },
+    });
+
+    await app.pressButton('Find my watch');
+
+    expect(screen.getByText('Reader app missing')).toBeVisible();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('links to the store when Garmin Connect is missing', async () => {
     const app = await renderSendFlow(ADD_WATCH_OPTIONS);
     const { fitnessTransport } = app.phone.services;
