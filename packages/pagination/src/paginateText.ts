@@ -1,8 +1,12 @@
+import { dropRightWhile } from 'es-toolkit';
 import { breakLine, HYPHEN, skipWhiteSpace } from './breakLine';
 import { getLineTopRange, getLineWidth, getMaxLineWidth, type PageLayout } from './PageLayout';
 
 export interface Line {
-  /** What to draw: no surrounding white space, and a hyphen where a word had to be split. */
+  /**
+   * What to draw: no surrounding white space, and a hyphen where a word had to be split. Empty on
+   * a line of a round page that is too narrow for the next word.
+   */
   text: string;
   startOffset: number;
   /** Distance from the top of the screen to the top of the line's glyph box. */
@@ -13,7 +17,7 @@ export interface Line {
 export interface Page {
   startOffset: number;
   endOffset: number;
-  /** Empty only when the whole text is white space. */
+  /** Consecutive, starting at the same `top` on every page. */
   lines: Line[];
   /** Distance from the first line to the position of the line that would follow the last. */
   height: number;
@@ -55,20 +59,18 @@ export function* iteratePages(
       const bounds = { metrics, fontSize, lineWidth: getLineWidth(layout, top), maxLineWidth };
       const { endOffset, isHyphenated } = breakLine(text, offset, bounds);
       const sourceText = text.slice(offset, endOffset);
-      if (sourceText !== '') {
-        lines.push({
-          text: formatLine(sourceText, isHyphenated),
-          startOffset: baseOffset + offset,
-          top,
-        });
-      }
+      lines.push({
+        text: formatLine(sourceText, isHyphenated),
+        startOffset: baseOffset + offset,
+        top,
+      });
       top += layout.lineHeight + getSpacingAfter(sourceText, layout);
       offset = endOffset;
     }
     yield {
       startOffset: baseOffset + pageOffset,
       endOffset: baseOffset + offset,
-      lines,
+      lines: dropRightWhile(lines, (line) => line.text === ''),
       height: top - minTop,
     };
     pageOffset = offset;

@@ -27,6 +27,7 @@ export const PageLines = memo(function PageLines({
 }: PageLinesProps): ReactElement {
   const { fontSize, insets, screen } = layout;
   const isRound = screen.shape === 'round';
+  const visibleLines = lines.filter((line) => line.text !== '');
   const colors = READING_THEMES[prefs.theme];
   const lineStyle: TextStyle = {
     left: isRound ? 0 : insets.edge,
@@ -39,7 +40,7 @@ export const PageLines = memo(function PageLines({
 
   return (
     <View style={[StyleSheet.absoluteFill, { opacity: prefs.brightness }]}>
-      {lines.map((line) => (
+      {visibleLines.map((line) => (
         <Text
           key={line.startOffset}
           testID="page-line"
