@@ -148,3 +148,12 @@
     display: none;
   }
 }
+
+/*
+ * A covered route keeps its layout, as on a phone. Under the router's `display: none`, a virtualized
+ * list measures its rows as 0 high and mounts all of them.
+ */
+.phone-app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

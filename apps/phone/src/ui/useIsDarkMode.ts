@@ -1,12 +1,8 @@
-import type { Unsubscribe } from '@reader/platform';
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
-function subscribeToAppearance(listener: () => void): Unsubscribe {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-export function useIsDarkMode(): boolean {
-  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
-}
+/** One subscription serves every component, and a render does not query the system. */
+export const useIsDarkMode: () => boolean = create<boolean>((setIsDarkMode) => {
+  Appearance.addChangeListener(({ colorScheme }) => setIsDarkMode(colorScheme === 'dark'));
+  return Appearance.getColorScheme() === 'dark';
+});
