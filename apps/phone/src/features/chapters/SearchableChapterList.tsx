@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { NoSearchResults } from '../../ui/NoSearchResults';
 import { type IndexedChapter, searchChapters } from './searchChapters';
 
+/** About three rows beyond each edge. A jump or a tap on All renders every drawn row. */
+const DRAW_DISTANCE = 200;
+
 interface SearchableChapterListProps extends Omit<FlashListProps<IndexedChapter>, 'data'> {
   chapters: readonly Chapter[];
   query: string;
@@ -21,6 +24,7 @@ export function SearchableChapterList({
   return (
     <FlashList
       data={matches}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ chapter }) => chapter.id}
       ListEmptyComponent={
         <NoSearchResults title={t('noResults.title')} message={t('noResults.message', { query })} />

@@ -3,7 +3,7 @@ import { formatPercent } from '@reader/common/src/page/ProgressBar';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Book } from '../../../storage/rows/book';
 import type { WatchCopy } from '../../../storage/rows/watchCopy';
 import { AppText } from '../../../ui/AppText';
@@ -11,6 +11,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { radii, spacing, useColors } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useIsCompactWidth } from '../../../ui/useIsCompactWidth';
+import { useIsDarkMode } from '../../../ui/useIsDarkMode';
 import { BookCover } from '../BookCover';
 
 /** The opacity of the cover color over the card's surface. */
@@ -26,7 +27,7 @@ interface ReadingCardProps {
 
 export function ReadingCard({ book, watchName, position, children }: ReadingCardProps): ReactNode {
   const { t } = useTranslation('library');
-  const opacity = useColorScheme() === 'dark' ? TINT_OPACITY.dark : TINT_OPACITY.light;
+  const opacity = useIsDarkMode() ? TINT_OPACITY.dark : TINT_OPACITY.light;
   const coverWidth = useIsCompactWidth() ? 60 : 84;
   const fraction = position.offset / book.charCount;
   const openBook = (): void => router.navigate(`/books/${book.id}`);
