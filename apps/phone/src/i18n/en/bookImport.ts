@@ -56,6 +56,10 @@ export const bookImport = {
       title: 'Book is copy-protected',
       message: 'A book with DRM opens only in its store’s app. Choose a DRM-free edition.',
     },
+    imagesOnly: {
+      title: 'Book has no text',
+      message: 'Its pages are pictures, as in a comic or a scan. Choose a text edition.',
+    },
     storageFull: {
       title: 'Your phone is full',
       message: 'Free up some space, then try again.',

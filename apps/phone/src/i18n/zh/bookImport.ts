@@ -45,6 +45,10 @@ export const bookImport: ChineseCatalog<typeof englishCatalog> = {
       title: '这本书受版权保护',
       message: '带 DRM 的图书只能在购书平台的应用中打开，请选择无 DRM 的版本。',
     },
+    imagesOnly: {
+      title: '这本书没有文字',
+      message: '书中的页面都是图片（如漫画或扫描件），请选择文字版。',
+    },
     storageFull: { title: '手机存储空间已满', message: '请清理一些空间，然后重试。' },
     unreadable: { title: '无法读取文件', message: '如果文件在云盘中，请先下载到手机。' },
     unexpected: { title: '导入未完成', message: '出了点问题，你的书库没有变化。' },
