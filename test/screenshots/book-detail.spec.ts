@@ -71,6 +71,18 @@ test('preview', async ({ books }) => {
   await books.captureScreen('book-preview-apple-watch');
 });
 
+test('unreadable book', async ({ books, page }) => {
+  await books.importBook(createNovelFile('Emma', 3));
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new Error('Disk I/O error');
+    };
+  });
+  await books.getButton(/Preview Chapter 1\./).click();
+  await books.expectText('This book couldn’t be read');
+  await books.captureScreen('book-read-failure');
+});
+
 test('deleted book', async ({ books, simulator }) => {
   await simulator.openPage('/books/deleted');
   await books.captureScreen('book-deleted');

@@ -3,6 +3,7 @@ import { createEpub } from '../../packages/book/test/createEpub';
 import { createEpubFile, createFile, createNovelFile } from '../support/bookFiles';
 import { test } from '../support/BookScreens';
 
+const COMPLETION_DISPLAY_MS = 700;
 const MEGABYTE = 1024 * 1024;
 const BINARY_BYTES = Uint8Array.from({ length: 4_096 }, (_, index) => (index * 37) % 256);
 const ENCRYPTION_XML =
@@ -44,7 +45,7 @@ const BAD_FILES = [
 /** Stops an import after `minPercent` by dropping the timer that would start its next slice. */
 function suspendImportAt(page: Page, minPercent: number) {
   return page.evaluate((percent) => {
-    const startTimer = window.setTimeout;
+    const startTimer = window.setTimeout.bind(window);
     function startTimerUntilSuspended(callback: () => void, delayMs?: number) {
       const progressBar = document.querySelector('[aria-label="Import progress"]');
       const isDue = delayMs === 0 && Number(progressBar?.ariaValueNow) >= percent;
@@ -60,6 +61,13 @@ test('import in progress', async ({ books, page }) => {
   await books.pickBooks([createNovelFile('War and Peace', 2_000)]);
   await books.expectText(/^[3-9]\d%$/);
   await books.captureScreen('import-progress');
+});
+
+test('import finished', async ({ books }) => {
+  await books.dropTimers(COMPLETION_DISPLAY_MS);
+  await books.pickBooks([createEpubFile()]);
+  await books.expectText('Added to your library');
+  await books.captureScreen('import-finished');
 });
 
 test('several files in progress', async ({ books, page }) => {

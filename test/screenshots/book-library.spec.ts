@@ -6,11 +6,13 @@ import {
 } from '../support/bookFiles';
 import { test } from '../support/BookScreens';
 
+const UNDO_PERIOD_MS = 8_000;
+
 test('empty library', async ({ books }) => {
   await books.captureScreen('library-empty');
 });
 
-test('books, sort, search and deletion', async ({ books, simulator, page }) => {
+test('books, sort, search and deletion', async ({ books, simulator }) => {
   await books.importBooks([
     createNovelFile(LONGEST_TITLE, 20, 'Daniel Defoe'),
     createGbkNovelFile('江上夜行', 100),
@@ -33,13 +35,7 @@ test('books, sort, search and deletion', async ({ books, simulator, page }) => {
 
   await books.swipeBookLeft(/Pride and Prejudice/);
   await books.captureScreen('library-swipe');
-  // The captures can take longer than the undo period, so its timer must not start.
-  await page.evaluate(() => {
-    const startTimer = window.setTimeout;
-    const startShortTimer = (callback: () => void, delayMs = 0) =>
-      delayMs < 5_000 ? startTimer(callback, delayMs) : 0;
-    Object.assign(window, { setTimeout: startShortTimer });
-  });
+  await books.dropTimers(UNDO_PERIOD_MS);
   await books.getButton('Delete Pride and Prejudice').click();
   await books.captureScreen('library-undo');
 });

@@ -93,6 +93,16 @@ export class BookScreens {
     await mouse.up();
   }
 
+  /** Holds a state that a timer of `droppedDelayMs` would end before it is captured. */
+  dropTimers(droppedDelayMs: number) {
+    return this.simulator.page.evaluate((droppedMs) => {
+      const startTimer = window.setTimeout.bind(window);
+      const startOtherTimer = (callback: () => void, delayMs?: number) =>
+        delayMs === droppedMs ? 0 : startTimer(callback, delayMs);
+      Object.assign(window, { setTimeout: startOtherTimer });
+    }, droppedDelayMs);
+  }
+
   captureScreen(name: string) {
     return capturePhoneScreen(this.simulator, name);
   }

@@ -72,11 +72,18 @@ export function BatchImport({ jobs }: BatchProps): ReactNode {
   return (
     <>
       <FlashList
+        // A new list measures the reordered rows again, and starts at the top.
+        key={isRunning ? 'progress' : 'result'}
         data={isRunning ? jobs : partition(jobs, ({ state }) => state.status === 'failed').flat()}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => <ImportJobRow job={item} />}
+        // FlashList does not update an `ItemSeparatorComponent` when its row stops being the last.
+        renderItem={({ item }) => (
+          <>
+            <ImportJobRow job={item} />
+            <Separator />
+          </>
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           isRunning ? <BatchProgress jobs={jobs} /> : <BatchResult jobs={jobs} />
         }

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDocument } from '../../../../../test/fakes/documents/createFakeDocumentSource';
+import { MemoryFileStore } from '../../../../../test/fakes/MemoryFileStore';
+import { createParsedBook } from '../../../../../test/support/generateBook';
+import { openPhoneStorage, TEST_SOURCE } from '../../../../../test/support/openPhoneStorage';
 import {
   createShortChapters,
   renderBookScreens,
@@ -36,6 +39,20 @@ it('stores the chosen sort order', async () => {
   await pressControl('radio', 'Title');
 
   expect(runtime.database.settings.getValue().librarySort).toBe('title');
+});
+
+it('launches without reading a book’s text or chapters', async () => {
+  jest.useRealTimers();
+  const { fileStore, repository } = await openPhoneStorage();
+  await repository.addBook(createParsedBook(['Text'], 'Emma'), TEST_SOURCE);
+  const readBytes = jest.spyOn(fileStore, 'readBytes');
+
+  await renderBookScreens({
+    openFileStore: (deviceName) => (deviceName === 'phone' ? fileStore : new MemoryFileStore()),
+  });
+
+  expect(screen.getByRole('button', { name: /Emma/ })).toBeOnTheScreen();
+  expect(readBytes).not.toHaveBeenCalledWith(expect.stringMatching(/^books\//));
 });
 
 it('is in Chinese on a Chinese phone', async () => {

@@ -10,7 +10,7 @@ import { EMPTY_WATCH_SUMMARY } from '../badges/summarizeWatches';
 import { useWatchSummaries } from '../badges/useWatchSummaries';
 import { CurrentReading } from '../reading/CurrentReading';
 import { searchBooks, sortBooks } from './arrangeBooks';
-import { BookRow, BookRowSeparator } from './BookRow';
+import { BookRow } from './BookRow';
 import { SortBar } from './SortBar';
 
 /** Lets the last row scroll clear of the undo bar. */
@@ -34,12 +34,13 @@ export function BookList({ books, query }: { books: readonly Book[]; query: stri
   );
   return (
     <FlashList
+      // A search starts at the top, wherever the full list was scrolled to.
+      key={query === '' ? 'library' : 'search'}
       data={matchingBooks}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <BookRow book={item} watchSummary={watchSummaries.get(item.id) ?? EMPTY_WATCH_SUMMARY} />
       )}
-      ItemSeparatorComponent={BookRowSeparator}
       ListHeaderComponent={query === '' ? header : null}
       ListEmptyComponent={
         <NoSearchResults title={t('noResults.title')} message={t('noResults.message', { query })} />

@@ -77,6 +77,9 @@ export const BookRow = memo(function BookRow({ book, watchSummary }: BookRowProp
               <TransferLink transfer={transfer} />
             </View>
           ))}
+          <View style={styles.textColumn}>
+            <Separator />
+          </View>
           <View style={styles.cover}>
             <BookCover book={book} width={COVER_WIDTH} />
           </View>
@@ -85,14 +88,6 @@ export const BookRow = memo(function BookRow({ book, watchSummary }: BookRowProp
     </SwipeToDelete>
   );
 }, isEqual);
-
-export function BookRowSeparator(): ReactNode {
-  return (
-    <View style={styles.textColumn}>
-      <Separator />
-    </View>
-  );
-}
 
 const styles = StyleSheet.create({
   row: { minHeight: COVER_WIDTH * COVER_ASPECT_RATIO + 2 * ROW_PADDING },
