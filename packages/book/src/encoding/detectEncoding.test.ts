@@ -68,6 +68,12 @@ it('confines a corrupt byte in UTF-8 to its own character', async () => {
   expect(book.text).toBe(`他\uFFFD\uFFFD\uFFFD进房间。${'他走进房间。'.repeat(19_999)}`);
 });
 
+it('does not take the ASCII text after a Latin-1 accent for UTF-8', async () => {
+  const bytes = Buffer.from(`The café is closed. ${'Snow fell. '.repeat(2000)}`, 'latin1');
+
+  expect((await importBytes(bytes)).encoding).toBe('windows-1252');
+});
+
 it('uses the selected encoding instead of the detected one', async () => {
   const book = await importBytes(Buffer.from('café'), { encoding: 'windows-1252' });
 

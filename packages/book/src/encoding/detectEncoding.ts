@@ -1,44 +1,53 @@
-import { getBOMEncoding, isomorphicDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import {
+  getBOMEncoding,
+  isomorphicDecode,
+  normalizeEncoding,
+  TextDecoder,
+} from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 import { maxBy } from 'es-toolkit';
 import type { Task } from '../Task';
-import { DECODE_STEP_BYTES, decodeSample } from './decodeText';
+import { DECODE_STEP_BYTES } from './decodeText';
 import { type Encoding, SUPPORTED_ENCODINGS } from './encodings';
 
 // chardet takes about 10 ms per KB on Hermes, in one call.
 const SAMPLE_BYTES = 4096;
 const CONTEXT_BYTES = 32;
-const MAX_CORRUPT_SHARE = 0.1;
+// A decoding error, or the NUL bytes of UTF-16, which are valid UTF-8 but never text.
+const NON_TEXT_CHARACTER = /[\uFFFD\0]/;
+const NON_ASCII_CHARACTER = /[\x80-\uFFFF]/;
 
 /** Returns the bytes from just before the first non-ASCII one, where encodings start to differ. */
-export function* selectSample(bytes: Uint8Array): Task<Uint8Array> {
+export function* skipAsciiPrefix(bytes: Uint8Array): Task<Uint8Array> {
   for (let offset = 0; offset < bytes.length; offset += DECODE_STEP_BYTES) {
     const byteString = isomorphicDecode(bytes.subarray(offset, offset + DECODE_STEP_BYTES));
-    const index = byteString.search(/[\x80-\xff]/);
-    if (index >= 0) {
-      // An even offset keeps UTF-16 code units whole.
-      const sampleOffset = Math.max(0, offset + index - (index % 2) - CONTEXT_BYTES);
-      return bytes.subarray(sampleOffset, sampleOffset + SAMPLE_BYTES);
-    }
+    const index = byteString.search(NON_ASCII_CHARACTER);
+    // An even offset keeps UTF-16 code units whole.
+    if (index >= 0)
+      return bytes.subarray(Math.max(0, offset + index - (index % 2) - CONTEXT_BYTES));
     yield offset / bytes.length;
   }
-  return bytes.subarray(0, SAMPLE_BYTES);
+  return bytes;
 }
 
-/** chardet misjudges UTF-8 that has few accents or one corrupt byte, so the decoder is asked. */
-function decodesAsUtf8(sample: Uint8Array): boolean {
-  const text = decodeSample(sample, 'utf-8');
-  const corruptCount = text.match(/[\0\uFFFD]/g)?.length ?? 0;
-  const nonAsciiCount = text.match(/[\x80-\uFFFF]/g)?.length ?? 0;
-  return corruptCount <= nonAsciiCount * MAX_CORRUPT_SHARE;
+/**
+ * chardet misjudges UTF-8 that has few accents or one corrupt byte, so the decoder is asked first.
+ * If the corrupt byte is in the first sample, one of the next two decides.
+ */
+function decodesAsUtf8(bytes: Uint8Array): boolean {
+  const decoder = new TextDecoder();
+  return [0, SAMPLE_BYTES, 2 * SAMPLE_BYTES].some((offset) => {
+    const text = decoder.decode(bytes.subarray(offset, offset + SAMPLE_BYTES), { stream: true });
+    return !NON_TEXT_CHARACTER.test(text) && (offset === 0 || NON_ASCII_CHARACTER.test(text));
+  });
 }
 
-export function* detectEncoding(bytes: Uint8Array): Task<Encoding> {
-  const bomEncoding = getBOMEncoding(bytes);
+export function* detectEncoding(fileBytes: Uint8Array): Task<Encoding> {
+  const bomEncoding = getBOMEncoding(fileBytes);
   if (bomEncoding) return bomEncoding;
-  const sample = yield* selectSample(bytes);
-  if (decodesAsUtf8(sample)) return 'utf-8';
-  const matches = analyse(sample);
+  const bytes = yield* skipAsciiPrefix(fileBytes);
+  if (decodesAsUtf8(bytes)) return 'utf-8';
+  const matches = analyse(bytes.subarray(0, SAMPLE_BYTES));
   const supportedMatches = SUPPORTED_ENCODINGS.flatMap((encoding) => {
     const match = matches.find(({ name }) => normalizeEncoding(name) === encoding);
     return match ? [{ encoding, confidence: match.confidence }] : [];

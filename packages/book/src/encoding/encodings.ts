@@ -6,7 +6,6 @@ const NAME_BY_ENCODING = {
   gb18030: 'GBK',
   big5: 'Big5',
   shift_jis: 'Shift JIS',
-
   'euc-kr': 'EUC-KR',
   'windows-1251': 'Windows-1251',
   'koi8-r': 'KOI8-R',

@@ -1,6 +1,6 @@
 import { runTask, type Task } from '../Task';
 import { decodeSample } from './decodeText';
-import { selectSample } from './detectEncoding';
+import { skipAsciiPrefix } from './detectEncoding';
 import { type Encoding, getEncodingName, SUPPORTED_ENCODINGS } from './encodings';
 
 const PREVIEW_BYTES = 240;
@@ -13,7 +13,7 @@ export interface EncodingPreview {
 }
 
 function* createPreviews(bytes: Uint8Array): Task<EncodingPreview[]> {
-  const sample = (yield* selectSample(bytes)).subarray(0, PREVIEW_BYTES);
+  const sample = (yield* skipAsciiPrefix(bytes)).subarray(0, PREVIEW_BYTES);
   const previews: EncodingPreview[] = [];
   for (const encoding of SUPPORTED_ENCODINGS) {
     const text = decodeSample(sample, encoding).replace(/[\s\p{Cc}]+/gu, ' ');
