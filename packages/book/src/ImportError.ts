@@ -11,6 +11,8 @@ export type ImportErrorCode =
   /** The EPUB inflates to more than `MAX_INFLATED_BYTES`. */
   | 'archiveTooLarge'
   | 'drmProtected'
+  /** The pages of the EPUB are images, as in a comic or a scan. */
+  | 'imagesOnly'
   | 'cancelled';
 
 /** `code` selects the message for the user; `message` is for developers. */

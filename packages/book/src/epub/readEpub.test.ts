@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { createEpub } from '../../test/createEpub';
 import { getChapterTexts, getTitles } from '../../test/importText';
 import { parseBook } from '../parseBook';
@@ -66,6 +66,12 @@ it('omits ruby annotations', async () => {
   expect((await importEpub(bytes)).text).toBe('雪だ。');
 });
 
+it('separates the number of a note from its word', async () => {
+  const bytes = createEpub({ documents: { 'a.xhtml': 'Fog<a epub:type="noteref">1</a> fell.' } });
+
+  expect((await importEpub(bytes)).text).toBe('Fog 1 fell.');
+});
+
 it('reads the title and the author', async () => {
   const metadata = '<dc:title>Fog &amp; Wind</dc:title><dc:creator>Anonymous</dc:creator>';
 
@@ -108,6 +114,23 @@ it.each([
   ['an archive without a package', zipSync({ 'a.txt': Uint8Array.of(65) })],
 ])('rejects %s as damaged', async (_, bytes) => {
   await expect(importEpub(bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
+});
+
+it('rejects an archive whose text has one changed byte', async () => {
+  const bytes = Buffer.from(zipSync(unzipSync(createEpub({ documents })), { level: 0 }));
+  bytes.write('P', bytes.indexOf('Grey.'));
+
+  await expect(importEpub(bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
+});
+
+it.each([
+  ['<img src="1.png" alt="Page 1"/>', 'imagesOnly'],
+  ['<svg><image href="1.png"/></svg>', 'imagesOnly'],
+  ['<p> </p>', 'emptyFile'],
+])('rejects a book of only %s as %s', async (body, code) => {
+  await expect(importEpub(createEpub({ documents: { 'a.xhtml': body } }))).rejects.toMatchObject({
+    code,
+  });
 });
 
 it('rejects an archive that inflates past the limit', async () => {

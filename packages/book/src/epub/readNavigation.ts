@@ -1,16 +1,8 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { forEachInSteps, scaleProgress, type Task } from '../Task';
 import type { EpubArchive } from './EpubArchive';
 import type { EpubPackage } from './readPackage';
 import { resolveHref } from './resolveHref';
-import {
-  findElement,
-  findElements,
-  findElementText,
-  hasName,
-  hasToken,
-  parseXml,
-  type XmlElement,
-} from './xml';
+import { findAncestors, hasToken, parseXml, type XmlElement } from './xml';
 
 export interface NavigationEntry {
   /** An archive path with an optional `#fragment`. */
@@ -19,41 +11,52 @@ export interface NavigationEntry {
   level: number;
 }
 
-function countAncestors(element: XmlElement, name: string): number {
-  let count = 0;
-  for (let ancestor = element.parent; ancestor; ancestor = ancestor.parent) {
-    if ('attribs' in ancestor && hasName(ancestor, name)) count++;
-  }
-  return count;
-}
-
-function readNavDocument(source: string, path: string): NavigationEntry[] {
+function* readNavDocument(source: string, path: string): Task<NavigationEntry[]> {
   // HTML mode, because titles use named entities that XML does not define.
-  const navElements = findElements(parseDocument(source, { recognizeSelfClosing: true }), 'nav');
+  const findElements = yield* scaleProgress(
+    parseXml(source, { recognizeSelfClosing: true }),
+    0,
+    0.8,
+  );
+  const navElements = findElements('nav');
   const contents = navElements.find((nav) => hasToken(nav, 'epub:type', 'toc')) ?? navElements[0];
   if (!contents) return [];
-  findElements(contents, 'rt').forEach((rubyText) => DomUtils.removeElement(rubyText));
-  return findElements(contents, 'a').map((link) => ({
-    target: resolveHref(link.attribs.href ?? '', path),
-    title: DomUtils.textContent(link),
-    level: Math.max(1, countAncestors(link, 'li')),
-  }));
+  const entries: NavigationEntry[] = [];
+  const readLinks = forEachInSteps(findElements('a'), (link) => {
+    if (!findAncestors(link, 'nav').includes(contents)) return;
+    entries.push({
+      target: resolveHref(link.attributes.href ?? '', path),
+      title: link.text,
+      level: Math.max(1, findAncestors(link, 'li').length),
+    });
+  });
+  yield* scaleProgress(readLinks, 0.8, 1);
+  return entries;
 }
 
-function readNcx(source: string, path: string): NavigationEntry[] {
-  return findElements(parseXml(source), 'navpoint').map((point) => ({
-    target: resolveHref(findElement(point, 'content')?.attribs.src ?? '', path),
-    title: findElementText(point, 'text') ?? '',
-    level: countAncestors(point, 'navpoint') + 1,
-  }));
+/** An entry is `<navPoint><navLabel><text/></navLabel><content/></navPoint>`. */
+function* readNcx(source: string, path: string): Task<NavigationEntry[]> {
+  const findElements = yield* scaleProgress(parseXml(source), 0, 0.8);
+  const titleByPoint = new Map<XmlElement | undefined, string>();
+  for (const { parent, text } of findElements('text')) titleByPoint.set(parent?.parent, text);
+  const entries: NavigationEntry[] = [];
+  const readPoints = forEachInSteps(findElements('content'), (content) => {
+    if (content.parent?.name !== 'navpoint') return;
+    entries.push({
+      target: resolveHref(content.attributes.src ?? '', path),
+      title: titleByPoint.get(content.parent) ?? '',
+      level: findAncestors(content, 'navpoint').length,
+    });
+  });
+  yield* scaleProgress(readPoints, 0.8, 1);
+  return entries;
 }
 
-export function readNavigation(
+export function* readNavigation(
   archive: EpubArchive,
   { navPath, ncxPath }: EpubPackage,
-): NavigationEntry[] {
-  const entries = navPath ? readNavDocument(archive.readMetadata(navPath), navPath) : [];
-  return entries.length === 0 && ncxPath
-    ? readNcx(archive.readMetadata(ncxPath), ncxPath)
-    : entries;
+): Task<NavigationEntry[]> {
+  const entries = navPath ? yield* readNavDocument(archive.readMetadata(navPath), navPath) : [];
+  if (entries.length > 0 || !ncxPath) return entries;
+  return yield* readNcx(archive.readMetadata(ncxPath), ncxPath);
 }

@@ -1,31 +1,59 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { type Handler, Parser, type ParserOptions } from 'htmlparser2';
+import type { Task } from '../Task';
+import { MARKUP_WINDOW_LENGTH, splitIntoWindows } from '../text/windows';
 
-export type XmlElement = ReturnType<typeof DomUtils.findAll>[number];
-export type XmlParent = XmlElement | ReturnType<typeof parseDocument>;
-
-export function parseXml(source: string): XmlParent {
-  return parseDocument(source, { xmlMode: true });
+export interface XmlElement {
+  /** Lower case, without a namespace prefix. */
+  name: string;
+  attributes: Partial<Record<string, string>>;
+  parent: XmlElement | undefined;
+  /** Includes the text of descendants, except ruby annotations. */
+  text: string;
 }
 
-/** Ignores the namespace prefix and the letter case; `name` is lower case. */
-export function hasName(element: XmlElement, name: string): boolean {
-  return element.name.slice(element.name.indexOf(':') + 1).toLowerCase() === name;
+/** Returns the elements named `name`, in document order. */
+export type ElementFinder = (name: string) => XmlElement[];
+
+export function* parseXml(
+  source: string,
+  options: ParserOptions = { xmlMode: true },
+): Task<ElementFinder> {
+  const elementsByName = new Map<string, XmlElement[]>();
+  const findElements: ElementFinder = (name) => elementsByName.get(name) ?? [];
+  let element: XmlElement | undefined;
+  const handler: Partial<Handler> = {
+    onopentag: (qualifiedName, attributes) => {
+      const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
+      element = { name, attributes, parent: element, text: '' };
+      if (!elementsByName.has(name)) elementsByName.set(name, []);
+      findElements(name).push(element);
+    },
+    ontext: (text) => {
+      if (element) element.text += text;
+    },
+    onclosetag: () => {
+      if (element?.parent && element.name !== 'rt') element.parent.text += element.text;
+      element = element?.parent;
+    },
+  };
+  const parser = new Parser(handler, options);
+  for (const [xml, fraction] of splitIntoWindows(source, MARKUP_WINDOW_LENGTH)) {
+    parser.write(xml);
+    yield fraction;
+  }
+  parser.end();
+  return findElements;
 }
 
-export function findElements(parent: XmlParent, name: string): XmlElement[] {
-  return DomUtils.findAll((element) => hasName(element, name), parent.children);
-}
-
-export function findElement(parent: XmlParent, name: string): XmlElement | null {
-  return DomUtils.findOne((element) => hasName(element, name), parent.children);
-}
-
-export function findElementText(parent: XmlParent, name: string): string | undefined {
-  const element = findElement(parent, name);
-  return element ? DomUtils.textContent(element) : undefined;
+export function findAncestors(element: XmlElement, name: string): XmlElement[] {
+  const ancestors: XmlElement[] = [];
+  for (let ancestor = element.parent; ancestor; ancestor = ancestor.parent) {
+    if (ancestor.name === name) ancestors.push(ancestor);
+  }
+  return ancestors;
 }
 
 /** Tests an attribute that holds a space-separated list. */
 export function hasToken(element: XmlElement, attribute: string, token: string): boolean {
-  return element.attribs[attribute]?.split(/\s+/).includes(token) ?? false;
+  return element.attributes[attribute]?.split(/\s+/).includes(token) ?? false;
 }

@@ -2,12 +2,19 @@ import { containsCjk, removeInvisibleCharacters } from '../text/characters';
 import { TextBuilder } from '../text/TextBuilder';
 
 const COLLAPSIBLE_WHITESPACE = /[ \t\n]{2,}|[\t\n]/g;
+const TAB_OR_PADDING = /\t|\s{17,}/g;
 const MAX_INDENT_LENGTH = 16;
 
 /** A line break in the source is a space, except between Chinese or Japanese characters. */
 function collapseWhitespace(whitespace: string, before: string, after: string): string {
   if (!whitespace) return '';
   return whitespace.includes('\n') && containsCjk(before) && containsCjk(after) ? '' : ' ';
+}
+
+function collapseInnerWhitespace(text: string): string {
+  return text.replace(COLLAPSIBLE_WHITESPACE, (run, index: number) =>
+    collapseWhitespace(run, text.charAt(index - 1), text.charAt(index + run.length)),
+  );
 }
 
 /** Applies HTML's whitespace rules to text that arrives in arbitrary pieces. */
@@ -25,48 +32,36 @@ export class FlowTextWriter {
   }
 
   writeText(source: string): void {
-    this.writePiece(removeInvisibleCharacters(source), (whitespace, text) => {
-      const space =
-        this.builder.isAtLineStart || this.prefix
-          ? ''
-          : collapseWhitespace(whitespace, this.lastCharacter, text.charAt(0));
-      return (
-        space +
-        text.replace(COLLAPSIBLE_WHITESPACE, (run, index: number) =>
-          collapseWhitespace(run, text.charAt(index - 1), text.charAt(index + run.length)),
-        )
-      );
-    });
+    const { whitespace, text } = this.trimPiece(removeInvisibleCharacters(source));
+    if (!text) return;
+    const needsSpace = !this.builder.isAtLineStart && !this.prefix;
+    const space = needsSpace
+      ? collapseWhitespace(whitespace, this.lastCharacter, text.charAt(0))
+      : '';
+    this.appendText(space + collapseInnerWhitespace(text));
   }
 
   writePreformattedText(source: string): void {
     for (const [index, line] of removeInvisibleCharacters(source).split('\n').entries()) {
       if (index > 0) this.breakLine();
-      this.writePiece(line, (whitespace, text) => {
-        const indent = whitespace
-          .slice(whitespace.lastIndexOf('\n') + 1)
-          .slice(0, MAX_INDENT_LENGTH);
-        return (indent + text).replace(/\t|\s{17,}/g, '  ');
-      });
+      const { whitespace, text } = this.trimPiece(line);
+      const indent = whitespace.slice(whitespace.lastIndexOf('\n') + 1).slice(0, MAX_INDENT_LENGTH);
+      if (text) this.appendText((indent + text).replace(TAB_OR_PADDING, '  '));
     }
   }
 
-  /** Holds trailing whitespace back until more text follows on the same line. */
-  private writePiece(
-    piece: string,
-    formatText: (whitespace: string, text: string) => string,
-  ): void {
+  /** Returns the text of `piece` and the whitespace before it. Trailing whitespace stays pending. */
+  private trimPiece(piece: string): { whitespace: string; text: string } {
     const text = piece.trim();
-    if (!text) {
-      this.pendingWhitespace += piece;
-      return;
-    }
     const startIndex = piece.length - piece.trimStart().length;
-    this.builder.appendText(
-      this.prefix + formatText(this.pendingWhitespace + piece.slice(0, startIndex), text),
-    );
+    const whitespace = this.pendingWhitespace + piece.slice(0, startIndex);
+    this.pendingWhitespace = text ? piece.slice(startIndex + text.length) : whitespace;
+    return { whitespace, text };
+  }
+
+  private appendText(text: string): void {
+    this.builder.appendText(this.prefix + text);
     this.prefix = '';
-    this.pendingWhitespace = piece.slice(startIndex + text.length);
     this.lastCharacter = text.slice(-1);
   }
 }

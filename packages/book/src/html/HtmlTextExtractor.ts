@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
-import type { BookContent } from '../BookContent';
+import type { BookContent, Heading } from '../BookContent';
+import { forEachInSteps, type Task } from '../Task';
 import { formatTitle } from '../text/titles';
 import { HIDDEN_ELEMENTS, LINE_ELEMENTS, PARAGRAPH_ELEMENTS } from './elements';
 import { FlowTextWriter } from './FlowTextWriter';
@@ -11,6 +12,7 @@ const MAX_HEADING_LENGTH = 400;
 
 /** Converts a sequence of HTML documents to one normalized text. */
 export class HtmlTextExtractor {
+  hasImages = false;
   private readonly writer = new FlowTextWriter();
   private readonly builder = this.writer.builder;
   private readonly headingRanges: { offset: number; endOffset: number; level: number }[] = [];
@@ -45,11 +47,12 @@ export class HtmlTextExtractor {
     );
   }
 
-  buildContent(): BookContent {
+  *buildContent(): Task<BookContent> {
     const text = this.builder.buildText();
-    const headings = this.headingRanges.flatMap(({ offset, endOffset, level }) => {
+    const headings: Heading[] = [];
+    yield* forEachInSteps(this.headingRanges, ({ offset, endOffset, level }) => {
       const title = formatTitle(text.slice(offset, endOffset).slice(0, MAX_HEADING_LENGTH));
-      return title ? [{ offset, level, title }] : [];
+      if (title) headings.push({ offset, level, title });
     });
     return { text, outline: { headings, blankRunOffsets: this.builder.blankRunOffsets } };
   }
@@ -67,6 +70,8 @@ export class HtmlTextExtractor {
       return;
     }
     this.separateBlock(name);
+    // Without superscript, the number of a note would join the word before it.
+    if (attributes['epub:type'] === 'noteref') this.writeText(' ');
     if (name === 'br') this.writer.breakLine();
     else if (name === 'hr') this.builder.endLine(2);
     else if (name === 'pre') this.preformattedDepth++;
@@ -74,9 +79,8 @@ export class HtmlTextExtractor {
     else if (name === 'ul') this.listCounters.push(null);
     else if (name === 'ol') this.listCounters.push(Number(attributes.start ?? 1) || 0);
     else if (name === 'li') this.startListItem();
-    else if (name === 'td' || name === 'th')
-      this.writer.prefix = this.builder.isAtLineStart ? '' : ' | ';
-    else if (name === 'img' && this.options.includesImageText) this.writeText(attributes.alt ?? '');
+    else if (name === 'td' || name === 'th') this.startCell();
+    else if (name === 'img' || name === 'svg') this.writeImage(attributes.alt);
     else if (HEADING_ELEMENT.test(name)) this.headingOffset = this.nextOffset;
   }
 
@@ -100,6 +104,17 @@ export class HtmlTextExtractor {
     if (LINE_ELEMENTS.has(name)) this.builder.endLine(0);
     else if (PARAGRAPH_ELEMENTS.has(name))
       this.builder.endLine(this.listCounters.length > 0 ? 0 : 1);
+  }
+
+  private writeImage(alternativeText = ''): void {
+    this.hasImages = true;
+    if (this.options.includesImageText) this.writeText(` ${alternativeText} `);
+  }
+
+  /** An empty cell keeps its separator, so that later cells stay in their columns. */
+  private startCell(): void {
+    if (this.builder.isAtLineStart) return;
+    this.writer.prefix = `${this.writer.prefix.trimEnd()} | `;
   }
 
   private startListItem(): void {

@@ -3,6 +3,8 @@ import { snapToGrapheme } from './graphemes';
 
 /** The amount of text that one step of a `Task` processes. */
 export const WINDOW_LENGTH = 32 * 1024;
+/** Parsing dense Markdown, HTML or XML costs far more per character. */
+export const MARKUP_WINDOW_LENGTH = 8 * 1024;
 
 const SEPARATORS = ['\n\n', '\n', '. ', '。', '! ', '? ', '！', '？', ' ', '，'];
 
@@ -16,16 +18,19 @@ export function findBreakOffset(text: string, minOffset: number, maxOffset: numb
   return snapToGrapheme(text, maxOffset);
 }
 
-export function findWindowEnd(text: string, startOffset: number, length = WINDOW_LENGTH): number {
+export function findWindowEnd(text: string, startOffset: number, length: number): number {
   if (startOffset + length >= text.length) return text.length;
   return findBreakOffset(text, startOffset + length * 0.75, startOffset + length);
 }
 
 /** Yields consecutive parts of `text`, each with the fraction of `text` that ends with it. */
-export function* splitIntoWindows(text: string): Generator<[window: string, fraction: number]> {
+export function* splitIntoWindows(
+  text: string,
+  length = WINDOW_LENGTH,
+): Generator<[window: string, fraction: number]> {
   let startOffset = 0;
   while (startOffset < text.length) {
-    const endOffset = findWindowEnd(text, startOffset);
+    const endOffset = findWindowEnd(text, startOffset, length);
     yield [text.slice(startOffset, endOffset), endOffset / text.length];
     startOffset = endOffset;
   }
