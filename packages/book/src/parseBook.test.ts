@@ -111,6 +111,7 @@ describe('metadata', () => {
     ['the_salt-road (1).txt', 'The salt road'],
     ['Twenty-One Nights.TXT', 'Twenty-One Nights'],
     ['《山海记》全本.txt', '山海记'],
+    ['Trip plan 1a2b3c4d5e6f47a8b9c0d1e2f3a4b5c6.md', 'Trip plan'],
     ['.txt', '.txt'],
   ])('titles %s as "%s"', async (fileName, expectedTitle) => {
     expect((await importText('Snow fell.', fileName)).title).toBe(expectedTitle);
@@ -123,6 +124,7 @@ describe('metadata', () => {
       'Anonymous',
     ],
     ['《山海记》\n作者：佚名\n\n风起。', '山海记', '佚名'],
+    ['《山海记》作者：佚名\n\n风起。', '山海记', '佚名'],
     ['雪の道\n作者不詳\n\n［＃２字下げ］雪が降った。', '雪の道', '作者不詳'],
   ])('reads the header of %j', async (source, title, author) => {
     expect(await importText(source)).toMatchObject({ title, author });

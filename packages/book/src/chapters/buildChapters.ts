@@ -27,9 +27,9 @@ export function* buildChapters(
 ): Task<Chapter[]> {
   const allStarts = coverFrontMatter(text, starts, frontTitle);
   const chapters: Chapter[] = [];
-  for (const start of allStarts) {
+  for (const [index, start] of allStarts.entries()) {
     const startOffset = start.offset;
-    const endOffset = allStarts[chapters.length + 1]?.offset ?? text.length;
+    const endOffset = allStarts[index + 1]?.offset ?? text.length;
     const countChapterWords = countWordsInSteps(text.slice(startOffset, endOffset));
     const wordCount = yield* scaleProgress(
       countChapterWords,

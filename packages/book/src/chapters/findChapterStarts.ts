@@ -1,7 +1,6 @@
 import type { ParsedBook } from '../book';
 import { type Body, findBody } from '../detection/Body';
 import { detectHeadings } from '../detection/detectHeadings';
-
 import { findHashMarkLines } from '../detection/findHashMarkLines';
 import { createHeading } from '../detection/readChapterTitles';
 import { scaleProgress, type Task } from '../Task';

@@ -7,6 +7,7 @@ export const NO_LEVEL = 5;
 /** At this outline level and above, layout outweighs wording. */
 const PROMINENT_LEVEL = 2;
 const MAX_SHORT_LENGTH = 60;
+const BULLET = /^[◆◇●○■□★☆]/;
 const BRIEF_PHRASE = /^\p{L}[\p{L} ]{0,15}[.!?]$/u;
 // Japanese speech, and the clause that introduces it, end without a full stop.
 const CJK_CLAUSE = /^[「『]|\p{L}[、，]/u;
@@ -27,6 +28,7 @@ function isShortLine({ text }: Line, body: Body): boolean {
 
 /** A few punctuated words can be a title. A full stop needs more space above it than "!" does. */
 function resemblesSentence(text: string, level: number): boolean {
+  if (level < NO_LEVEL && BULLET.test(text)) return false;
   const maxTitleLevel = text.endsWith('.') ? PROMINENT_LEVEL : NO_LEVEL - 1;
   return endsSentence(text) && !(level <= maxTitleLevel && BRIEF_PHRASE.test(text));
 }

@@ -10,9 +10,12 @@ export const MAX_TITLE_LINE_LENGTH = 100;
 const MAX_UPPER_CASE_LENGTH = 200;
 const MAX_NAME_LENGTH = 21;
 const LINES_PER_STEP = 256;
-// Bounds the memory and the slice length for a file that is a list rather than a book.
-const MAX_CANDIDATE_COUNT = 100_000;
-const CJK_CLAUSE_END = /[。，]$|[。！？][”」]$/;
+// These bound the memory and the slice length for a file that is a list rather than a book.
+const MAX_NUMBERED_COUNT = 100_000;
+export const MAX_TITLE_COUNT = 50_000;
+const MAX_NAMED_COUNT = 3000;
+const CJK_CLAUSE_END = /[，；]$|[！？][”」]$/;
+const CJK_HEADING_START = /^(?:第|[\d０-９]+[話话章])/;
 const DOT_LEADER = '.....';
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 const NON_TITLE_START = /^[[({（—–-]/;
@@ -80,16 +83,17 @@ function addCandidate(
   previousLine: Line | undefined,
 ): void {
   line.label = parseLabel(line.text);
-  if (isNumbered(line) && numbered.length < MAX_CANDIDATE_COUNT) numbered.push(line);
+  if (isNumbered(line) && numbered.length < MAX_NUMBERED_COUNT) numbered.push(line);
   if (!hasTitleLength(line)) return;
-  if (titles.length < MAX_CANDIDATE_COUNT && standsApart(line, previousLine)) titles.push(line);
+  if (titles.length < MAX_TITLE_COUNT && standsApart(line, previousLine)) titles.push(line);
   const namedLine = parseNamedLine(line);
-  if (namedLine && named.length < MAX_CANDIDATE_COUNT) named.push(namedLine);
+  if (namedLine && named.length < MAX_NAMED_COUNT) named.push(namedLine);
 }
 
 /** A cheap test that spares most lines of dialogue and verse the other tests. */
 function isRunningText({ text, hasBlankBefore }: Line, previousLine: Line | undefined): boolean {
-  if (CJK_CLAUSE_END.test(text.slice(-2))) return !text.startsWith('第');
+  if (text.includes('。') || CJK_CLAUSE_END.test(text.slice(-2)))
+    return !CJK_HEADING_START.test(text);
   return !hasBlankBefore && previousLine?.text.endsWith(',') === true;
 }
 

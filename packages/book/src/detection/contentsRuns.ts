@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { getMedian } from '../quantiles';
 import { measureBodies, type NumberedLine } from './Line';
 
@@ -42,19 +43,30 @@ function splitIntoRuns(lines: NumberedLine[]): Run[] {
   return runs;
 }
 
-/** A printed table of contents is a run of numbers that is far denser than another run. */
+/** Returns the median spacing of `runs`, weighted by the amount of text in each. */
+function measureTypicalSpacing(runs: Run[]): number {
+  const measureText = ({ lines, spacing }: Run): number => spacing * (lines.length - 1);
+  const sortedRuns = runs
+    .filter(({ lines }) => lines.length > 1)
+    .sort((first, second) => first.spacing - second.spacing);
+  let remainingLength = sumBy(sortedRuns, measureText) / 2;
+  for (const run of sortedRuns) {
+    remainingLength -= measureText(run);
+    if (remainingLength < 0) return run.spacing;
+  }
+  return 0;
+}
+
+/** A printed table of contents is a run of numbers that is far denser than the typical run. */
 export function separateContents(sequence: NumberedLine[]): {
   bodyLines: NumberedLine[];
   contentsEntries: NumberedLine[];
 } {
   const runs = splitIntoRuns(sequence);
-  let widestSpacing = 0;
-  for (const { lines, spacing } of runs) {
-    if (lines.length > 1) widestSpacing = Math.max(widestSpacing, spacing);
-  }
+  const typicalSpacing = measureTypicalSpacing(runs);
   const isDense = ({ lines, spacing }: Run): boolean => {
     const maxSpacing = lines.length > 1 ? MAX_ENTRY_LENGTH : MAX_LONE_ENTRY_LENGTH;
-    return spacing <= Math.min(maxSpacing, widestSpacing / MIN_LENGTH_RATIO);
+    return spacing <= Math.min(maxSpacing, typicalSpacing / MIN_LENGTH_RATIO);
   };
   // Between two runs of chapters, only a run with hardly any text is a table of contents.
   const firstIndex = runs.findIndex((run) => !isDense(run));

@@ -19,6 +19,7 @@ describe('numbered headings', () => {
     [['Rozdział 1', 'Rozdział 2', 'Rozdział 3']],
     [['Prologue', 'Chapter 1', 'Chapter 2', 'Epilogue: Home']],
     [['楔子', '第一章 风', '第二章 雨', '番外一 晴']],
+    [['1話 雪', '2話 春が来た。', '3話 雨']],
     [['第301章 风', '第302章 雨', '第303章 雪']],
   ])('finds %j', async (headings) => {
     expect(await importTitles(joinSections(headings))).toEqual(headings);
@@ -66,10 +67,60 @@ describe('numbered headings', () => {
     expect(await importTitles(source)).toEqual(['ACT I · SCENE I', 'SCENE II', 'ACT II · SCENE I']);
   });
 
+  it('splits at the 話 that each 章 groups', async () => {
+    const source = joinSections([
+      '第一章 旅\n\n第1話 雪',
+      '第2話 風',
+      '第二章 都\n\n第3話 雨',
+      '第4話 霧',
+    ]);
+
+    expect(await importTitles(source)).toEqual([
+      '第一章 旅 · 第1話 雪',
+      '第2話 風',
+      '第二章 都 · 第3話 雨',
+      '第4話 霧',
+    ]);
+  });
+
+  it('takes no title from the first paragraph of a double-spaced file', async () => {
+    const source = joinSections(
+      ['Chapter 1\n\n“Fog!”', 'Chapter 2\n\n“Wind!”'],
+      `${PROSE}\n\n${PROSE}`,
+    );
+
+    expect(await importTitles(source.replaceAll('\n', '\n\n'))).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+
   it('finds a heading that runs into its first paragraph', async () => {
     const source = `第一章 风\n风起。\n第二章 雨${'雨下了一夜。'.repeat(30)}\n雨停。\n第三章 雪\n雪落。`;
 
     expect(await importTitles(source)).toHaveLength(3);
+  });
+});
+
+describe('repeated headings', () => {
+  const headings = ['Chapter 1', 'Chapter 2', 'Chapter 3'];
+
+  it.each([
+    ['under a date', 'Updated on 3 March, 12:00,'],
+    ['as a running head', PROSE],
+  ])('ignores a heading that is printed again %s', async (_, textBetween) => {
+    const source = joinSections(
+      headings.map((heading) => `${heading}\n\n${textBetween}\n\n${heading}`),
+    );
+
+    expect(await importTitles(source)).toEqual(headings);
+  });
+
+  it('names the number once in the title', async () => {
+    const source = joinSections(headings.map((heading) => `${heading}\n\n${heading}: Fog`));
+
+    expect(await importTitles(source)).toEqual([
+      'Chapter 1: Fog',
+      'Chapter 2: Fog',
+      'Chapter 3: Fog',
+    ]);
   });
 });
 
@@ -83,6 +134,7 @@ describe('lines that only resemble headings', () => {
   it.each([
     ['years', joinSections(['1914', '1915', '1916'])],
     ['stanza numbers', joinSections(['1', '2', '3', '4'], STANZA)],
+    ['page numbers', joinSections(['1', '2', '3', '4'], `${PROSE} The boats`)],
     ['a numbered list', `1. Rope\n2. Lamp\n3. Bread\n\n${PROSE}`],
     [
       'Japanese dialogue',
@@ -126,6 +178,15 @@ describe('a printed table of contents', () => {
     ]);
   });
 
+  it('is not confused with a last act of short scenes', async () => {
+    const source =
+      joinSections(['SCENE I', 'SCENE II', 'SCENE III', 'SCENE IV'], PROSE.repeat(4)) +
+      joinSections(['SCENE I', 'SCENE II'], PROSE.repeat(9)) +
+      joinSections(['SCENE I', 'SCENE II', 'SCENE III']);
+
+    expect(await importTitles(source)).toHaveLength(9);
+  });
+
   it('loses to headings in another style', async () => {
     const contents = 'Chapter 1\nChapter 2\nChapter 3\n\n';
 
@@ -164,6 +225,15 @@ describe('unnumbered titles', () => {
     const source = joinSections(['\n\n\n\nFOG', 'THE HARBOR MASTER', '\n\n\nWIND', '\n\n\nRAIN']);
 
     expect(await importTitles(source)).toEqual(['FOG', 'WIND', 'RAIN']);
+  });
+
+  it('finds a bulleted title that is a question', async () => {
+    const source = joinSections(
+      ['☆、初见', '☆、你是谁？', '☆、夜雨', '☆、重逢', '☆、远行'],
+      '风起了。\n'.repeat(200),
+    );
+
+    expect(await importTitles(source)).toEqual(['初见', '你是谁？', '夜雨', '重逢', '远行']);
   });
 
   it('finds Aozora heading annotations', async () => {

@@ -19,7 +19,10 @@ function* selectBestSeries(allSeries: Series[], body: Body): Task<Series | null>
   let bestScore = MIN_SCORE;
   for (const [index, series] of allSeries.entries()) {
     const score = scoreSeries(series, body);
-    if (score > bestScore) [bestSeries, bestScore] = [series, score];
+    if (score > bestScore) {
+      bestSeries = series;
+      bestScore = score;
+    }
     yield index / allSeries.length;
   }
   return bestSeries;
@@ -51,11 +54,11 @@ export function* detectHeadings(
     ...bestSeries.lines,
   ]);
   const readTitles = readChapterTitles(body, chapterLines, outline.blankRunOffsets);
-  const chapterHeadings = yield* scaleProgress(readTitles, 0.95, 1);
-  const partLines = findPartLines(otherSeries, chapterLines);
-  yield 1;
+  const chapterHeadings = yield* scaleProgress(readTitles, 0.95, 0.99);
+  const partLines = yield* scaleProgress(findPartLines(otherSeries, chapterLines), 0.99, 1);
   const contentsEntries = numberedSeries.flatMap((series) => series.contentsEntries);
   const namedLines = findNamedHeadings(body, candidates.named, chapterLines, contentsEntries);
+  yield 1;
   const headings = [
     ...chapterHeadings,
     ...namedLines.map((line) => createHeading(line, CHAPTER_LEVEL)),

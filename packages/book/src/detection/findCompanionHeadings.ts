@@ -1,5 +1,5 @@
-import { partition } from 'es-toolkit';
 import { hasKnownKeyword } from '../labels/Label';
+import { forEachInSteps, scaleProgress, type Task } from '../Task';
 import { findIndexAfter, type Line } from './Line';
 import type { Series, SeriesKind } from './Series';
 
@@ -11,30 +11,41 @@ const MIN_LEADING_SECTION_LENGTH = 1000;
 const TITLE_KINDS: SeriesKind[] = ['listed', 'level1', 'numeral', 'unknown'];
 
 /** A series groups the chapters if its headings stand where chapters start or restart. */
-function selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Line[] {
+function* selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Task<Line[]> {
   const hasKeyword = hasKnownKeyword(kind);
   if (!hasKeyword && !TITLE_KINDS.includes(kind)) return [];
   const firstOffset = (chapterLines[0]?.offset ?? 0) - MAX_PART_INTRO_LENGTH;
   const partLines: Line[] = [];
   let alignedCount = 0;
-  for (const line of lines) {
+  yield* forEachInSteps(lines, (line) => {
     const nextChapter = chapterLines[findIndexAfter(chapterLines, line.offset - 1)];
-    if (nextChapter?.offset === line.offset) continue;
-    if (!hasKeyword && (line.offset < firstOffset || !nextChapter)) continue;
+    if (nextChapter?.offset === line.offset) return;
+    if (!hasKeyword && (line.offset < firstOffset || !nextChapter)) return;
     partLines.push(line);
     const isAdjacent = (nextChapter?.offset ?? Infinity) - line.nextOffset <= MAX_PART_INTRO_LENGTH;
     const restarts = nextChapter?.label?.value === 1 && nextChapter !== chapterLines[0];
-    if (kind === 'part' ? isAdjacent || restarts : isAdjacent && restarts) alignedCount++;
-  }
+    // A word such as "Part" needs one of these signs, and any other heading needs both.
+    const isAligned = kind === 'part' ? isAdjacent || restarts : isAdjacent && restarts;
+    if (isAligned) alignedCount++;
+  });
   return alignedCount >= partLines.length * MIN_ALIGNED_SHARE ? partLines : [];
 }
 
 /** Returns the headings of the parts, acts or stories that contain `chapterLines`. */
-export function findPartLines(otherSeries: Series[], chapterLines: Line[]): Line[] {
-  const [keywordSeries, titleSeries] = partition(otherSeries, ({ kind }) => hasKnownKeyword(kind));
-  const selectLines = (series: Series): Line[] => selectPartLines(series, chapterLines);
-  const keywordLines = keywordSeries.flatMap(selectLines);
-  return keywordLines.length > 0 ? keywordLines : titleSeries.flatMap(selectLines);
+export function* findPartLines(otherSeries: Series[], chapterLines: Line[]): Task<Line[]> {
+  let keywordLines: Line[] = [];
+  let titleLines: Line[] = [];
+  for (const [index, series] of otherSeries.entries()) {
+    const task = selectPartLines(series, chapterLines);
+    const lines = yield* scaleProgress(
+      task,
+      index / otherSeries.length,
+      (index + 1) / otherSeries.length,
+    );
+    if (hasKnownKeyword(series.kind)) keywordLines = keywordLines.concat(lines);
+    else titleLines = titleLines.concat(lines);
+  }
+  return keywordLines.length > 0 ? keywordLines : titleLines;
 }
 
 /** Returns the numbered sections that all precede the chapters, such as a frame of letters. */

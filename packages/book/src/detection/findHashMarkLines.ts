@@ -1,4 +1,5 @@
 import type { Task } from '../Task';
+import { MAX_TITLE_COUNT } from './collectCandidates';
 import { type Line, readLine } from './Line';
 
 const MAX_LINE_LENGTH = 200;
@@ -12,6 +13,6 @@ export function* findHashMarkLines(text: string): Task<Line[]> {
     if (line.text.length <= MAX_LINE_LENGTH && /^##? \S/.test(line.text)) lines.push(line);
     yield offset / text.length;
     offset = text.indexOf('\n#', offset) + 1;
-  } while (offset > 0);
+  } while (offset > 0 && lines.length < MAX_TITLE_COUNT);
   return lines;
 }

@@ -3,7 +3,8 @@ import { hasKnownKeyword } from '../labels/Label';
 import { scaleProgress, type Task } from '../Task';
 import { removeListItems, separateContents } from './contentsRuns';
 import { findSequence } from './findSequence';
-import { type NumberedLine, sortByOffset } from './Line';
+import { findIndexAfter, type NumberedLine, sortByOffset } from './Line';
+import { removeReprints } from './removeReprints';
 import { findMisnumberedHeadings, findSkippedHeadings, removeFalseStart } from './repairSequence';
 import type { Series, SeriesKind } from './Series';
 
@@ -13,12 +14,14 @@ export interface NumberedSeries extends Series {
 
 function* buildSeries(
   kind: SeriesKind,
-  styleLines: NumberedLine[],
+  candidates: NumberedLine[],
   allLines: NumberedLine[],
 ): Task<NumberedSeries> {
   const hasKeyword = hasKnownKeyword(kind);
-  const sequence = yield* findSequence(hasKeyword ? styleLines : removeListItems(styleLines));
-  yield 1;
+  const styleLines = hasKeyword
+    ? yield* scaleProgress(removeReprints(candidates), 0, 0.2)
+    : removeListItems(candidates);
+  const sequence = yield* scaleProgress(findSequence(styleLines), 0.2, 1);
   const { bodyLines, contentsEntries } = separateContents(sequence);
   const headings = removeFalseStart(bodyLines);
   yield 1;
@@ -54,6 +57,18 @@ function isRedundantMix({ kind, lines }: Series, allSeries: Series[]): boolean {
   return kind === 'mixedNumeral' && allSeries.some(isAsLong);
 }
 
+/** Japanese web novels group 第1話 and 第2話 under 第一章, which elsewhere numbers chapters. */
+function groupsOtherChapters({ kind, lines }: Series, allSeries: Series[]): boolean {
+  const isGrouped = (series: Series): boolean => {
+    if (series.kind !== 'chapter' || series.lines.length < 2 * lines.length) return false;
+    const adjacentLines = lines.filter(
+      (line) => series.lines[findIndexAfter(series.lines, line.offset)]?.offset === line.nextOffset,
+    );
+    return adjacentLines.length > lines.length / 2;
+  };
+  return kind === 'chapter' && allSeries.some(isGrouped);
+}
+
 /** Returns one series for each style of numbering among `lines`. */
 export function* findNumberedSeries(lines: NumberedLine[]): Task<NumberedSeries[]> {
   const groups = groupByStyle(lines);
@@ -62,5 +77,9 @@ export function* findNumberedSeries(lines: NumberedLine[]): Task<NumberedSeries[
     const task = buildSeries(kind, styleLines, lines);
     allSeries.push(yield* scaleProgress(task, index / groups.length, (index + 1) / groups.length));
   }
-  return allSeries.filter((series) => !isRedundantMix(series, allSeries));
+  return allSeries
+    .filter((series) => !isRedundantMix(series, allSeries))
+    .map((series) =>
+      groupsOtherChapters(series, allSeries) ? { ...series, kind: 'part' } : series,
+    );
 }

@@ -10,6 +10,7 @@ const DOUBTFUL_START_COST = 1.1;
 const JUMP_COST = 2.5;
 const FIRST_YEAR = 1000;
 
+/** The best sequence that ends at `line`, as a linked list. */
 interface Chain {
   line: NumberedLine;
   score: number;

@@ -42,13 +42,24 @@ function resemblesTitle({ text, nextOffset }: Line, endOffset: number): boolean 
   return BRIEF_STATEMENT.test(text) && endOffset - nextOffset >= MIN_TITLED_LENGTH;
 }
 
+function appendSubtitle(title: string, subtitle: string): string {
+  // "Chapter 2" above "Chapter 2: Wind"
+  if (subtitle.startsWith(title) && parseLabel(subtitle)) return subtitle;
+  return /[.,:]$/.test(title) ? `${title} ${subtitle}` : `${title}: ${subtitle}`;
+}
+
 /** Appends the following line to bare numbers if the book as a whole puts its titles there. */
 export function* readChapterTitles(
   body: Body,
   lines: Line[],
   blankRunOffsets: number[],
 ): Task<Heading[]> {
-  const blankRuns = new Set(blankRunOffsets);
+  const blankRuns = new Set<number>();
+  yield* scaleProgress(
+    forEachInSteps(blankRunOffsets, (offset) => blankRuns.add(offset)),
+    0,
+    0.1,
+  );
   const subtitleByLine = new Map<Line, string>();
   const evidentTitles = new Set<string>();
   const readSubtitles = forEachInSteps(lines, (line, index) => {
@@ -56,10 +67,12 @@ export function* readChapterTitles(
     const subtitle = readSubtitle(body, line, endOffset);
     if (!subtitle) return;
     subtitleByLine.set(line, subtitle.text);
-    const isEvident = blankRuns.has(subtitle.nextOffset) || resemblesTitle(subtitle, endOffset);
-    if (isEvident) evidentTitles.add(subtitle.text);
+    // In a double-spaced file, a run of blank lines follows every paragraph.
+    const nextLine = readLine(body.text, subtitle.nextOffset);
+    const isSetApart = blankRuns.has(nextLine.offset) && !blankRuns.has(nextLine.nextOffset);
+    if (isSetApart || resemblesTitle(subtitle, endOffset)) evidentTitles.add(subtitle.text);
   });
-  yield* scaleProgress(readSubtitles, 0, 0.5);
+  yield* scaleProgress(readSubtitles, 0.1, 0.5);
   const hasSubtitles = evidentTitles.size >= lines.length * MIN_SUBTITLED_SHARE;
 
   const headings: Heading[] = [];
@@ -67,7 +80,7 @@ export function* readChapterTitles(
     const isGroupTitle = !line.label && line.nextOffset === lines[index + 1]?.offset;
     const heading = createHeading(line, isGroupTitle ? PART_LEVEL : CHAPTER_LEVEL);
     const subtitle = (hasSubtitles || !line.label) && subtitleByLine.get(line);
-    if (subtitle) heading.title += `${/[.,:]$/.test(heading.title) ? '' : ':'} ${subtitle}`;
+    if (subtitle) heading.title = appendSubtitle(heading.title, subtitle);
     headings.push(heading);
   });
   yield* scaleProgress(createHeadings, 0.5, 1);

@@ -2,6 +2,7 @@ import { clamp, mean, sumBy } from 'es-toolkit';
 import { getMedian, getQuantile } from '../quantiles';
 import type { Body } from './Body';
 import { type Line, measureBodies } from './Line';
+import { isPageNumbering, isStanzaNumbering } from './otherNumberings';
 import type { Series, SeriesKind } from './Series';
 
 interface SeriesRule {
@@ -42,8 +43,6 @@ const MAX_QUARTILE_MULTIPLE = 4;
 // In a shorter text, a title page alone can outweigh the chapters.
 const MIN_BODY_LENGTH = 2000;
 const MAX_NUMBERED_SHARE = 0.8;
-const MAX_STANZA_LENGTH = 450;
-const MIN_STANZA_LINE_COUNT = 3;
 
 /** Falls to 0.5 as fewer numbers are 1 or follow the previous number. */
 function rateOrder(lines: Line[]): number {
@@ -61,15 +60,6 @@ function rateTitles(lines: Line[], medianLength: number, meanLength: number): nu
   // Lines that are mostly numbered are better judged as a numbered series.
   const factor = numberedCount > lines.length * MAX_NUMBERED_SHARE ? 0.5 : 1;
   return factor * clamp((medianLength / meanLength) ** 0.25, 0.7, 1);
-}
-
-function isStanzaNumbering({ kind, lines }: Series, body: Body, medianLength: number): boolean {
-  if (!RULES[kind].isNumbered || lines[0]?.label?.kind !== 'numeral') return false;
-  if (medianLength * body.density > MAX_STANZA_LENGTH) return false;
-  const middleIndex = Math.floor((lines.length - 1) / 2);
-  const section = body.text.slice(lines[middleIndex]?.nextOffset, lines[middleIndex + 1]?.offset);
-  const verseLines = section.trim().split(/\n+/, MIN_STANZA_LINE_COUNT);
-  return !lines[middleIndex]?.label?.hasTitle && verseLines.length === MIN_STANZA_LINE_COUNT;
 }
 
 /** Text before the first heading, or far beyond a typical section's end, is not covered. */
@@ -95,6 +85,7 @@ export function scoreSeries(series: Series, body: Body): number {
   const lengths = measureBodies(lines, body.endOffset);
   const medianLength = getMedian(lengths.filter((length) => length > 0));
   if (lines.length < rule.minCount || isStanzaNumbering(series, body, medianLength)) return 0;
+  if (isPageNumbering(series, body, medianLength)) return 0;
 
   const minCoverage = getMedian(lengths) > 0 ? (rule.minCoverage ?? 0) : 0;
   const coverage = Math.max(minCoverage, measureCoverage(lines, lengths, body));

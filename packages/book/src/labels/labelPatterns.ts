@@ -41,6 +41,8 @@ export const CJK_PATTERNS = [
   definePattern('counter', `[^，。“「]{2,10}第${CJK_NUMBER}${COUNTER}(?<title>\\s.*)?`, 60),
   // 3화; 三章
   definePattern('counter', `${CJK_NUMBER} ?${COUNTER}${SEPARATED_TITLE}`, 50),
+  // 겨울 이야기 3화
+  definePattern('counter', `[가-힣][^.]{0,40} ${CJK_NUMBER}(?<keyword>화)`, 50),
   // 卷三; 卷第三天瑞
   definePattern('volume', `(?<keyword>[卷巻])[之第]?${CJK_NUMBER}(?<title>[^。]*)`, 50),
   // 史记卷之三

@@ -26,9 +26,8 @@ function readNumber(words: string[], index: number): NumberMatch | null {
 }
 
 function skipWords(line: string, wordCount: number): string {
-  WORD.lastIndex = 0;
-  for (let index = 0; index < wordCount; index++) WORD.test(line);
-  return line.slice(WORD.lastIndex);
+  const lastWord = [...line.matchAll(WORD)][wordCount - 1];
+  return lastWord ? line.slice(lastWord.index + lastWord[0].length) : line;
 }
 
 /** "Chapter 3" and "Book the Third", also after the name of a part: "Act I, Scene 3". */

@@ -6,7 +6,8 @@ export const chinese: Language = {
   sectionWords: '节, 節, 篇, 则, 則, 讲, 講, 课, 課',
   captionWords: '页, 頁, 图, 圖, 表, 步, 名, 次, 年',
   frontTitles: '序, 序言, 自序, 原序, 前言, 引言',
-  storyTitles: '序章, 序幕, 楔子, 引子, 尾声, 尾聲, 终章, 終章, 番外, 番外篇, 外传, 外傳, 大结局',
-  backTitles: '后记, 後記, 跋, 附录, 附錄, 完本感言',
+  storyTitles: `序章, 序幕, 楔子, 引子, 尾声, 尾聲, 终章, 終章, 番外, 番外篇, 外传, 外傳, 大结局,
+    大結局, 上架感言, 请假条, 請假條`,
+  backTitles: '后记, 後記, 跋, 附录, 附錄, 完本感言, 完结感言, 完結感言',
   contentsTitles: '目录, 目錄',
 };

@@ -7,6 +7,8 @@ const INNER_SPACE_RUN = / {2}(?<=\S {2}) *|\t(?<=\S ?\t)[ \t]*/g;
 // No indentation is this long, and such a run could fill a whole chapter.
 const PADDING = /[^\S\n]{200,}/g;
 const PADDING_STARTS = [' ', '\t', '\xa0', '\u3000'].map((space) => space.repeat(50));
+// Text from a PDF has "ﬁ" and "ﬂ", which watch fonts lack.
+const LIGATURE = /[\ufb00-\ufb06]/g;
 
 /** Removes markup and invisible characters. Lines and their indentation stay as they are. */
 export function cleanSource(source: string): string {
@@ -15,5 +17,8 @@ export function cleanSource(source: string): string {
   if (text.includes('_')) text = text.replace(EMPHASIS, '$1');
   if (text.includes('  ') || text.includes('\t')) text = text.replace(INNER_SPACE_RUN, ' ');
   if (PADDING_STARTS.some((padding) => text.includes(padding))) text = text.replace(PADDING, ' ');
+  if (text.includes('ﬁ') || text.includes('ﬂ') || text.includes('ﬀ')) {
+    text = text.replace(LIGATURE, (ligature) => ligature.normalize('NFKC'));
+  }
   return text;
 }

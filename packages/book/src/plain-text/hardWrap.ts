@@ -7,6 +7,7 @@ import type { SourceLine } from './sourceLines';
 export const MIN_WRAP_WIDTH = 50;
 const MAX_WRAP_WIDTH = 200;
 const WIDTH_TOLERANCE = 6;
+const MAX_RAGGED_SHARE = 0.15;
 const OVERLONG_FACTOR = 1.5;
 const MIN_DOUBLE_SPACED_LINE_COUNT = 10;
 
@@ -47,6 +48,9 @@ export function measureHardWrap(lines: SourceLine[]): HardWrap | null {
   if (width < MIN_WRAP_WIDTH + WIDTH_TOLERANCE || width > MAX_WRAP_WIDTH) return null;
   const overlongLines = lines.filter((line) => line.width > width * OVERLONG_FACTOR);
   if (overlongLines.length > widths.length) return null;
+  // The lines of lower-case notes also seem to end in mid-sentence, but at any width.
+  const fullWidths = widths.filter((value) => Math.abs(value - width) <= width * MAX_RAGGED_SHARE);
+  if (fullWidths.length <= widths.length / 2) return null;
   const blankCount = widths.length >= MIN_DOUBLE_SPACED_LINE_COUNT ? getMedian(blankCounts) : 0;
   return { width, blankCount };
 }
@@ -56,6 +60,16 @@ function startsOwnBlock(line: SourceLine, previousLine: SourceLine): boolean {
   if (RULE.test(line.text) || RULE.test(previousLine.text)) return true;
   if (!endsSentence(previousLine.text)) return false;
   return line.indentLength > previousLine.indentLength || parseLabel(line.text)?.kind === 'chapter';
+}
+
+/** A line is full if the first word of the next line would not have fitted. */
+function isFull(line: SourceLine, nextLine: SourceLine, wrap: HardWrap): boolean {
+  const freeWidth = wrap.width - WIDTH_TOLERANCE - line.width;
+  return freeWidth <= 0 || (FIRST_WORD.exec(nextLine.text)?.[0].length ?? 0) >= freeWidth;
+}
+
+function isUnfinished({ text }: SourceLine): boolean {
+  return /[a-zà-ÿа-я,]/.test(text.slice(-1));
 }
 
 /** `isInParagraph` says that `previousLine` itself continued the line before it. */
@@ -70,8 +84,7 @@ export function continuesParagraph(
     return true;
   if (previousLine.width > wrap.width * OVERLONG_FACTOR) return false;
   if (previousLine.text.endsWith(',') && isUpperCase(previousLine.text + line.text)) return true;
-  const firstWordLength = FIRST_WORD.exec(line.text)?.[0].length ?? 0;
-  const isFull = previousLine.width + firstWordLength >= wrap.width - WIDTH_TOLERANCE;
-  const isUnfinished = isInParagraph && /[a-zà-ÿа-я,]/.test(previousLine.text.slice(-1));
-  return (isFull || isUnfinished) && !startsOwnBlock(line, previousLine);
+  const isWrapped =
+    isFull(previousLine, line, wrap) || (isInParagraph && isUnfinished(previousLine));
+  return isWrapped && !startsOwnBlock(line, previousLine);
 }

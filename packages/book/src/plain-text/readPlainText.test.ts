@@ -17,6 +17,7 @@ it.each([
   ['collapses runs of spaces', '   Fog.   Wind.\tRain.', 'Fog. Wind. Rain.'],
   ['collapses padding', `Fog.${'\u3000'.repeat(20_000)}Wind.`, 'Fog. Wind.'],
   ['composes accents', 'cafe\u0301', 'caf\u00e9'],
+  ['expands ligatures', 'The ﬁrst ﬂight', 'The first flight'],
   ['removes emphasis underscores', 'It was _not_ my _own fault_.', 'It was not my own fault.'],
   ['keeps other underscores', 'Set max_line_count to ____.', 'Set max_line_count to ____.'],
   ['removes ruby', '夕方｜折戸《おりど》の蔭《かげ》に', '夕方折戸の蔭に'],
@@ -68,6 +69,16 @@ it('keeps unwrapped paragraphs on their own lines', async () => {
   const source = 'The ferry left before dawn, and we were soon far out on the water.\n'
     .repeat(5)
     .trim();
+
+  expect(await normalizeText(source)).toBe(source);
+});
+
+it('keeps lower-case notes on their own lines', async () => {
+  const source = [
+    'pick up the parcel from the post office before friday evening',
+    'ask the bank whether the rate is fixed for two years or for five, and what it costs to leave',
+    'renew passport',
+  ].join('\n');
 
   expect(await normalizeText(source)).toBe(source);
 });

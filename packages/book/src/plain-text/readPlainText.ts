@@ -23,7 +23,6 @@ function hasRareBlankLines(lines: SourceLine[]): boolean {
 /** The more space sets a short line apart, the higher its level: 1 after four blank lines. */
 function getLayoutLevel(line: SourceLine, isCompact: boolean): number | undefined {
   const { precedingBlankCount, indentLength } = line;
-
   const minBlankCount = isCompact || indentLength >= CENTERED_INDENT_LENGTH ? 1 : 2;
   return precedingBlankCount >= minBlankCount ? Math.max(1, 5 - precedingBlankCount) : undefined;
 }
@@ -34,7 +33,7 @@ function* joinParagraphs(source: string): Task<BookContent> {
   const headings: Heading[] = [];
   let previousLine: SourceLine | undefined;
   let isInParagraph = false;
-  for (const [lines, fraction] of readLineBatches(source)) {
+  for (const [lines, fraction] of readLineBatches(source, isAnnotated)) {
     // Measured for each batch, because a preface or a licence is often wrapped differently.
     const wrap = measureHardWrap(lines);
     const isCompact = !wrap && hasRareBlankLines(lines);

@@ -1,9 +1,8 @@
-import { startsLowerCase } from '../text/characters';
+import { FIRST_WIDE_CHARACTER, startsLowerCase } from '../text/characters';
 import { WINDOW_LENGTH } from '../text/windows';
 import { extractAozoraHeading } from './aozora';
 
 const MAX_BATCH_LINE_COUNT = 1000;
-const FIRST_WIDE_CHARACTER = '\u2e80';
 
 /** A non-blank line of the file. */
 export interface SourceLine {
@@ -18,8 +17,12 @@ export interface SourceLine {
   annotatedLevel: number | undefined;
 }
 
-function parseLine(rawLine: string, precedingBlankCount: number): SourceLine | null {
-  const heading = extractAozoraHeading(rawLine);
+function parseLine(
+  rawLine: string,
+  precedingBlankCount: number,
+  isAnnotated: boolean,
+): SourceLine | null {
+  const heading = isAnnotated ? extractAozoraHeading(rawLine) : null;
   const indentedText = (heading?.text ?? rawLine).trimEnd();
   const text = indentedText.trimStart();
   if (!text) return null;
@@ -37,7 +40,10 @@ function parseLine(rawLine: string, precedingBlankCount: number): SourceLine | n
 }
 
 /** Yields the lines of a few pages at a time, with the fraction of `source` that has been read. */
-export function* readLineBatches(source: string): Generator<[SourceLine[], number]> {
+export function* readLineBatches(
+  source: string,
+  isAnnotated: boolean,
+): Generator<[SourceLine[], number]> {
   let offset = 0;
   let blankCount = 0;
   while (offset < source.length) {
@@ -45,7 +51,7 @@ export function* readLineBatches(source: string): Generator<[SourceLine[], numbe
     const batchText = source.slice(offset, lineEnd < 0 ? source.length : lineEnd);
     const lines: SourceLine[] = [];
     for (const rawLine of batchText.split('\n', MAX_BATCH_LINE_COUNT)) {
-      const line = rawLine ? parseLine(rawLine, blankCount) : null;
+      const line = rawLine ? parseLine(rawLine, blankCount, isAnnotated) : null;
       if (line) lines.push(line);
       blankCount = line ? 0 : blankCount + 1;
       offset += rawLine.length + 1;

@@ -2,6 +2,8 @@
 export const CJK_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff';
 export const CJK_PUNCTUATION =
   '\\u3000-\\u303f\\ufe30-\\ufe6f\\uff01-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65';
+/** The scripts from here on are double-width and have no letter case. */
+export const FIRST_WIDE_CHARACTER = '\u2e80';
 
 const CJK_CHARACTER = new RegExp(`[${CJK_LETTERS}${CJK_PUNCTUATION}]`);
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
@@ -21,7 +23,7 @@ export function endsSentence(text: string): boolean {
 
 export function startsLowerCase(text: string): boolean {
   const initial = text.charAt(0);
-  return initial !== initial.toUpperCase();
+  return initial < FIRST_WIDE_CHARACTER && initial !== initial.toUpperCase();
 }
 
 export function isUpperCase(text: string): boolean {

@@ -4,7 +4,7 @@ import { CJK_LETTERS, CJK_PUNCTUATION, containsCjk } from './characters';
 import { WINDOW_LENGTH } from './windows';
 
 const CJK_RUN = new RegExp(`[${CJK_LETTERS}]+`, 'g');
-const SPACED_WORD = new RegExp(`[^ \\n${CJK_LETTERS}${CJK_PUNCTUATION}]+`, 'g');
+const SPACED_WORD = new RegExp(`[^ \\n${CJK_PUNCTUATION}]+`, 'g');
 
 /** Without a JIT, `split` is several times faster than a regular expression. */
 function countSpacedWords(line: string): number {
@@ -15,8 +15,9 @@ function countSpacedWords(line: string): number {
 /** Each Chinese or Japanese character is one word, as in those languages' own word counts. */
 export function countWords(text: string): number {
   if (!containsCjk(text)) return sumBy(text.split('\n').filter(Boolean), countSpacedWords);
-  const cjkLetterCount = text.match(CJK_RUN)?.join('').length ?? 0;
-  return cjkLetterCount + (text.match(SPACED_WORD)?.length ?? 0);
+  const otherRuns = text.split(CJK_RUN);
+  const cjkLetterCount = text.length - otherRuns.join('').length;
+  return cjkLetterCount + (otherRuns.join(' ').match(SPACED_WORD)?.length ?? 0);
 }
 
 /** Returns 1 if a cut at `offset` turns one word into two, otherwise 0. */

@@ -8,6 +8,8 @@ const DECORATED_START = /^[*#=~◆◇●○■□★☆〓[(<（【〔—–-]/;
 const LEADING_ORNAMENTS = /^[*#=~◆◇●○■□★☆〓、\s]+/;
 const TRAILING_ORNAMENTS = /(?:\s#+|[*=~◆◇●○■□★☆〓\s]+)$/;
 const BRACKETED_TITLE = /^[[(<（【〔]+([^\])>）】〕]+)[\])>）】〕]+$/;
+// Can contain other brackets: "< 3화. 눈 (1) >".
+const ANGLE_BRACKETED_TITLE = /^< (.+) >$/;
 // Dialogue also starts with a dash, but it ends with punctuation.
 const DASHED_TITLE = /^(?:[—–-]+([^—–-]+)[—–-]+|-- ([^.,!?…]+))$/;
 
@@ -39,5 +41,9 @@ export function createExcerptTitle(text: string, offset: number): string {
 export function stripDecoration(line: string): string {
   if (!DECORATED_START.test(line)) return line;
   const title = line.replace(LEADING_ORNAMENTS, '').replace(TRAILING_ORNAMENTS, '');
-  return title.replace(BRACKETED_TITLE, '$1').replace(DASHED_TITLE, '$1$2').trim();
+  return title
+    .replace(ANGLE_BRACKETED_TITLE, '$1')
+    .replace(BRACKETED_TITLE, '$1')
+    .replace(DASHED_TITLE, '$1$2')
+    .trim();
 }
