@@ -28,21 +28,21 @@ export async function renderBookScreens(options?: Parameters<typeof renderPhoneA
     pressControl,
     pressButton: (name: string | RegExp) => pressControl('button', name),
 
-    async importDocuments(documents: SourceDocument[]) {
+    importDocuments: async (documents: SourceDocument[]) => {
       app.phone.services.documentSource.setPickerResult(documents);
       await pressControl('button', 'Import books');
       await advanceTime(STEP_DURATION_MS);
     },
 
     /** Adds "Test Book" and opens its Book Detail. */
-    async openBook(chapterTexts: string[]) {
+    openBook: async (chapterTexts: string[]) => {
       const book = await app.addBook(chapterTexts);
       await pressControl('button', /^Test Book/);
       return book;
     },
 
     /** Sends the first `chapterCount` chapters without the screens, and waits for the outcome. */
-    async sendChapters(bookId: string, family: WatchFamily, chapterCount: number) {
+    sendChapters: async (bookId: string, family: WatchFamily, chapterCount: number) => {
       const watch = database.watches.getRows().find((row) => row.family === family);
       if (!watch) throw new Error(`No watch has family "${family}"`);
       const chapters = await bookRepository.loadChapters(bookId);
@@ -52,7 +52,7 @@ export async function renderBookScreens(options?: Parameters<typeof renderPhoneA
     },
 
     /** Opens a chapter on the Garmin watch, which reports its position to the phone. */
-    async readOnGarmin(bookId: string, chapterIndex: number) {
+    readOnGarmin: async (bookId: string, chapterIndex: number) => {
       const chapter = (await bookRepository.loadChapters(bookId))[chapterIndex];
       const { receiver } = app.watches.fitness;
       await receiver.library.saveReadingOffset(bookId, (chapter?.startOffset ?? 0) + 1);

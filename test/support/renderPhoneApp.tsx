@@ -48,14 +48,14 @@ export async function renderPhoneApp(options: FakeDevicesOptions & { initialUrl?
     user: userEvent.setup(),
 
     /** Adds a book without the importer. The first line of each text is its chapter's title. */
-    addBook(chapterTexts: string[], title = 'Test Book') {
+    addBook: (chapterTexts: string[], title = 'Test Book') => {
       const source = { fileName: `${title}.txt`, bytes: new Uint8Array(1), hash: title };
       return act(() =>
         runtime.bookRepository.addBook(createParsedBook(chapterTexts, title), source),
       );
     },
 
-    async answerDialog(isConfirmed: boolean) {
+    answerDialog: async (isConfirmed: boolean) => {
       const { dialog } = services.dialogs.state.getState();
       if (!dialog) throw new Error('No dialog is open');
       await act(async () => dialog.answerDialog(isConfirmed));

@@ -107,11 +107,12 @@ it('reports each outcome of several files', async () => {
 
 it('imports a file that looks binary once the user chooses an encoding', async () => {
   const { importDocuments, pressButton, pressControl } = await renderBookScreens();
-  await importDocuments([createDocument('Poem.txt', 'Snow fell.\x01\x02\x03\x04\x05')]);
+  const utf16WithoutBom = new Uint8Array(Buffer.from('Снегопад', 'utf16le'));
+  await importDocuments([createDocument('Poem.txt', utf16WithoutBom)]);
 
   await pressButton('Choose encoding');
-  await pressControl('radio', /UTF-8/);
-  await pressButton('Use UTF-8');
+  await pressControl('radio', /Снегопад/);
+  await pressButton('Use UTF-16 LE');
 
   expect(await screen.findByRole('button', { name: 'Send 1 chapter' })).toBeOnTheScreen();
 });
