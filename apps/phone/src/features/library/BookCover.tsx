@@ -1,19 +1,24 @@
 import { type ReactNode, useCallback } from 'react';
 import type { Book } from '../../storage/rows/book';
-import { Cover } from '../../ui/cover/Cover';
+import { Cover, type CoverProps } from '../../ui/cover/Cover';
 import { useAsyncValue } from '../../ui/useAsyncValue';
 import { useRuntime } from '../shell/RuntimeContext';
 
-export function BookCover({ book, width }: { book: Book; width: number }): ReactNode {
+function ImageCover({ fileName, ...coverProps }: CoverProps & { fileName: string }): ReactNode {
   const { bookRepository } = useRuntime();
-  const { id, title, coverFileName } = book;
+  const { bookId } = coverProps;
   const { value: imageUri, isLoading } = useAsyncValue(
     useCallback(
-      async () => (coverFileName ? bookRepository.getCoverUri(id, coverFileName) : undefined),
-      [bookRepository, id, coverFileName],
+      () => bookRepository.getCoverUri(bookId, fileName),
+      [bookRepository, bookId, fileName],
     ),
   );
-  return (
-    <Cover bookId={id} title={title} width={width} imageUri={isLoading ? undefined : imageUri} />
-  );
+  // While a recycled row loads, `imageUri` is still the previous book's.
+  return <Cover {...coverProps} imageUri={isLoading ? undefined : imageUri} />;
+}
+
+export function BookCover({ book, width }: { book: Book; width: number }): ReactNode {
+  const coverProps = { bookId: book.id, title: book.title, width };
+  if (book.coverFileName === null) return <Cover {...coverProps} />;
+  return <ImageCover {...coverProps} fileName={book.coverFileName} />;
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CoverArt, type CoverArtProps } from './CoverArt';
 import { getCoverPattern } from './coverPatterns';
 
-interface CoverProps extends Omit<CoverArtProps, 'color' | 'pattern'> {
+export interface CoverProps extends Omit<CoverArtProps, 'color' | 'pattern'> {
   /** Determines the color and the pattern. */
   bookId: string;
 }
