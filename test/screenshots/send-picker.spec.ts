@@ -14,7 +14,7 @@ const WATCH_INFO = {
 
 test('Watch Picker with paired watches', async ({ flow, simulator }) => {
   await flow.openPicker();
-  await flow.captureScreen('picker', /about \d+ seconds/);
+  await flow.captureScreen('picker', /about\s\d+\sseconds/);
   await flow.pressButton(/1 KB chunks/);
   await flow.captureScreen('picker-garmin-settings', 'Chunk size');
 

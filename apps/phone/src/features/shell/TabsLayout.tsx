@@ -4,10 +4,12 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useColors } from '../../ui/tokens';
 
-const TAB_BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 44;
+const LABEL_LINE_HEIGHT = 14;
 const TABS = [
   { routeName: 'index', titleKey: 'tabs.library', TabIcon: LibraryBig },
   { routeName: 'watches', titleKey: 'tabs.watches', TabIcon: Watch },
@@ -17,15 +19,16 @@ const TABS = [
 export function TabsLayout(): ReactNode {
   const { t } = useTranslation('common');
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  const labelHeight = LABEL_LINE_HEIGHT * Math.max(useWindowDimensions().fontScale, 1);
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: useColors().secondaryText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: LABEL_LINE_HEIGHT },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + paddingBottom,
+          height: ICON_AREA_HEIGHT + labelHeight + paddingBottom,
           paddingTop: spacing.xs,
           paddingBottom,
         },
