@@ -11,7 +11,7 @@ export const picker: ChineseCatalog<typeof englishCatalog> = {
   freeSync: '首次同步免费，不限章节数。',
   searching: '正在查找你的手表…',
   noWatch: '还没有配对的手表。你用的是哪一种？',
-  longSend: 'Garmin 手表接收较慢，每次只发几章会更快。',
+  longSend: 'Garmin 接收较慢，建议每次只发几章。',
   selectNext_other: '只选接下来 {{count}} 章',
   partlyFits:
     '所选的 {{chapterCount, number}} 章中，这块手表只放得下 {{fittingCount, number}} 章。',
