@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { createFile, createGbkNovelFile, createNovelFile } from '../support/bookFiles';
 import { test } from '../support/BookScreens';
 
@@ -54,4 +55,26 @@ test('three taps send an imported book to a chosen watch', async ({ books }) => 
   await books.getButton('Send to Forerunner 265').click();
 
   await books.expectText('Saved on your watch');
+});
+
+test('30 Markdown notes import in one step', async ({ books }) => {
+  const notes = range(30).map((index) =>
+    createFile(`note-${index}.md`, `# Note ${index}\n\nText.`),
+  );
+
+  await books.importBooks(notes);
+
+  await books.expectText(/^30 books$/);
+});
+
+test('another encoding shows in Book Detail', async ({ books, simulator }) => {
+  await books.importBook(createFile('Note.md', '# Café\n\nIt is closed.'));
+  await books.getButton('Book options').click();
+  await books.getButton(/Text encoding/).click();
+
+  await books.getRadio(/Latin-1/).click();
+  await books.getButton('Use Latin-1').click();
+  await books.getButton('Change').click();
+
+  await expect(simulator.phone.getByRole('checkbox')).toHaveText(/^CafÃ©/);
 });

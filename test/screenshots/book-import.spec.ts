@@ -33,6 +33,19 @@ const BAD_FILES = [
       createFile('atlas.epub', createEpub({ documents: { 'a.xhtml': 'a'.repeat(60 * MEGABYTE) } })),
   },
   {
+    name: 'images-only',
+    message: 'Book has no text',
+    createBadFile: () =>
+      createFile(
+        'comic.epub',
+        createEpub({
+          documents: { 'a.xhtml': '<img src="1.png"/>' },
+          items: '<item id="page" href="1.png" media-type="image/png"/>',
+          files: { 'OPS/1.png': 'PNG' },
+        }),
+      ),
+  },
+  {
     name: 'drm',
     message: 'Book is copy-protected',
     createBadFile() {

@@ -5,6 +5,17 @@ import type { IndexedChapter } from '../searchChapters';
 import type { ChapterSelection } from '../selection/ChapterSelection';
 import { SELECTION_BAR_HEIGHT } from '../selection/SelectionBar';
 
+async function scrollToChapter(list: FlashListRef<IndexedChapter>, index: number): Promise<void> {
+  if (index === 0) {
+    list.scrollToTop();
+    return;
+  }
+  const target = { index, viewOffset: -SELECTION_BAR_HEIGHT };
+  // The first jump uses estimated row heights and can miss by several rows.
+  await list.scrollToIndex(target);
+  await list.scrollToIndex(target);
+}
+
 /** Returns the ref for a list of `chapters`, which then scrolls to a chosen range or to Next. */
 export function useScrollToSelection(
   selection: ChapterSelection,
@@ -17,8 +28,7 @@ export function useScrollToSelection(
         if (mode !== 'next' && mode !== 'range') return;
         const { chapterIds } = selection.state.getState();
         const index = chapters.findIndex(({ id }) => chapterIds.has(id));
-        if (index === 0) listRef.current?.scrollToTop();
-        else void listRef.current?.scrollToIndex({ index, viewOffset: -SELECTION_BAR_HEIGHT });
+        if (listRef.current) void scrollToChapter(listRef.current, index);
       }),
     [selection, chapters],
   );
