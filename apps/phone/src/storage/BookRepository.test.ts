@@ -20,6 +20,33 @@ describe('readText', () => {
 
     expect(readText).toHaveBeenCalledTimes(1);
   });
+
+  it('reads one file for 100 consecutive short chapters', async () => {
+    const { repository, fileStore } = await openPhoneStorage();
+    const parsedBook = createParsedBook(Array<string>(100).fill('Text\n'));
+    const { id } = await repository.addBook(parsedBook, TEST_SOURCE);
+    const readText = jest.spyOn(fileStore, 'readText');
+
+    for (const chapter of parsedBook.chapters) await repository.readText(id, chapter);
+
+    expect(readText).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('loadChapters', () => {
+  it('reads each list once while two transfers alternate between two books', async () => {
+    const { repository, fileStore } = await openPhoneStorage();
+    const firstBook = await repository.addBook(createParsedBook(['One']), TEST_SOURCE);
+    const secondBook = await repository.addBook(createParsedBook(['Two']), TEST_SOURCE);
+    const restarted = await openPhoneStorage(fileStore);
+    const readText = jest.spyOn(fileStore, 'readText');
+
+    for (const { id } of [firstBook, secondBook, firstBook, secondBook]) {
+      await restarted.repository.loadChapters(id);
+    }
+
+    expect(readText).toHaveBeenCalledTimes(2);
+  });
 });
 
 describe('addBook', () => {

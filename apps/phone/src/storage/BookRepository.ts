@@ -2,7 +2,6 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Chapter, ParsedBook, TextOutline } from '@reader/book';
 import {
   createId,
-  createTimeSlicer,
   type CryptoProvider,
   type FileStore,
   readJsonFile,
@@ -11,9 +10,10 @@ import {
 import type { TextRange } from '@reader/protocol';
 import { sumBy } from 'es-toolkit';
 import { BOOK_FILES_VERSION, chaptersFileSchema, outlineFileSchema } from './bookFileFormats';
+import { BookTextStore } from './BookTextStore';
 import type { Database } from './Database';
+import { FileCache } from './FileCache';
 import type { Book } from './rows/book';
-import { countSegments, readTextRange, writeSegment } from './textSegments';
 
 export interface BookSource {
   fileName: string;
@@ -35,13 +35,16 @@ function getChaptersPath(bookId: string, contentHash: string): string {
 
 /** Stores books as files plus one row. A row is durable only while its files are complete. */
 export class BookRepository {
-  private cachedChapters: { path: string; chapters: Chapter[] } | null = null;
+  private readonly textStore: BookTextStore;
+  private readonly chapterLists = new FileCache((path) => this.readChapters(path));
 
   constructor(
     private readonly database: Database,
     private readonly fileStore: FileStore,
     private readonly cryptoProvider: CryptoProvider,
-  ) {}
+  ) {
+    this.textStore = new BookTextStore(fileStore);
+  }
 
   /**
    * `onProgress` receives the stored fraction and can throw to cancel. After a rejection, no row
@@ -57,7 +60,7 @@ export class BookRepository {
     const directory = getBookDirectory(id);
     const coverFileName = cover && `cover.${cover.fileExtension}`;
     try {
-      await this.writeText(directory, text, onProgress);
+      await this.textStore.writeText(directory, text, onProgress);
       await this.fileStore.writeFile(`${directory}/source`, source.bytes);
       if (cover) {
         await this.fileStore.writeFile(`${directory}/cover.${cover.fileExtension}`, cover.bytes);
@@ -95,11 +98,7 @@ export class BookRepository {
 
   async loadChapters(bookId: string): Promise<Chapter[]> {
     const path = getChaptersPath(bookId, this.database.books.getRow(bookId).contentHash);
-    if (this.cachedChapters?.path === path) return this.cachedChapters.chapters;
-    const file = await readJsonFile(this.fileStore, path, chaptersFileSchema);
-    if (!file) throw new Error(`Chapter list "${path}" does not exist`);
-    this.cachedChapters = { path, chapters: file.chapters };
-    return file.chapters;
+    return this.chapterLists.loadContent(path);
   }
 
   /** Replaces the chapter list atomically. After a rejection, the book has its previous list. */
@@ -122,7 +121,7 @@ export class BookRepository {
   }
 
   readText(bookId: string, range: TextRange): Promise<string> {
-    return readTextRange(this.fileStore, getBookDirectory(bookId), range, createTimeSlicer());
+    return this.textStore.readText(getBookDirectory(bookId), range);
   }
 
   async loadOutline(bookId: string): Promise<TextOutline> {
@@ -162,18 +161,10 @@ export class BookRepository {
     }
   }
 
-  private async writeText(
-    directory: string,
-    text: string,
-    onProgress?: (fraction: number) => void,
-  ): Promise<void> {
-    const yieldIfDue = createTimeSlicer();
-    const segmentCount = countSegments(text);
-    for (let index = 0; index < segmentCount; index++) {
-      await writeSegment(this.fileStore, directory, text, index);
-      onProgress?.((index + 1) / segmentCount);
-      await yieldIfDue();
-    }
+  private async readChapters(path: string): Promise<Chapter[]> {
+    const file = await readJsonFile(this.fileStore, path, chaptersFileSchema);
+    if (!file) throw new Error(`Chapter list "${path}" does not exist`);
+    return file.chapters;
   }
 
   /** Returns the `contentHash` of the written list. */
@@ -182,7 +173,7 @@ export class BookRepository {
     const contentHash = await this.cryptoProvider.hashSha256(bytes);
     const path = getChaptersPath(bookId, contentHash);
     await this.fileStore.writeFile(path, bytes);
-    this.cachedChapters = { path, chapters };
+    this.chapterLists.setContent(path, chapters);
     return contentHash;
   }
 }

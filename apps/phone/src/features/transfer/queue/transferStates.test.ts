@@ -110,6 +110,7 @@ describe('failure and cancellation', () => {
     await fixture.sendChapters();
 
     await fixture.phone.fileStore.deletePath(`books/${fixture.bookId}/text`);
+    await fixture.restartPhone();
     await jest.runAllTimersAsync();
 
     expect(fixture.transfer).toMatchObject({ state: 'failed', error: 'phoneStorage' });
