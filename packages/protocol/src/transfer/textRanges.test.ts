@@ -1,4 +1,5 @@
 import {
+  countRangesWithin,
   findOverlappingRanges,
   intersectRanges,
   mergeRanges,
@@ -12,6 +13,16 @@ it('does not count a touching range as overlapping', () => {
   const ranges = [createRange(0, 5), createRange(5, 8), createRange(8, 9)];
 
   expect(findOverlappingRanges(ranges, createRange(5, 8))).toEqual([createRange(5, 8)]);
+});
+
+it.each([
+  [createRange(0, 9), 3],
+  [createRange(1, 8), 1],
+  [createRange(6, 7), 0],
+])('counts the ranges within %j as %i', (bounds, expectedCount) => {
+  const ranges = [createRange(0, 5), createRange(5, 8), createRange(8, 9)];
+
+  expect(countRangesWithin(ranges, bounds)).toBe(expectedCount);
 });
 
 it('merges unordered ranges that touch or overlap', () => {

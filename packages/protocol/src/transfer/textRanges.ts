@@ -21,6 +21,13 @@ export function findOverlappingRanges<Range extends TextRange>(
   return ranges.slice(startIndex, endIndex);
 }
 
+/** Returns how many of `ranges` lie completely within `bounds`. */
+export function countRangesWithin(ranges: readonly TextRange[], bounds: TextRange): number {
+  const startIndex = findFirstIndex(ranges, ({ startOffset }) => startOffset >= bounds.startOffset);
+  const endIndex = findFirstIndex(ranges, ({ endOffset }) => endOffset > bounds.endOffset);
+  return Math.max(endIndex - startIndex, 0);
+}
+
 /** Sorts `ranges`, which can be in any order, and joins those that overlap or touch. */
 export function mergeRanges(ranges: readonly TextRange[]): TextRange[] {
   const mergedRanges: TextRange[] = [];

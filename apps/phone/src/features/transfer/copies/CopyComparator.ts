@@ -1,5 +1,6 @@
 import type { Chapter } from '@reader/book';
 import {
+  countRangesWithin,
   findOverlappingRanges,
   intersectRanges,
   isRangeCovered,
@@ -7,7 +8,7 @@ import {
   subtractRanges,
   type TextRange,
 } from '@reader/protocol';
-import { groupBy, intersectionBy } from 'es-toolkit';
+import { groupBy, intersectionBy, sumBy } from 'es-toolkit';
 import type { BookRepository } from '../../../storage/BookRepository';
 import type { Database } from '../../../storage/Database';
 import { getCopyId, type WatchCopy } from '../../../storage/rows/watchCopy';
@@ -19,14 +20,18 @@ import type { ChapterCopyStatus, WatchCopies } from './WatchCopies';
 type ChapterIdentity = Pick<Chapter, 'id' | 'title' | 'startOffset' | 'endOffset'>;
 
 /** The chapter list and page layout that a copy is compared with. */
-export interface BookVersion {
+interface BookVersion {
   contentHash: string;
+  /** All chapters of the list that has this `contentHash`. */
   chapters: readonly ChapterIdentity[];
   layoutKey: string | null;
 }
 
 /** Compares what a watch holds with the book on the phone. */
 export class CopyComparator implements WatchCopies {
+  /** Keyed by two content hashes. Every `saved` of a transfer repeats the same comparison. */
+  private readonly unchangedRangesCache = new Map<string, TextRange[]>();
+
   constructor(
     private readonly database: Database,
     private readonly bookRepository: BookRepository,
@@ -78,9 +83,8 @@ export class CopyComparator implements WatchCopies {
         currentRanges.push(...ranges);
         continue;
       }
-      const sentChapters = await this.snapshots.loadSnapshot(contentHash);
-      const unchangedChapters = intersectionBy(sentChapters, bookVersion.chapters, getChapterKey);
-      currentRanges.push(...intersectRanges(ranges, unchangedChapters));
+      const unchangedRanges = await this.findUnchangedRanges(contentHash, bookVersion);
+      currentRanges.push(...intersectRanges(ranges, unchangedRanges));
     }
     return mergeRanges(currentRanges);
   }
@@ -95,22 +99,31 @@ export class CopyComparator implements WatchCopies {
   async summarizeCopy(copy: WatchCopy): Promise<WatchCopy> {
     const summaryKey = this.getSummaryKey(copy);
     const { chapters, outdatedRanges } = await this.compareWithBook(copy);
-    const savedChapters = copy.storedRanges.flatMap((range) =>
-      findOverlappingRanges(chapters, range).filter(
-        (chapter) =>
-          chapter.startOffset >= range.startOffset && chapter.endOffset <= range.endOffset,
-      ),
-    );
+
     return {
       ...copy,
       summaryKey,
-      savedChapterCount: savedChapters.length,
+      savedChapterCount: sumBy(copy.storedRanges, (range) => countRangesWithin(chapters, range)),
       isOutdated: outdatedRanges.length > 0,
       position: copy.position && {
         ...copy.position,
         ...locateChapter(chapters, copy.position.offset),
       },
     };
+  }
+
+  private async findUnchangedRanges(
+    sentContentHash: string,
+    { contentHash, chapters }: BookVersion,
+  ): Promise<TextRange[]> {
+    const cacheKey = `${sentContentHash} ${contentHash}`;
+    const cachedRanges = this.unchangedRangesCache.get(cacheKey);
+    if (cachedRanges) return cachedRanges;
+
+    const sentChapters = await this.snapshots.loadSnapshot(sentContentHash);
+    const ranges = mergeRanges(intersectionBy(sentChapters, chapters, getChapterKey));
+    this.unchangedRangesCache.set(cacheKey, ranges);
+    return ranges;
   }
 
   private async compareWithBook(

@@ -1,6 +1,6 @@
 import type { SavedMessage } from '@reader/protocol';
 import { changeTransferState } from './changeTransferState';
-import { findPendingRanges, loadSelection } from './selection';
+import { findPendingRanges } from './selection';
 import type { TransferContext } from './TransferContext';
 
 /**
@@ -12,13 +12,16 @@ export async function confirmGroup(
   watchId: string,
   message: SavedMessage,
 ): Promise<void> {
-  const { database, sentGroups, copyRecorder } = context;
+  const { database, sentGroups, snapshots, copyRecorder } = context;
   const group = await sentGroups.findGroup(message.transferId, message.hash);
   const transfer = database.transfers.findRow(message.transferId);
   if (!group || transfer?.watchId !== watchId || transfer.bookId !== message.bookId) return;
 
   await copyRecorder.recordSavedGroup(watchId, message, group);
-  const selection = await loadSelection(context, transfer);
+  const selection = {
+    ...transfer,
+    bookChapters: await snapshots.loadSnapshot(transfer.contentHash),
+  };
   const pendingRanges = await findPendingRanges(context, selection, group.textVersion.layoutKey);
   if (pendingRanges.length === 0) changeTransferState(database, transfer.id, 'saved');
   await database.flushChanges();

@@ -61,11 +61,11 @@ export async function loadSelection(
 /** Returns the selected text that the watch has not confirmed in its present form. */
 export async function findPendingRanges(
   { copyRecorder, copyComparator }: TransferContext,
-  { watchId, bookId, contentHash, chapters, selectedRanges }: Selection,
+  { watchId, bookId, contentHash, bookChapters, selectedRanges }: Omit<Selection, 'chapters'>,
   layoutKey: string | null,
 ): Promise<TextRange[]> {
   const copy = await copyRecorder.loadCopy(watchId, bookId);
-  const bookVersion = { contentHash, chapters, layoutKey };
+  const bookVersion = { contentHash, chapters: bookChapters, layoutKey };
   return subtractRanges(selectedRanges, await copyComparator.findCurrentRanges(copy, bookVersion));
 }
 
