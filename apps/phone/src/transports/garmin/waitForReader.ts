@@ -1,36 +1,29 @@
 import {
   type Delivery,
   PROTOCOL_VERSION,
-  startActiveTimer,
   TransferError,
   type WatchLink,
+  type WatchMessage,
 } from '@reader/protocol';
 import { noop } from 'es-toolkit';
 import type { OpenReaderResult } from '../../services/FitnessTransport';
+import { waitForEvent } from '../waitForEvent';
 
 const PROMPT_COUNT = 3;
 const PROMPT_TIMEOUT_MS = 40_000;
 
-/** Resolves with true when the reader answers a `hello`, which waits in its mailbox until then. */
-function probeReader(link: WatchLink, signal: AbortSignal): Promise<boolean> {
-  return new Promise((resolve) => {
-    const handleNoAnswer = (): void => finishProbe(false);
-    const removeListener = link.addMessageListener(() => finishProbe(true));
-    const cancelTimer = startActiveTimer(PROMPT_TIMEOUT_MS, handleNoAnswer);
-    const removeCloseListener = link.addCloseListener(handleNoAnswer);
-    signal.addEventListener('abort', handleNoAnswer);
-
-    function finishProbe(hasAnswered: boolean): void {
-      removeListener();
-      cancelTimer();
-      removeCloseListener();
-      signal.removeEventListener('abort', handleNoAnswer);
-      resolve(hasAnswered);
-    }
-
-    // A failed send ends in the timeout, as a lost one does.
-    link.sendMessage({ type: 'hello', protocolVersion: PROTOCOL_VERSION }).catch(noop);
-  });
+/** Resolves with the reader's answer to a `hello`, which waits in its mailbox until it runs. */
+function probeReader(link: WatchLink, signal: AbortSignal): Promise<WatchMessage | null> {
+  const answer = waitForEvent<WatchMessage>(
+    { timeoutMs: PROMPT_TIMEOUT_MS, signal },
+    (finishWait) => [
+      link.addMessageListener(finishWait),
+      link.addCloseListener(() => finishWait(null)),
+    ],
+  );
+  // A failed send ends in the timeout, as a lost one does.
+  link.sendMessage({ type: 'hello', protocolVersion: PROTOCOL_VERSION }).catch(noop);
+  return answer;
 }
 
 /**

@@ -1,9 +1,10 @@
 import { type Delivery, sendGroups, TransferError } from '@reader/protocol';
+import { waitForEvent } from '../waitForEvent';
 import type { SessionLink } from './SessionLink';
 import type { WatchConnection } from './WatchConnection';
 
 /** Covers the watch joining Wi-Fi, or the fallback delay, a Bluetooth scan and a connection. */
-export const CONNECT_TIMEOUT_MS = 12_000;
+const CONNECT_TIMEOUT_MS = 12_000;
 /** Bounds the reconnections to a watch that accepts sessions and then drops them. */
 const MAX_SESSIONS_PER_DELIVERY = 10;
 
@@ -12,23 +13,12 @@ function waitForLink(
   connection: WatchConnection,
   signal: AbortSignal,
 ): Promise<SessionLink | null> {
-  if (signal.aborted) return Promise.resolve(null);
   if (connection.link && !connection.link.isClosed) return Promise.resolve(connection.link);
-  return new Promise((resolve) => {
-    const stopWaiting = (): void => finishWait(null);
-    const timer = setTimeout(stopWaiting, CONNECT_TIMEOUT_MS);
-    const unsubscribe = connection.state.subscribe(({ link }) => {
+  return waitForEvent({ timeoutMs: CONNECT_TIMEOUT_MS, signal }, (finishWait) => [
+    connection.state.subscribe(({ link }) => {
       if (link) finishWait(link);
-    });
-    signal.addEventListener('abort', stopWaiting);
-
-    function finishWait(link: SessionLink | null): void {
-      clearTimeout(timer);
-      unsubscribe();
-      signal.removeEventListener('abort', stopWaiting);
-      resolve(link);
-    }
-  });
+    }),
+  ]);
 }
 
 /** Sends the groups over the current link, and resumes over the next one when that link closes. */
