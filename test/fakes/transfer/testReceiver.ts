@@ -39,7 +39,7 @@ export async function storeGroups(receiver: WatchReceiver, groups: TransferGroup
 
 /** Concatenates all text of the book that the watch holds. */
 export async function readStoredText(library: WatchLibrary, bookId = 'b1') {
-  const book = library.state.getState().books.find(({ id }) => id === bookId);
+  const book = library.findBook(bookId);
   let text = '';
   for (const range of book?.storedRanges ?? []) {
     let offset = range.startOffset;

@@ -13,7 +13,7 @@ const TOAST_DURATION_MS = 1_800;
 /** On a full disk every page turn fails to save, and the message would always cover the page. */
 const SAVE_ERROR_INTERVAL_MS = 60_000;
 
-export type ToastMessage = 'bookmarkAdded' | 'bookmarkRemoved' | 'saveFailed' | 'actionFailed';
+type ToastMessage = 'bookmarkAdded' | 'bookmarkRemoved' | 'saveFailed' | 'actionFailed';
 
 export interface RuntimeOptions {
   services: ReaderServices;
@@ -63,15 +63,21 @@ export function startReaderRuntime(options: RuntimeOptions): ReaderRuntime {
     store.updateState({ openBookId });
   }
 
-  const libraryState = receiver.library.state.getState();
-  const lastBook = libraryState.books.find(({ id }) => id === store.state.getState().openBookId);
-  if (lastBook) navigator.openBook(lastBook.id);
-  applyPushedPrefs(libraryState);
+  /** A book leaves the library when its only stored part turns out to be damaged. */
+  function closeMissingBook(): void {
+    const openBookId = navigator.getOpenBookId();
+    if (openBookId && !receiver.library.findBook(openBookId)) navigator.resetStack();
+  }
+
+  const lastBookId = store.state.getState().openBookId;
+  if (lastBookId && receiver.library.findBook(lastBookId)) navigator.openBook(lastBookId);
+  applyPushedPrefs(receiver.library.state.getState());
 
   const cleanups = [
     followIncomingTransfer(receiver, navigator),
     store.state.subscribe(() => void store.saveState().catch(reportSaveError)),
     receiver.library.state.subscribe(applyPushedPrefs),
+    receiver.library.state.subscribe(closeMissingBook),
     navigator.state.subscribe(recordOpenBook),
     services.lifecycle.subscribe(({ isForeground }) => {
       if (!isForeground) reportOpenBook();

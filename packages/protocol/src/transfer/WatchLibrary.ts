@@ -23,6 +23,7 @@ export interface WatchChapter extends TextRange {
 
 export interface TextPart extends TextRange {
   text: string;
+  chapter: WatchChapter;
 }
 
 export interface WatchLibraryState {
@@ -34,10 +35,13 @@ export interface WatchLibraryState {
 /** The stored books as a reader's screens see them, with overlapping revisions resolved. */
 export interface WatchLibrary {
   readonly state: ReadableStore<WatchLibraryState>;
+  findBook(bookId: string): WatchBook | undefined;
   /** Returns the chapters that have stored text, ascending and without overlaps. */
   loadChapters(bookId: string): Promise<readonly WatchChapter[]>;
   /** Returns the part that contains `offset`, or null when it is not on the watch. */
-  readPart(bookId: string, offset: number): Promise<(TextPart & { chapter: WatchChapter }) | null>;
+  readPart(bookId: string, offset: number): Promise<TextPart | null>;
+  /** Changes the offset in `state` without a write. */
+  setReadingOffset(bookId: string, offset: number): void;
   /** `state` has the new offset at once, also when the write fails. */
   saveReadingOffset(bookId: string, offset: number): Promise<void>;
   deleteBook(bookId: string): Promise<void>;

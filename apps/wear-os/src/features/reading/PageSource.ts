@@ -1,40 +1,18 @@
 import { iteratePages, type Page, type PageLayout } from '@reader/pagination';
-import type { TextPart, WatchChapter, WatchLibrary } from '@reader/protocol';
+import type { TextPart, WatchLibrary } from '@reader/protocol';
 import { containsOffset } from './progress';
 
 /** The part being read and its two neighbors. */
 const MAX_CACHED_PART_COUNT = 3;
 
-type ChapterPart = TextPart & { chapter: WatchChapter };
-
 export interface BookPage extends Page {
-  part: ChapterPart;
+  part: TextPart;
 }
 
 interface CachedPart {
-  part: ChapterPart;
+  part: TextPart;
   pages: BookPage[];
   remainingPages: Iterator<Page, undefined>;
-}
-
-/** Returns at most `maxLength` code points from the start of `page`, as one paragraph. */
-export function getExcerpt({ part, startOffset }: BookPage, maxLength: number): string {
-  const text = part.text
-    .slice(startOffset - part.startOffset)
-    .replace(/\s+/g, ' ')
-    .trim();
-  return Array.from(text.slice(0, 2 * maxLength))
-    .slice(0, maxLength)
-    .join('');
-}
-
-/** Returns the end of the chapter's heading line, or 0 when the page's part has none. */
-export function getHeadingEndOffset({ part }: BookPage): number {
-  if (part.startOffset !== part.chapter.startOffset) return 0;
-  const lineLength = part.text.indexOf('\n');
-  const isHeading =
-    lineLength > 0 && part.chapter.title.includes(part.text.slice(0, lineLength).trim());
-  return isHeading ? part.startOffset + lineLength : 0;
 }
 
 /**

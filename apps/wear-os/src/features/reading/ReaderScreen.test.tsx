@@ -200,6 +200,15 @@ describe('storage failures', () => {
     expect(getPageLines()[0]).toBe('3.1');
   });
 
+  it('returns to the bookshelf when the only stored part of the open book is damaged', async () => {
+    const watch = await renderOpenBook({ chapterTexts: ['One\n'] });
+    await watch.fileStore.deletePath('library/books/b1/payloads');
+
+    await watch.restartApp();
+
+    expect(screen.getByText('No books yet')).toBeOnTheScreen();
+  });
+
   it('retries a page that could not be read', async () => {
     const watch = await renderOpenBook({ chapterTexts: ['One\n', 'Two\n'] });
     jest.spyOn(watch.fileStore, 'readBytes').mockRejectedValueOnce(new Error('I/O error'));

@@ -11,6 +11,7 @@ import { BoundaryNotice, PageErrorNotice } from './notices';
 import { PageView } from './PageView';
 import { countFittingLines, countVisibleLines, createScrollLayout } from './scrollLayout';
 import { useAutoPaging } from './useAutoPaging';
+import { usePositionSaving } from './usePositionSaving';
 import { useReadingSession } from './useReadingSession';
 
 /** Lines beyond the visible ones that scrolling loads, so that they enter from under the footer. */
@@ -30,6 +31,7 @@ function OpenBook({ book }: { book: WatchBook }): ReactElement {
   const stepsPerScreen = isScrolling ? countVisibleLines(screen, layout) : 1;
   const neighborCount = isScrolling ? stepsPerScreen + OVERSCAN_LINE_COUNT : 0;
   const session = useReadingSession(book, layout, neighborCount);
+  usePositionSaving(book.id, session, isScrolling);
   const { position, hasFailed } = useStore(session.state);
   const page = hasFailed ? null : (position?.page ?? null);
 

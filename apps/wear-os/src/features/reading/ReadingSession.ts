@@ -36,7 +36,7 @@ export class ReadingSession {
   constructor(private readonly options: SessionOptions) {
     const { library, bookId, layout } = options;
     this.pageSource = new PageSource(library, bookId, layout);
-    const book = library.state.getState().books.find(({ id }) => id === bookId);
+    const book = library.findBook(bookId);
     this.offset = Math.max(book?.readingOffset ?? 0, book?.storedRanges[0]?.startOffset ?? 0);
   }
 
@@ -67,7 +67,7 @@ export class ReadingSession {
 
   private getStoredRanges(): TextRange[] {
     const { library, bookId } = this.options;
-    return library.state.getState().books.find(({ id }) => id === bookId)?.storedRanges ?? [];
+    return library.findBook(bookId)?.storedRanges ?? [];
   }
 
   private getNextOffset(page: BookPage | null): number {

@@ -91,6 +91,31 @@ describe('scroll mode, with seven lines a screen and seven seconds a page', () =
     expect(getReadingOffset(watch)).toBe(30);
   });
 
+  it('writes its two files once in 15 lines', async () => {
+    const watch = await renderOpenBook(book, options);
+    const writeFile = jest.spyOn(watch.fileStore, 'writeFile');
+
+    await advanceTime(15_500);
+
+    expect(writeFile).toHaveBeenCalledTimes(2);
+  });
+
+  it.each([
+    ['the book closes', (watch: TestWatch) => watch.pressBack()],
+    [
+      'the app leaves the foreground',
+      (watch: TestWatch) => watch.lifecycle.setState({ isForeground: false }),
+    ],
+  ])('stores the current line when %s', async (_description, stopReading) => {
+    const watch = await renderOpenBook(book, options);
+    await advanceTime(3_500);
+
+    await runAction(() => stopReading(watch));
+    await watch.restartApp();
+
+    expect(getReadingOffset(watch)).toBe(30);
+  });
+
   it('moves by one line a detent, and stays there', async () => {
     const watch = await renderOpenBook(book, options);
 

@@ -1,6 +1,11 @@
 import type { WatchLibrary } from '@reader/protocol';
 import type { ReaderStore } from '../../storage/ReaderStore';
+import type { BookPage } from './PageSource';
 import type { ReadingPosition } from './ReadingSession';
+
+export function isChapterEnd(page: BookPage): boolean {
+  return page.endOffset >= page.part.chapter.endOffset;
+}
 
 /** Stores the reading offset, and marks the chapter as read up to it. */
 export function savePosition(
@@ -9,7 +14,7 @@ export function savePosition(
 ): Promise<void> {
   if (page) {
     const { chapter } = page.part;
-    const endOffset = page.endOffset >= chapter.endOffset ? chapter.endOffset : offset;
+    const endOffset = isChapterEnd(page) ? chapter.endOffset : offset;
     if (endOffset > chapter.startOffset) {
       store.addReadRange(bookId, { startOffset: chapter.startOffset, endOffset });
     }

@@ -1,6 +1,7 @@
 import { useReaderState, useRuntime } from '../../runtime/RuntimeContext';
 import { selectBookRecord } from '../../storage/ReaderStore';
-import { type BookPage, getExcerpt } from './PageSource';
+import type { BookPage } from './PageSource';
+import { getExcerpt } from './pageText';
 import { containsOffset } from './progress';
 
 const EXCERPT_LENGTH = 100;

@@ -4,28 +4,18 @@ import { useEffect, useMemo } from 'react';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { containsOffset } from './progress';
 import { ReadingSession } from './ReadingSession';
-import { savePosition } from './savePosition';
 
-/** Opens `book` at its stored position, and stores each new one. */
+/** Opens `book` at its stored position. */
 export function useReadingSession(
   book: WatchBook,
   layout: PageLayout,
   neighborCount: number,
 ): ReadingSession {
-  const { receiver, store, reportSaveError } = useRuntime();
-  const { library } = receiver;
+  const { library } = useRuntime().receiver;
   const bookId = book.id;
   const session = useMemo(
     () => new ReadingSession({ library, bookId, layout, neighborCount }),
     [library, bookId, layout, neighborCount],
-  );
-
-  useEffect(
-    () =>
-      session.state.subscribe(({ position }) => {
-        if (position) savePosition({ library, store, bookId }, position).catch(reportSaveError);
-      }),
-    [session, library, store, bookId, reportSaveError],
   );
 
   // A missing chapter opens as soon as it arrives.

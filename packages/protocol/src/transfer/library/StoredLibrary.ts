@@ -11,7 +11,13 @@ import type { BookMessage, ReadingPrefs, TextRange } from '../../messages';
 import { createSerialRunner } from '../createSerialRunner';
 import type { GroupPart } from '../groups/listParts';
 import { findOverlappingRanges, getRangeLength } from '../textRanges';
-import type { WatchBook, WatchChapter, WatchLibrary, WatchLibraryState } from '../WatchLibrary';
+import type {
+  TextPart,
+  WatchBook,
+  WatchChapter,
+  WatchLibrary,
+  WatchLibraryState,
+} from '../WatchLibrary';
 import { BOOKS_DIRECTORY, StoredBook } from './StoredBook';
 import {
   type DeviceFile,
@@ -74,7 +80,7 @@ export class StoredLibrary implements WatchLibrary {
     });
   }
 
-  readPart(bookId: string, offset: number): ReturnType<WatchLibrary['readPart']> {
+  readPart(bookId: string, offset: number): Promise<TextPart | null> {
     return this.runExclusively(async () => {
       const book = this.books.get(bookId);
       if (!book) return null;
@@ -98,9 +104,13 @@ export class StoredLibrary implements WatchLibrary {
     });
   }
 
-  saveReadingOffset(bookId: string, offset: number): Promise<void> {
+  setReadingOffset(bookId: string, offset: number): void {
     this.books.get(bookId)?.setPosition(offset);
     this.publishBooks();
+  }
+
+  saveReadingOffset(bookId: string, offset: number): Promise<void> {
+    this.setReadingOffset(bookId, offset);
     return this.runExclusively(() => this.books.get(bookId)?.writePosition());
   }
 
