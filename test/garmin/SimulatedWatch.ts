@@ -36,6 +36,7 @@ export class SimulatedWatch {
   readonly language: Language;
   readonly measureText: TextMeasurer;
   isDisplayOff = false;
+  isGraphicsPoolFull = false;
   reader: ReturnType<typeof launchReader>;
   private frame: DrawCommand[] = [];
 

@@ -1,6 +1,7 @@
 import { mapValues, once } from 'es-toolkit';
 import { parseMonkeyC } from '../../scripts/check-monkeyc/parseMonkeyC';
 import { readReaderSources, readReaderStrings } from '../../scripts/check-monkeyc/readerProject';
+import type { DeviceProfile } from './deviceProfiles';
 import { CallStack } from './interpreter/CallStack';
 import { loadPrograms } from './interpreter/declarations';
 import { asScope, createScope, Scope } from './interpreter/Scope';
@@ -8,17 +9,17 @@ import { callValue, type Class, type Value } from './interpreter/values';
 import { EventLoop } from './toybox/EventLoop';
 import type { FakeCommunications } from './toybox/FakeCommunications';
 import type { FakeStorage } from './toybox/FakeStorage';
-import { createGraphicsModule, type TextMeasurer } from './toybox/graphics';
+import { createGraphicsModule, type GraphicsDevice } from './toybox/graphics';
 import { CLASS_WITHOUT_INSTANCES, createLangModule } from './toybox/lang';
 import { createAttentionModule, createSystemModule, type DeviceState } from './toybox/system';
 import { createTimerModule } from './toybox/timer';
 import { createUtilityModules } from './toybox/utilities';
 import { ViewStack } from './toybox/ViewStack';
 
-interface Device extends DeviceState {
+interface Device extends DeviceState, GraphicsDevice {
+  profile: DeviceProfile;
   storage: FakeStorage;
   communications: FakeCommunications;
-  measureText: TextMeasurer;
 }
 
 const parseReader = once(() =>
@@ -36,7 +37,7 @@ export function launchReader(device: Device) {
     Application: createScope({ AppBase: CLASS_WITHOUT_INSTANCES, getApp: () => app }),
     Attention: createAttentionModule(),
     Communications: device.communications.createModule(eventLoop),
-    Graphics: createGraphicsModule(device.profile, device.measureText),
+    Graphics: createGraphicsModule(device),
     Lang: createLangModule(),
     Rez: createScope({ Strings: createScope(mapValues(strings, (_text, id) => id)) }),
     Storage: device.storage.createModule(),

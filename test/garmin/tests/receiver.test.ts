@@ -52,6 +52,15 @@ describe('watchInfo', () => {
     expect(watchInfo.fonts).toEqual(FAKE_GARMIN_DISPLAY.fonts);
   });
 
+  it('has fonts also when the measuring bitmap cannot be allocated', () => {
+    const watch = new SimulatedWatch();
+    watch.isGraphicsPoolFull = true;
+
+    const { fonts } = watchInfoSchema.parse(readWatchState(watch).watchInfo);
+
+    expect(fonts?.sizes.map(({ height }) => height)).toEqual([37, 47, 53, 61, 71]);
+  });
+
   it('lists the Han script on a watch set to Chinese', () => {
     const { watchInfo } = readWatchState(new SimulatedWatch({ language: 'zhs' }));
 

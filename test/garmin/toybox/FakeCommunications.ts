@@ -8,7 +8,6 @@ import { CLASS_WITHOUT_INSTANCES } from './lang';
 
 const MAX_TRANSMISSION_COUNT = 3;
 const MAX_MESSAGE_BYTES = 16_000;
-const TRANSMISSION_DURATION_MS = 10;
 
 function checkMessageSize(message: unknown) {
   const byteCount = Buffer.byteLength(JSON.stringify(message));
@@ -20,6 +19,7 @@ export class FakeCommunications {
   onTransmit: (message: WatchMessage) => void = noop;
   /** The number of upcoming transmissions that end in `onError`. */
   failingTransmissionCount = 0;
+  transmissionDurationMs = 10;
   private readonly mailbox: Scope[] = [];
   private registration: { eventLoop: EventLoop; method: Scope } | null = null;
 
@@ -47,7 +47,7 @@ export class FakeCommunications {
         checkMessageSize(message);
         transmissionCount++;
         if (transmissionCount > MAX_TRANSMISSION_COUNT) throw new Error('Transmit queue is full');
-        eventLoop.scheduleCallback(TRANSMISSION_DURATION_MS, () => {
+        eventLoop.scheduleCallback(this.transmissionDurationMs, () => {
           transmissionCount--;
           this.finishTransmission(message, listener);
         });

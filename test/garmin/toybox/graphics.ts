@@ -7,7 +7,7 @@ import { fitTextToArea } from './fitTextToArea';
 export type TextMeasurer = (text: string, fontHeight: number) => number;
 
 /** The box of one line of text. */
-export interface DrawnText {
+interface DrawnText {
   type: 'text';
   color: number;
   text: string;
@@ -118,7 +118,14 @@ export function createDc(
   return dc;
 }
 
-export function createGraphicsModule(profile: DeviceProfile, measureText: TextMeasurer) {
+export interface GraphicsDevice {
+  profile: DeviceProfile;
+  measureText: TextMeasurer;
+  isGraphicsPoolFull: boolean;
+}
+
+export function createGraphicsModule(device: GraphicsDevice) {
+  const { profile, measureText } = device;
   const bitmap = createScope({ getDc: () => createDc(profile, measureText, []) });
   return createScope({
     ...FONTS,
@@ -126,7 +133,8 @@ export function createGraphicsModule(profile: DeviceProfile, measureText: TextMe
     ARC_CLOCKWISE: 1,
     COLOR_TRANSPARENT: -1,
     COLOR_WHITE: 0xffffff,
-    createBufferedBitmap: () => createScope({ get: () => bitmap }),
+    createBufferedBitmap: () =>
+      createScope({ get: () => (device.isGraphicsPoolFull ? null : bitmap) }),
     getFontAscent: (font: number) => Math.round(getFontHeight(profile, font) * FONT_ASCENT_RATIO),
     getFontHeight: (font: number) => getFontHeight(profile, font),
     fitTextToArea: (text: string, font: number, width: number, height: number) => {

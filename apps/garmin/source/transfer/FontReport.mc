@@ -13,10 +13,13 @@ module FontReport {
         "αβγδεζηθικλμνξοπρςστυφχψω中";
     const WIDTH_BIAS = 32;
 
+    // Of the font's height.
+    const ESTIMATED_WIDTH_PERCENT = 60;
+
     function createReport() as Dictionary {
         // Only a drawing context can measure text, and the screen's is valid only during `onUpdate`.
         var bitmap = Graphics.createBufferedBitmap({ :width => 1, :height => 1 }).get();
-        var dc = (bitmap as Graphics.BufferedBitmap).getDc();
+        var dc = bitmap != null ? (bitmap as Graphics.BufferedBitmap).getDc() : null;
         var sizes = [] as Array<Dictionary>;
         for (var index = 0; index < Display.TEXT_FONTS.size(); index++) {
             sizes.add(measureFont(dc, Display.TEXT_FONTS[index]));
@@ -24,18 +27,26 @@ module FontReport {
         return { "sizes" => sizes, "scripts" => getScripts() };
     }
 
-    function measureFont(dc as Graphics.Dc, font as Graphics.FontDefinition) as Dictionary {
+    function measureFont(dc as Graphics.Dc?, font as Graphics.FontDefinition) as Dictionary {
         var characters = MEASURED_CHARACTERS.toCharArray();
         var characterCount = characters.size();
         var widths = [] as Array<Char>;
         for (var index = 0; index < characterCount; index++) {
-            var width = dc.getTextWidthInPixels(characters[index].toString(), font);
+            var text = characters[index].toString();
+            var width =
+                dc != null ? dc.getTextWidthInPixels(text, font) : estimateWidth(text, font);
             widths.add((width + WIDTH_BIAS).toChar());
         }
         return {
             "height" => Graphics.getFontHeight(font),
             "widths" => StringUtil.charArrayToString(widths),
         };
+    }
+
+    // Used when the system cannot allocate the bitmap. It overestimates, which only shortens lines.
+    function estimateWidth(character as String, font as Graphics.FontDefinition) as Number {
+        var fontHeight = Graphics.getFontHeight(font);
+        return character.equals("中") ? fontHeight : (fontHeight * ESTIMATED_WIDTH_PERCENT) / 100;
     }
 
     // There is no query for glyphs. The watch loads the font set of its system language.

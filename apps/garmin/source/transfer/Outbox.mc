@@ -40,6 +40,13 @@ class Outbox extends Communications.ConnectionListener {
         transmitIfIdle();
     }
 
+    // The phone omits the text that it believes is stored, so the state must precede any `saved`.
+    function prioritizeBookState(bookId as String) as Void {
+        if (_unreportedBookIds.remove(bookId)) {
+            sendMessage(StateMessages.createBookState(new Book(bookId)));
+        }
+    }
+
     function discardBookState(bookId as String) as Void {
         _unreportedBookIds.remove(bookId);
     }

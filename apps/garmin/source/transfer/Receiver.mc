@@ -140,6 +140,7 @@ class Receiver {
             outbox.sendError(header.requestId, "hashMismatch");
             return;
         }
+        outbox.prioritizeBookState(header.bookId);
         request = new GroupRequest(header, outbox);
         var settings = new Settings();
         settings.applyPushedPrefs(message["readingPrefs"] as Dictionary);
