@@ -53,7 +53,7 @@ export function createWatchConditions(overrides: Partial<WatchConditions> = {}) 
 }
 
 /** The storage of one fake device. It outlives a restart of the app on that device. */
-export interface FakeDeviceStorage {
+interface FakeDeviceStorage {
   fileStore: FileStore;
   secretStore: SecretStore;
 }

@@ -70,7 +70,7 @@ export function getPageLines(watch: SimulatedWatch) {
 }
 
 /** Turns pages until one has no book text, and returns the lines of each. */
-export function readRemainingPages(watch: SimulatedWatch) {
+function readRemainingPages(watch: SimulatedWatch) {
   const pages: string[][] = [];
   while (getPageLines(watch).length > 0) {
     pages.push(getPageLines(watch));

@@ -3,14 +3,8 @@ import { createWearOsTransport } from '@reader/phone/src/transports/wear-os/crea
 import { type Delivery, type LinkKind, TransferError } from '@reader/protocol';
 import { startPhoneConnection } from '@reader/wear-os/src/connection/startPhoneConnection';
 import { createStore } from 'zustand/vanilla';
-import {
-  createPhoneConditions,
-  createWatchConditions,
-  type PhoneConditions,
-  type WatchConditions,
-} from '../fakes/conditions';
-import { createFakeSecretStore } from '../fakes/createFakeSecretStore';
-import { MemoryFileStore } from '../fakes/MemoryFileStore';
+import type { PhoneConditions, WatchConditions } from '../fakes/conditions';
+import { createFakeWatchOptions } from '../fakes/createFakeWatchOptions';
 import { softwareCryptoProvider as cryptoProvider } from '../fakes/softwareCryptoProvider';
 import { createGroupSource, createTestDelivery } from '../fakes/transfer/testGroups';
 import { openTestReceiver } from '../fakes/transfer/testReceiver';
@@ -22,23 +16,12 @@ interface DeviceOptions {
   mtu?: number;
 }
 
-function createStorage() {
-  const fileStore = new MemoryFileStore();
-  return { fileStore, secretStore: createFakeSecretStore(fileStore) };
-}
-
 /** The services of a phone and a watch. A test can replace some before `startApps`. */
 export async function createDevices({ phone, watch, mtu }: DeviceOptions = {}) {
-  const phoneConditions = createPhoneConditions(phone);
-  const watchConditions = createWatchConditions({ confirmDelayMs: 0, ...watch });
-  const phoneStorage = createStorage();
-  const watchStorage = createStorage();
+  const options = createFakeWatchOptions({ confirmDelayMs: 0, ...watch }, phone);
+  const { phoneConditions, watchConditions, phoneStorage, watchStorage, cryptoProvider } = options;
   const { bleCentral, lanClient, connectionServices } = await createFakeWearLink({
-    phoneConditions,
-    watchConditions,
-    phoneStorage,
-    watchStorage,
-    cryptoProvider,
+    ...options,
     mtu,
   });
   const createLifecycle = () => createStore(() => ({ isForeground: true }));

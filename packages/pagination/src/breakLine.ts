@@ -28,12 +28,12 @@ export function skipWhiteSpace(text: string, offset: number): number {
   return endOffset;
 }
 
-function joinFittingPieces(pieces: string[], suffix: string, bounds: LineBounds): string {
+function joinFittingSegments(segments: string[], suffix: string, bounds: LineBounds): string {
   let text = '';
-  for (const piece of pieces) {
-    if (measureText(text + piece + suffix, bounds.metrics, bounds.fontSize) > bounds.lineWidth)
+  for (const segment of segments) {
+    if (measureText(text + segment + suffix, bounds.metrics, bounds.fontSize) > bounds.lineWidth)
       break;
-    text += piece;
+    text += segment;
   }
   return text;
 }
@@ -43,12 +43,12 @@ function breakWord(word: string, bounds: LineBounds): LineBreak {
   const syllables = splitSyllables(word);
   const fitsWiderLine = measureText(word, bounds.metrics, bounds.fontSize) <= bounds.maxLineWidth;
   if (!fitsWiderLine || syllables.length >= MIN_SYLLABLES_TO_HYPHENATE) {
-    const { length } = joinFittingPieces(syllables, HYPHEN, bounds);
+    const { length } = joinFittingSegments(syllables, HYPHEN, bounds);
     if (length > 0) return { endOffset: length, isHyphenated: true };
   }
 
   const graphemes = collectGraphemes(word);
-  const fittingText = joinFittingPieces(graphemes, '', bounds);
+  const fittingText = joinFittingSegments(graphemes, '', bounds);
   const prefersWiderLine = fitsWiderLine || syllables.length > 1 || fittingText === '';
   if (prefersWiderLine && bounds.lineWidth < bounds.maxLineWidth) {
     return { endOffset: 0, isHyphenated: false };

@@ -120,7 +120,7 @@ describe('any text at any size', () => {
       ),
       { maxLength: 60 },
     )
-    .map((pieces) => pieces.join(''));
+    .map((segments) => segments.join(''));
   const anyLayout = fc
     .tuple(fc.constantFrom(squareLayout, roundLayout), fc.integer({ min: 4, max: 32 }))
     .map(([layout, fontSize]) => ({

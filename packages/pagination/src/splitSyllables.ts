@@ -13,7 +13,7 @@ const PUNCTUATED_WORD = /^\p{P}*[\p{Lu}\p{Ll}]{4,40}(?:['’]\p{Ll})?[\p{P}\s]*$
 
 /**
  * Splits a Latin or Cyrillic word at approximate syllable boundaries, without a dictionary.
- * Any other text is returned as one piece.
+ * Any other text is returned as one element.
  */
 export function splitSyllables(text: string): string[] {
   if (!PUNCTUATED_WORD.test(text)) return [text];

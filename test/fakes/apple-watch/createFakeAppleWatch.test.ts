@@ -1,28 +1,15 @@
-import { createPhoneConditions, createWatchConditions, type WatchConditions } from '../conditions';
-import { createFakeSecretStore } from '../createFakeSecretStore';
-import { MemoryFileStore } from '../MemoryFileStore';
-import { softwareCryptoProvider } from '../softwareCryptoProvider';
+import type { WatchConditions } from '../conditions';
+import { createFakeWatchOptions } from '../createFakeWatchOptions';
 import { readStoredText } from '../transfer/testReceiver';
 import { createAppleTransferFixture, processEvents } from './AppleTransferFixture';
 import { createFakeAppleWatch } from './createFakeAppleWatch';
 
 jest.useFakeTimers();
 
-function createStorage() {
-  const fileStore = new MemoryFileStore();
-  return { fileStore, secretStore: createFakeSecretStore(fileStore) };
-}
-
 async function sendToFakeWatch(conditions: Partial<WatchConditions>) {
-  const watchConditions = createWatchConditions(conditions);
-  const phoneStorage = createStorage();
-  const { watchSession, receiver } = await createFakeAppleWatch({
-    phoneConditions: createPhoneConditions(),
-    watchConditions,
-    phoneStorage,
-    watchStorage: createStorage(),
-    cryptoProvider: softwareCryptoProvider,
-  });
+  const options = createFakeWatchOptions(conditions);
+  const { watchConditions, phoneStorage } = options;
+  const { watchSession, receiver } = await createFakeAppleWatch(options);
   const texts = ['One\n', 'Two\n'];
   const fixture = await createAppleTransferFixture(texts, watchSession, phoneStorage.fileStore);
   await fixture.sendBook();

@@ -1,4 +1,4 @@
-import { openWatchReceiver, PROTOCOL_VERSION, type WatchMessage } from '@reader/protocol';
+import { HELLO_MESSAGE, openWatchReceiver, type WatchMessage } from '@reader/protocol';
 import { delay, limitAsync } from 'es-toolkit';
 import type { FakeWatchOptions } from '../conditions';
 import { feedCompleteGroups } from '../transfer/feedCompleteGroups';
@@ -55,7 +55,7 @@ export async function createFakeAppleWatch(options: FakeWatchOptions) {
 
   /** The receiver answers `hello` with the messages that the application context holds. */
   function publishContext() {
-    return receiver.handleMessage({ type: 'hello', protocolVersion: PROTOCOL_VERSION });
+    return receiver.handleMessage(HELLO_MESSAGE);
   }
 
   function updateSession() {

@@ -1,3 +1,4 @@
+import { forwardWatchMessage } from '@reader/phone/src/transports/forwardWatchMessage';
 import type { TransportState, WatchTransport } from '@reader/phone/src/transports/WatchTransport';
 import { deflateEncoder, sendGroups, TransferError, type WatchFamily } from '@reader/protocol';
 import { asyncNoop } from 'es-toolkit';
@@ -33,9 +34,7 @@ export function createMemoryTransport(family: WatchFamily, watch: MemoryWatch): 
       let removeLinkListener: (() => void) | undefined;
       function followConnection() {
         removeLinkListener = getLink()?.addMessageListener((message) => {
-          if (message.type === 'watchInfo') listener.onWatchInfo(DEVICE_ID, message);
-          if (message.type === 'bookState') listener.onBookState(DEVICE_ID, message);
-          if (message.type === 'saved') void listener.onSaved(DEVICE_ID, message);
+          void forwardWatchMessage(listener, DEVICE_ID, message);
         });
         state.setState(describeState());
       }

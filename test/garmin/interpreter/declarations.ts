@@ -65,7 +65,7 @@ function createClass(node: mctree.ClassDeclaration, outerContext: Context) {
   return new Class(isInstance, constructInstance);
 }
 
-export function executeDeclaration(node: Declaration, context: Context) {
+function executeDeclaration(node: Declaration, context: Context) {
   const { members } = context.scope;
   if ('attrs' in node && node.attrs?.access?.includes('static')) {
     throw new SyntaxError('Unsupported static member');

@@ -2,7 +2,7 @@ import Toybox.Lang;
 
 // Inserts an entry into one window of a RangeIndex. The highest revision wins at each offset.
 class RangeInsertion {
-    // A trimmed entry counts as removed, and its remaining pieces as added.
+    // A trimmed entry counts as removed, and its remaining subranges as added.
     var addedEntries as Array<RangeEntry> = [] as Array<RangeEntry>;
     var removedEntries as Array<RangeEntry> = [] as Array<RangeEntry>;
     // What to insert next when the entry extends beyond the window.
@@ -13,7 +13,7 @@ class RangeInsertion {
 
     function initialize(rangeIndex as RangeIndex, entry as RangeEntry) {
         _window = rangeIndex.loadWindow(entry.startOffset);
-        // The piece of `entry` that has not been added yet.
+        // The subrange of `entry` that has not been added yet.
         var startOffset = entry.startOffset;
         var endOffset = Numbers.getMin(entry.endOffset, _window.endOffset);
 
@@ -23,23 +23,23 @@ class RangeInsertion {
             if (oldEntry.endOffset <= startOffset) {
                 _newEntries.add(oldEntry);
             } else if (oldEntry.startOffset >= endOffset || oldEntry.revision > entry.revision) {
-                addPiece(entry, startOffset, Numbers.getMin(oldEntry.startOffset, endOffset));
+                addSubrange(entry, startOffset, Numbers.getMin(oldEntry.startOffset, endOffset));
                 _newEntries.add(oldEntry);
                 startOffset = oldEntry.endOffset;
             } else {
                 removedEntries.add(oldEntry);
-                addPiece(oldEntry, oldEntry.startOffset, startOffset);
+                addSubrange(oldEntry, oldEntry.startOffset, startOffset);
                 if (oldEntry.endOffset > endOffset) {
-                    addPiece(entry, startOffset, endOffset);
-                    addPiece(oldEntry, endOffset, oldEntry.endOffset);
+                    addSubrange(entry, startOffset, endOffset);
+                    addSubrange(oldEntry, endOffset, oldEntry.endOffset);
                     startOffset = endOffset;
                 }
             }
         }
-        addPiece(entry, startOffset, endOffset);
+        addSubrange(entry, startOffset, endOffset);
 
         if (endOffset < entry.endOffset) {
-            // It replaces the last piece, so that window boundaries do not fragment the entry.
+            // It replaces the last subrange, so that window boundaries do not fragment the entry.
             remainder = entry.copyWithRange(startOffset, entry.endOffset);
         }
     }
@@ -49,15 +49,15 @@ class RangeInsertion {
         return !_window.isIndexFull() && _window.tryReplaceEntries(_newEntries);
     }
 
-    private function addPiece(
+    private function addSubrange(
         entry as RangeEntry,
         startOffset as Number,
         endOffset as Number
     ) as Void {
         if (startOffset < endOffset) {
-            var piece = entry.copyWithRange(startOffset, endOffset);
-            _newEntries.add(piece);
-            addedEntries.add(piece);
+            var subrange = entry.copyWithRange(startOffset, endOffset);
+            _newEntries.add(subrange);
+            addedEntries.add(subrange);
         }
     }
 }

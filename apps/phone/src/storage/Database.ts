@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { createSerialRunner } from '@reader/protocol';
 import { createStore as createTinyBaseStore, type Store } from 'tinybase';
 import { createStore } from 'zustand/vanilla';
 import type { DatabaseStorage } from '../services/DatabaseStorage';
@@ -26,7 +26,7 @@ export class Database {
   /** While `hasFailed` is true, the latest changes exist only in memory. */
   readonly saveState = createStore(() => ({ hasFailed: false }));
 
-  private readonly saveMutex = new Mutex();
+  private readonly runInOrder = createSerialRunner();
   private hasUnsavedChanges = false;
 
   constructor(
@@ -51,26 +51,27 @@ export class Database {
   }
 
   /** Resolves when all earlier changes are durable, and rejects when the save fails. */
-  async flushChanges(): Promise<void> {
-    await this.saveMutex.acquire();
-    try {
-      if (!this.hasUnsavedChanges) return;
-      this.hasUnsavedChanges = false;
-      await this.storage.saveJson(serializeTables(this.store.getTables()));
-      this.saveState.setState({ hasFailed: false });
-    } catch (error) {
-      this.hasUnsavedChanges = true;
-      this.saveState.setState({ hasFailed: true });
-      throw error;
-    } finally {
-      this.saveMutex.release();
-    }
+  flushChanges(): Promise<void> {
+    return this.runInOrder(() => this.saveTables());
   }
 
   scheduleSave(): void {
     this.flushChanges().catch(() => {
       // `saveState` reports the failure.
     });
+  }
+
+  private async saveTables(): Promise<void> {
+    if (!this.hasUnsavedChanges) return;
+    this.hasUnsavedChanges = false;
+    try {
+      await this.storage.saveJson(serializeTables(this.store.getTables()));
+      this.saveState.setState({ hasFailed: false });
+    } catch (error) {
+      this.hasUnsavedChanges = true;
+      this.saveState.setState({ hasFailed: true });
+      throw error;
+    }
   }
 }
 

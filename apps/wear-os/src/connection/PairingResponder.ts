@@ -1,8 +1,9 @@
 import type { CryptoProvider } from '@reader/platform';
 import {
-  getPairingFailureReason,
   type FrameChannel,
+  getPairingFailureReason,
   PAIRING_TIMEOUT_MS,
+  type PairingFailureReason,
   type PairRequest,
   pairWithPhone,
   rejectHandshake,
@@ -102,7 +103,7 @@ export class PairingResponder {
     if (this.activeChannel !== channel) throw new Error('The pairing attempt was aborted');
   }
 
-  private describeFailure(reason: 'rejected' | 'timeout' | 'connectionLost'): WatchPairingState {
+  private describeFailure(reason: PairingFailureReason): WatchPairingState {
     const isExhausted = this.attemptCount >= MAX_PAIRING_ATTEMPTS;
     return { step: 'failed', reason: isExhausted ? 'tooManyAttempts' : reason };
   }

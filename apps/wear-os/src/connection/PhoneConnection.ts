@@ -1,18 +1,19 @@
 import type { ReadableStore } from '@reader/platform';
+import type { BluetoothStatus, PairingFailureReason, WearLinkKind } from '@reader/protocol';
 import type { BlePeripheral } from '../services/ConnectionServices';
 
 export type WatchPairingState =
   | { step: 'closed' | 'waiting' | 'paired' }
   /** `code` has six digits. */
   | { step: 'comparing' | 'awaitingPhone'; code: string }
-  | { step: 'failed'; reason: 'rejected' | 'timeout' | 'connectionLost' | 'tooManyAttempts' };
+  | { step: 'failed'; reason: PairingFailureReason | 'tooManyAttempts' };
 
 export interface PhoneConnectionState {
   isPaired: boolean;
   /** The link of the paired phone's open connection. */
-  link: 'ble' | 'wifi' | null;
+  link: WearLinkKind | null;
   /** `unsupported` means that this watch cannot advertise. */
-  bluetooth: 'ready' | 'off' | 'permissionDenied' | 'unsupported';
+  bluetooth: BluetoothStatus;
   isWifiConnected: boolean;
   pairing: WatchPairingState;
 }

@@ -16,7 +16,7 @@ import {
   readerStateSchema,
 } from './readerStateFormat';
 
-export const INVALID_STATE_BACKUP_PATH = 'reader.invalid.json';
+const INVALID_STATE_BACKUP_PATH = 'reader.invalid.json';
 const EMPTY_BOOK_RECORD: BookRecord = { bookId: '', bookmarks: [], readRanges: [] };
 
 export function selectBookRecord(state: ReaderState, bookId: string): BookRecord {

@@ -1,4 +1,4 @@
-import { DEFAULT_READING_PREFS, readingPrefsSchema } from '@reader/protocol';
+import { DEFAULT_READING_PREFS, readingPrefsSchema, textRangeSchema } from '@reader/protocol';
 import { z } from 'zod';
 
 export const READER_STATE_PATH = 'reader.json';
@@ -16,7 +16,7 @@ const bookRecordSchema = z.object({
   /** By ascending offset. */
   bookmarks: z.array(bookmarkSchema),
   /** Merged ranges, each from a chapter's start to the furthest offset that was read. */
-  readRanges: z.array(z.object({ startOffset: z.int(), endOffset: z.int() })),
+  readRanges: z.array(textRangeSchema),
 });
 export type BookRecord = z.infer<typeof bookRecordSchema>;
 

@@ -33,13 +33,13 @@ export function ScalingItem({
     const radius = screen.height / 2;
     const centeredOffset = top + height / 2 - radius;
     const inputRange = KEYFRAMES.map(({ distance }) => centeredOffset - distance * radius);
-    const interpolate = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+    const interpolateKeyframes = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
       scrollOffset.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
     return {
-      opacity: interpolate(KEYFRAMES.map(({ opacity }) => opacity)),
+      opacity: interpolateKeyframes(KEYFRAMES.map(({ opacity }) => opacity)),
       transform: [
-        { translateY: interpolate(KEYFRAMES.map(({ shift }) => -shift)) },
-        { scale: interpolate(KEYFRAMES.map(({ scale }) => scale)) },
+        { translateY: interpolateKeyframes(KEYFRAMES.map(({ shift }) => -shift)) },
+        { scale: interpolateKeyframes(KEYFRAMES.map(({ scale }) => scale)) },
       ],
     };
   }, [screen, top, height, scrollOffset]);

@@ -5,7 +5,7 @@ export const MAX_PART_CHAR_COUNT = 16_000;
 export const MAX_PART_PAYLOAD_BYTES = 65_536;
 export const MAX_HEADER_BYTES = 8_192;
 export const MAX_CHUNK_BYTES = 16_384;
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 
 /** A valid id is safe as a file name. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9_-]{1,40}$/);

@@ -10,7 +10,7 @@ export const GARMIN_MEASURED_CHARACTERS =
 /** Added to each width, so that `widths` is printable text at one byte per character. */
 export const GARMIN_WIDTH_BIAS = 32;
 
-export const scriptSchema = z.enum([
+const scriptSchema = z.enum([
   'latin',
   'cyrillic',
   'greek',

@@ -5,6 +5,7 @@ import {
   idSchema,
   MAX_CHUNK_BYTES,
   MAX_PART_PAYLOAD_BYTES,
+  PROTOCOL_VERSION,
   titleSchema,
 } from './fields';
 import { readingPrefsSchema } from './readingPrefs';
@@ -12,6 +13,7 @@ import { CHAPTERS_PER_SEND_RANGE } from './watchFamilies';
 
 const helloSchema = z.object({ type: z.literal('hello'), protocolVersion: countSchema });
 export type HelloMessage = z.infer<typeof helloSchema>;
+export const HELLO_MESSAGE: HelloMessage = { type: 'hello', protocolVersion: PROTOCOL_VERSION };
 
 const partHeaderSchema = z.object({
   startOffset: countSchema,
@@ -71,7 +73,6 @@ const chunkSchema = z.object({
 export type ChunkMessage = z.infer<typeof chunkSchema>;
 
 const cancelSchema = z.object({ type: z.literal('cancel'), transferId: idSchema });
-export type CancelMessage = z.infer<typeof cancelSchema>;
 
 export const phoneMessageSchema = z.discriminatedUnion('type', [
   helloSchema,

@@ -53,7 +53,6 @@ const resumeStateSchema = z.object({
 export type ResumeStateMessage = z.infer<typeof resumeStateSchema>;
 
 const ackSchema = z.object({ type: z.literal('ack'), requestId: idSchema, seq: z.int().min(-1) });
-export type AckMessage = z.infer<typeof ackSchema>;
 
 const savedSchema = z.object({
   type: z.literal('saved'),
@@ -78,7 +77,7 @@ const errorSchema = z.object({
 });
 export type ErrorMessage = z.infer<typeof errorSchema>;
 
-export const watchMessageSchema = z.discriminatedUnion('type', [
+const watchMessageSchema = z.discriminatedUnion('type', [
   watchInfoSchema,
   bookStateSchema,
   resumeStateSchema,

@@ -2,7 +2,7 @@ import { createView } from '@noble/hashes/utils.js';
 
 const LENGTH_PREFIX_BYTES = 4;
 /** The largest message is the `bookState` of a book with thousands of separate ranges. */
-export const MAX_FRAME_BYTES = 131_072;
+const MAX_FRAME_BYTES = 131_072;
 
 /** Prefixes `body` with its length as a big-endian 32-bit integer. */
 export function encodeFrame(body: Uint8Array): Uint8Array {

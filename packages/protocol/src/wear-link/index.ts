@@ -1,7 +1,6 @@
 export * from './ByteStream';
 export * from './gattStreams';
 export {
-  type ConnectRequest,
   linkRequestSchema,
   type PairRequest,
   readHandshakeMessage,

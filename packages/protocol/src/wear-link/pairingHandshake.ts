@@ -81,7 +81,9 @@ export async function pairWithPhone(
   await channel.sendMessage({ type: 'paired', watch: options.identity });
 }
 
-export function getPairingFailureReason(error: unknown): 'rejected' | 'timeout' | 'connectionLost' {
+export type PairingFailureReason = 'rejected' | 'timeout' | 'connectionLost';
+
+export function getPairingFailureReason(error: unknown): PairingFailureReason {
   if (error instanceof HandshakeRejectedError) return 'rejected';
   return error instanceof TimeoutError ? 'timeout' : 'connectionLost';
 }

@@ -18,7 +18,7 @@ export const watchCopySchema = z.object({
   stateVersion: countSchema,
   /** The text on the watch, merged. */
   storedRanges: z.array(textRangeSchema),
-  /** The pieces of `storedRanges` for which a `saved` has arrived. */
+  /** The subranges of `storedRanges` for which a `saved` has arrived. */
   confirmedRanges: z.array(textRangeSchema.extend(textVersionSchema.shape)),
   /** Identifies the chapter list and page layout that the following fields were computed for. */
   summaryKey: z.string(),

@@ -1,4 +1,4 @@
-import type { Delivery, TransferGroup } from '@reader/protocol';
+import { countPayloadBytes, type Delivery, listParts, type TransferGroup } from '@reader/protocol';
 import { clamp, once, sumBy } from 'es-toolkit';
 
 interface TrackedFile {
@@ -17,7 +17,7 @@ export class DeliveryProgress {
   /** A file of an earlier attempt can have progress before its groups are added. */
   addGroup(fileName: string, group: TransferGroup): void {
     const file = this.getFile(fileName);
-    const byteCount = sumBy(group.payloads, (payload) => payload.length);
+    const byteCount = countPayloadBytes(listParts(group.header));
     file.groups.push({ groupIndex: group.index, byteCount, ackedByteCount: 0 });
     this.reportProgress(file);
   }

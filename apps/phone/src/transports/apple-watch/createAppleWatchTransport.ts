@@ -3,6 +3,7 @@ import { convertWatchError, deflateEncoder, type ErrorMessage } from '@reader/pr
 import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { ActiveWatch, WatchSession } from '../../services/WatchSession';
+import { forwardWatchMessage } from '../forwardWatchMessage';
 import type {
   DetectedWatch,
   TransportListener,
@@ -63,10 +64,8 @@ export function createAppleWatchTransport(services: AppleWatchServices): WatchTr
 
   async function forwardMessages(deviceId: string, jsonLines: string): Promise<void> {
     for (const message of parseWatchMessages(jsonLines)) {
-      if (message.type === 'watchInfo') listener?.onWatchInfo(deviceId, message);
-      if (message.type === 'bookState') listener?.onBookState(deviceId, message);
-      if (message.type === 'saved') await listener?.onSaved(deviceId, message);
       if (message.type === 'error') forwardError(deviceId, message);
+      else if (listener) await forwardWatchMessage(listener, deviceId, message);
     }
   }
 

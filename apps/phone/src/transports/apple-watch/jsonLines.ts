@@ -1,16 +1,13 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import {
-  type HelloMessage,
+  HELLO_MESSAGE,
   parseWatchMessage,
-  PROTOCOL_VERSION,
   splitIntoChunks,
   type TransferGroup,
   type WatchMessage,
 } from '@reader/protocol';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
-
-const HELLO: HelloMessage = { type: 'hello', protocolVersion: PROTOCOL_VERSION };
 
 const requestSchema = z.object({ requestId: z.string(), hash: z.string() });
 /** One transmission of the group that has this `hash`. */
@@ -30,7 +27,7 @@ export function encodeGroup(
 
 /** Every file starts with `hello`, because files can arrive in any order. */
 export function encodeTransferFile(encodedGroups: readonly string[]): string {
-  return [JSON.stringify(HELLO), ...encodedGroups].join('\n');
+  return [JSON.stringify(HELLO_MESSAGE), ...encodedGroups].join('\n');
 }
 
 export function listGroupRequests(transferFile: string): GroupRequest[] {

@@ -8,7 +8,7 @@ import {
 import { noop, withTimeout } from 'es-toolkit';
 import type { OpenReaderResult } from '../../services/FitnessTransport';
 import type { PhoneServices } from '../../services/PhoneServices';
-import type { TransportListener } from '../WatchTransport';
+import { forwardWatchMessage } from '../forwardWatchMessage';
 import { BASE_TIMEOUT_MS, createGarminLink } from './createGarminLink';
 import { createWatchList } from './createWatchList';
 import type { GarminTransport } from './GarminTransport';
@@ -19,13 +19,6 @@ import { waitForReader } from './waitForReader';
 /** With these values a 1 KB chunk moves at 0.85 KB/s, within the 0.4 to 1 KB/s that others report. */
 const SECONDS_PER_CHUNK = 0.7;
 const BYTES_PER_SECOND = 2_048;
-
-function forwardMessage(listener: TransportListener, deviceId: string, data: unknown): void {
-  const message = parseWatchMessage(data);
-  if (message?.type === 'watchInfo') listener.onWatchInfo(deviceId, message);
-  if (message?.type === 'bookState') listener.onBookState(deviceId, message);
-  if (message?.type === 'saved') listener.onSaved(deviceId, message).catch(console.warn);
-}
 
 /** A delivery without groups ends after the exchange of `hello` and `watchInfo`. */
 function createEmptyDelivery(signal: AbortSignal): Delivery {
@@ -77,9 +70,10 @@ export function createGarminTransport({
       const removeDevicesListener = fitnessTransport.addDevicesListener(
         () => void refreshWatches(),
       );
-      const removeMessageListener = fitnessTransport.addMessageListener((deviceId, data) =>
-        forwardMessage(listener, deviceId, data),
-      );
+      const removeMessageListener = fitnessTransport.addMessageListener((deviceId, data) => {
+        const message = parseWatchMessage(data);
+        if (message) forwardWatchMessage(listener, deviceId, message).catch(console.warn);
+      });
       void refreshWatches();
       return () => {
         removeDevicesListener();

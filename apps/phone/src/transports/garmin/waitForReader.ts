@@ -1,6 +1,6 @@
 import {
   type Delivery,
-  PROTOCOL_VERSION,
+  HELLO_MESSAGE,
   TransferError,
   type WatchLink,
   type WatchMessage,
@@ -22,7 +22,7 @@ function probeReader(link: WatchLink, signal: AbortSignal): Promise<WatchMessage
     ],
   );
   // A failed send ends in the timeout, as a lost one does.
-  link.sendMessage({ type: 'hello', protocolVersion: PROTOCOL_VERSION }).catch(noop);
+  link.sendMessage(HELLO_MESSAGE).catch(noop);
   return answer;
 }
 

@@ -1,4 +1,4 @@
-import { type PairedWatch, PROTOCOL_VERSION, Session, type WatchMessage } from '@reader/protocol';
+import { HELLO_MESSAGE, type PairedWatch, Session, type WatchMessage } from '@reader/protocol';
 import { debounce, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { LinkSearch } from './LinkSearch';
@@ -77,7 +77,7 @@ export class WatchConnection {
     const link = new SessionLink(session);
     link.addMessageListener(this.onMessage);
     // The watch answers with its books and reading positions. A failed send ends the session.
-    link.sendMessage({ type: 'hello', protocolVersion: PROTOCOL_VERSION }).catch(noop);
+    link.sendMessage(HELLO_MESSAGE).catch(noop);
     this.replaceLink(link);
     await link.runLink();
     if (this.link === link) this.replaceLink(null);

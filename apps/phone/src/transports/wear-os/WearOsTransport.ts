@@ -1,4 +1,5 @@
 import type { ReadableStore } from '@reader/platform';
+import type { PairingFailureReason } from '@reader/protocol';
 import type { WatchTransport } from '../WatchTransport';
 
 /** A nearby watch that shows its pairing screen. */
@@ -14,7 +15,7 @@ export type PairingState =
   /** `code` has six digits. */
   | { step: 'comparing' | 'awaitingWatch'; watchName: string; code: string }
   | { step: 'paired'; watchName: string; deviceId: string }
-  | { step: 'failed'; reason: 'rejected' | 'timeout' | 'connectionLost' };
+  | { step: 'failed'; reason: PairingFailureReason };
 
 export interface WatchPairing {
   readonly state: ReadableStore<PairingState>;

@@ -3,10 +3,10 @@ import {
   deflateEncoder,
   type Delivery,
   TransferError,
-  type WatchMessage,
 } from '@reader/protocol';
 import { debounce, isEqual, limitAsync, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { forwardWatchMessage } from '../forwardWatchMessage';
 import type { TransportIssue, TransportListener, TransportState } from '../WatchTransport';
 import { ConnectionPool } from './ConnectionPool';
 import { deliverOverConnection } from './deliverOverConnection';
@@ -32,7 +32,9 @@ export function createWearOsTransport(services: WearOsServices): WearOsTransport
   let isSearchRecent = false;
 
   const pool = new ConnectionPool(services, {
-    onMessage: forwardMessage,
+    onMessage(deviceId, message) {
+      if (listener) forwardWatchMessage(listener, deviceId, message).catch(console.warn);
+    },
     onLinkChange: updateState,
   });
   const state = createStore(describeState);
@@ -44,12 +46,6 @@ export function createWearOsTransport(services: WearOsServices): WearOsTransport
     isSearchRecent = false;
     updateState();
   }, SEARCH_INDICATOR_MS);
-
-  function forwardMessage(deviceId: string, message: WatchMessage): void {
-    if (message.type === 'watchInfo') listener?.onWatchInfo(deviceId, message);
-    if (message.type === 'bookState') listener?.onBookState(deviceId, message);
-    if (message.type === 'saved') listener?.onSaved(deviceId, message).catch(console.warn);
-  }
 
   function describeState(): TransportState {
     const watches = pool.describeWatches();

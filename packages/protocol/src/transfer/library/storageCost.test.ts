@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { MemoryFileStore } from '../../../../../test/fakes/MemoryFileStore';
 import { buildTestGroups } from '../../../../../test/fakes/transfer/testGroups';
 import { openTestReceiver, storeGroups } from '../../../../../test/fakes/transfer/testReceiver';
@@ -45,11 +46,13 @@ async function measureBook(chapterCount: number) {
   };
 }
 
-it('moves less than twice the bytes per operation for 2,000 chapters as for 200', async () => {
-  const smallBook = await measureBook(200);
-  const largeBook = await measureBook(2_000);
+const measureBothBooks = once(() => Promise.all([measureBook(200), measureBook(2_000)]));
 
-  expect(largeBook.receivePart).toBeLessThan(2 * smallBook.receivePart);
-  expect(largeBook.savePosition).toBeLessThan(2 * smallBook.savePosition);
-  expect(largeBook.launchAndReadPart).toBeLessThan(2 * smallBook.launchAndReadPart);
-});
+it.each(['receivePart', 'savePosition', 'launchAndReadPart'] as const)(
+  '%s moves less than twice the bytes for 2,000 chapters as for 200',
+  async (operation) => {
+    const [smallBook, largeBook] = await measureBothBooks();
+
+    expect(largeBook[operation]).toBeLessThan(2 * smallBook[operation]);
+  },
+);

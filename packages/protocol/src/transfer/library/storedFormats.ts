@@ -23,7 +23,7 @@ export const deviceFileSchema = z.object({
 });
 export type DeviceFile = z.infer<typeof deviceFileSchema>;
 
-/** The range of an index entry is the piece of it that no later revision has replaced. */
+/** The range of an index entry is the subrange that no later revision has replaced. */
 const entrySchema = textRangeSchema.extend({ revision: countSchema });
 export type IndexEntry = z.infer<typeof entrySchema>;
 

@@ -1,9 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { CryptoProvider } from '@reader/platform';
-import { sumBy } from 'es-toolkit';
 import type { BookMessage, ChunkMessage, ResumeStateMessage, WatchMessage } from '../../messages';
 import { hashGroupListing } from '../groupListing';
-import { type GroupPart, listParts } from '../groups/listParts';
+import { countPayloadBytes, type GroupPart, listParts } from '../groups/listParts';
 import type { StoredLibrary } from '../library/StoredLibrary';
 import { isRangeCovered } from '../textRanges';
 import type { IncomingTransfer } from '../WatchReceiver';
@@ -130,8 +129,4 @@ export class IncomingGroup {
   private countMissingBytes(): number {
     return countPayloadBytes(this.missingParts) - this.partialPayload.length;
   }
-}
-
-function countPayloadBytes(parts: readonly GroupPart[]): number {
-  return sumBy(parts, ({ len }) => len);
 }

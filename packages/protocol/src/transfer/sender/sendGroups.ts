@@ -1,4 +1,4 @@
-import { PROTOCOL_VERSION, type WatchInfoMessage } from '../../messages';
+import { HELLO_MESSAGE, type WatchInfoMessage } from '../../messages';
 import type { Delivery } from '../Delivery';
 import { TransferError } from '../TransferError';
 import type { WatchLink } from '../WatchLink';
@@ -26,7 +26,7 @@ export async function sendGroups(link: WatchLink, delivery: Delivery): Promise<v
 
 async function requestWatchInfo(channel: LinkChannel): Promise<WatchInfoMessage> {
   for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount++) {
-    channel.sendMessage({ type: 'hello', protocolVersion: PROTOCOL_VERSION });
+    channel.sendMessage(HELLO_MESSAGE);
     let reply = await channel.receiveReply(0);
     while (reply) {
       if (reply.type === 'watchInfo') return reply;

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@reader/platform';
+import { createSerialRunner } from '@reader/protocol';
 import type { BackgroundScheduler } from '../../../services/BackgroundScheduler';
 import { isUnfinished, type Transfer } from '../../../storage/rows/transfer';
 import type { Table } from '../../../storage/Table';
@@ -9,15 +10,13 @@ export function startBackgroundScheduling(
   scheduler: BackgroundScheduler,
 ): Unsubscribe {
   let wasEnabled: boolean | undefined;
-  let lastUpdate = Promise.resolve();
+  const runInOrder = createSerialRunner();
 
   function updateRegistration(): void {
     const isEnabled = transfers.getRows().some(isUnfinished);
     if (isEnabled === wasEnabled) return;
     wasEnabled = isEnabled;
-    lastUpdate = lastUpdate
-      .then(() => scheduler.setResumeTaskEnabled(isEnabled))
-      .catch(console.warn);
+    runInOrder(() => scheduler.setResumeTaskEnabled(isEnabled)).catch(console.warn);
   }
 
   updateRegistration();

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@reader/platform';
+import { createSerialRunner } from '@reader/protocol';
 import { isEqual, throttle } from 'es-toolkit';
 import type { i18n } from 'i18next';
 import type { TransferNotice, TransferNotifier } from '../../../services/TransferNotifier';
@@ -24,11 +25,11 @@ export function startTransferNotices({
   i18nInstance,
 }: NoticeDependencies): Unsubscribe {
   const shownNotices = new Map<string, TransferNotice>();
-  let lastCall = Promise.resolve();
+  const runInOrder = createSerialRunner();
 
   /** Calls run in order, so that an update cannot follow the end. A failure affects no transfer. */
   function enqueueCall(callNotifier: () => Promise<void>): void {
-    lastCall = lastCall.then(callNotifier).catch(console.warn);
+    runInOrder(callNotifier).catch(console.warn);
   }
 
   function updateNotice(transferId: string): void {

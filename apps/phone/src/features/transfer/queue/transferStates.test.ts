@@ -125,6 +125,16 @@ describe('failure and cancellation', () => {
     await jest.runAllTimersAsync();
 
     expect(fixture.watch.sentMessages.map(({ type }) => type)).toEqual(['hello', 'book', 'cancel']);
+  });
+
+  it('stays cancelled when its attempt has ended', async () => {
+    const fixture = await createTransferFixture();
+    await fixture.sendChapters();
+    await jest.advanceTimersByTimeAsync(25);
+
+    await fixture.cancelTransfer();
+    await jest.runAllTimersAsync();
+
     expect(fixture.transfer.state).toBe('cancelled');
   });
 

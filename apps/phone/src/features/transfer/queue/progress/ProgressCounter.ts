@@ -1,4 +1,5 @@
 import {
+  countPayloadBytes,
   findOverlappingRanges,
   getRangeLength,
   type GroupProgress,
@@ -19,6 +20,7 @@ export type ProgressCounts = Omit<TransferProgress, 'secondsLeft' | 'link' | 'is
 
 interface GroupCounts extends Omit<GroupProgress, 'groupIndex'> {
   parts: PartHeader[];
+  byteCount: number;
 }
 
 /** Sums the progress of a plan's groups. Selected text outside the plan counts as acknowledged. */
@@ -37,7 +39,12 @@ export class ProgressCounter {
 
   addGroup({ header }: TransferGroup): void {
     const parts = listParts(header);
-    this.groups.push({ parts, sentByteCount: 0, ackedByteCount: 0 });
+    this.groups.push({
+      parts,
+      byteCount: countPayloadBytes(parts),
+      sentByteCount: 0,
+      ackedByteCount: 0,
+    });
     this.unbuiltRanges = subtractRanges(this.unbuiltRanges, parts);
   }
 
@@ -56,7 +63,7 @@ export class ProgressCounter {
     const charCount = sumRangeLengths(selectedRanges);
     const unbuiltCharCount = sumRangeLengths(unbuiltRanges);
     const skippedBytes = (charCount - sumRangeLengths(ranges)) * bytesPerChar;
-    const builtBytes = sumBy(groups, countPayloadBytes);
+    const builtBytes = sumBy(groups, (group) => group.byteCount);
 
     const unackedOffset = this.unackedRanges[0]?.startOffset ?? Infinity;
     const unackedRange = { startOffset: unackedOffset, endOffset: Infinity };
@@ -68,7 +75,7 @@ export class ProgressCounter {
       unbuiltCharCount / MAX_GROUP_CHAR_COUNT,
     );
     const groupCount = groups.length + Math.ceil(unbuiltGroupCount);
-    const ackedGroups = groups.filter((group) => group.ackedByteCount >= countPayloadBytes(group));
+    const ackedGroups = groups.filter((group) => group.ackedByteCount >= group.byteCount);
 
     return {
       bytesTotal: Math.round(skippedBytes + builtBytes + unbuiltCharCount * bytesPerChar),
@@ -83,10 +90,6 @@ export class ProgressCounter {
       groupCount,
     };
   }
-}
-
-function countPayloadBytes({ parts }: GroupCounts): number {
-  return sumBy(parts, ({ len }) => len);
 }
 
 /** Converts acknowledged payload bytes to text, proportionally within each part. */

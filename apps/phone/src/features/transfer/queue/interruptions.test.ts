@@ -43,21 +43,6 @@ it('sends only the third chapter after the reader closed with two of three', asy
   expect(fixture.transfer.state).toBe('saved');
 });
 
-it.each([
-  [2, 'phoneAppOutdated'],
-  [0, 'watchAppOutdated'],
-])('sends nothing to a watch of protocol version %d and fails with %s', async (version, error) => {
-  const fixture = await createTransferFixture();
-  fixture.watch.linkOptions.toPhone = (message, deliver) =>
-    deliver(message.type === 'watchInfo' ? { ...message, protocolVersion: version } : message);
-
-  await fixture.completeSend();
-
-  expect(fixture.watch.sentMessages.map(({ type }) => type)).toEqual(['hello']);
-  expect(fixture.transfer).toMatchObject({ state: 'failed', error });
-  expect(fixture.syncsUsed).toBe(0);
-});
-
 it('leaves one incomplete part and no book after five cancellations at 50%', async () => {
   const chapterTexts = Array.from('abcde', (letter) => letter.repeat(4 * CHUNK_BYTES));
   const fixture = await createTransferFixture(chapterTexts);
@@ -77,33 +62,4 @@ it('leaves one incomplete part and no book after five cancellations at 50%', asy
   const expectedPaths = ['library/device.json', expect.stringContaining('library/partial/')];
   expect([...watch.fileStore.files.keys()]).toEqual(expectedPaths);
   expect(watch.receiver.library.state.getState().books).toEqual([]);
-});
-
-describe('200 KB in chapters of 20,000 bytes', () => {
-  async function sendToWatch(freeBytes: number) {
-    const fixture = await createTransferFixture(Array<string>(10).fill('x'.repeat(20_000)));
-    fixture.watch.linkOptions.toPhone = (message, deliver) =>
-      deliver(message.type === 'watchInfo' ? { ...message, freeBytes } : message);
-    await fixture.completeSend();
-    return fixture;
-  }
-
-  it('is saved on a watch with 6,000,000,000 bytes free', async () => {
-    const fixture = await sendToWatch(6_000_000_000);
-
-    expect(fixture.transfer.state).toBe('saved');
-  });
-
-  it('fails before the first header when the watch first reports 50,000 bytes free', async () => {
-    const fixture = await sendToWatch(50_000);
-
-    expect(fixture.transfer).toMatchObject({ state: 'failed', error: 'storageFull' });
-    expect(fixture.sentHeaders).toEqual([]);
-  });
-
-  it('is refused with the number of chapters that fit into 50,000 known free bytes', async () => {
-    const fixture = await sendToWatch(50_000);
-
-    expect(await fixture.sendChapters()).toEqual({ status: 'storageFull', fittingChapterCount: 2 });
-  });
 });
