@@ -41,6 +41,10 @@ export class SwiftWatch {
     return reportSchema.parse(JSON.parse(output));
   }
 
+  deleteBook(bookId: string) {
+    rmSync(join(this.directory, 'books', bookId), { recursive: true });
+  }
+
   deleteStorage() {
     rmSync(this.directory, { recursive: true });
   }

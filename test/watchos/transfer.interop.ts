@@ -124,6 +124,17 @@ it('keeps the copy when an older application context arrives after saved', async
   expect(fixture.phone.database.watchCopies.findRow(copyId)?.savedChapterCount).toBe(3);
 });
 
+it('does not complete a transfer on text that the watch has lost since its last context', async () => {
+  await deliverToWatch(files);
+  watch.deleteBook(fixture.bookId);
+  fixture.phone.database.entitlement.updateValue({ tier: 'lifetime' });
+  await fixture.sendBook();
+
+  await fixture.receiveReplies(watch.receiveFiles(await takeQueuedFiles()).replies);
+
+  expect(fixture.transfer.state).not.toBe('saved');
+});
+
 it('transfers a book of 2,001 chapters', async () => {
   const chapterTexts = generateChapterTexts({ chapterCount: 2_001, chapterLength: 500 });
   fixture = await createAppleTransferFixture(chapterTexts);
