@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { DEFAULT_READING_PREFS } from '@reader/protocol';
 import { MemoryFileStore } from '../../../../test/fakes/MemoryFileStore';
+import { loadFixture } from '../../../../test/stored-formats/loadFixture';
 import { openReaderStore } from './ReaderStore';
 
 async function createFileStore(stateJson: string) {
@@ -10,15 +10,26 @@ async function createFileStore(stateJson: string) {
 }
 
 it('opens the stored format of version 1', async () => {
-  const json = readFileSync('test/fixtures/stored-formats/wear-reader-v1/reader.json', 'utf8');
-
-  const store = await openReaderStore(await createFileStore(json));
+  const store = await openReaderStore(loadFixture('wear-reader-v1'));
 
   expect(store.state.getState()).toMatchObject({
     prefs: { fontSize: 18, theme: 'sepia' },
     openBookId: 'b1',
     books: [{ bookmarks: [{ offset: 120 }], readRanges: [{ startOffset: 0, endOffset: 240 }] }],
   });
+});
+
+it('writes the stored format of version 1', async () => {
+  const fileStore = loadFixture('wear-reader-v1');
+  const storedJson = await fileStore.readText('reader.json');
+  const store = await openReaderStore(fileStore);
+
+  store.updatePrefs({ theme: 'light' });
+  await store.saveState();
+
+  expect(await fileStore.readText('reader.json')).toBe(
+    storedJson?.trim().replace('sepia', 'light'),
+  );
 });
 
 it('backs up an invalid file before it replaces it', async () => {
