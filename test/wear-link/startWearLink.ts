@@ -5,7 +5,6 @@ import { startPhoneConnection } from '@reader/wear-os/src/connection/startPhoneC
 import { createStore } from 'zustand/vanilla';
 import type { PhoneConditions, WatchConditions } from '../fakes/conditions';
 import { createFakeWatchOptions } from '../fakes/createFakeWatchOptions';
-import { softwareCryptoProvider as cryptoProvider } from '../fakes/softwareCryptoProvider';
 import { createGroupSource, createTestDelivery } from '../fakes/transfer/testGroups';
 import { openTestReceiver } from '../fakes/transfer/testReceiver';
 import { createFakeWearLink } from '../fakes/wear-os/createFakeWearLink';
