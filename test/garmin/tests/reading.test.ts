@@ -59,14 +59,16 @@ describe('the page', () => {
     expect(watch.getFrame()).not.toBe(oldFrame);
   });
 
-  it('turns forward on a tap on the right and back on a tap on the left', async () => {
+  it.each([
+    ['forward', 80, 'Ice'],
+    ['back', 20, 'Fog'],
+  ])('turns %s on a tap at %i percent of the width', async (_direction, xPercent, expectedLine) => {
     const watch = await openBook(['Fog', 'Sun', 'Ice']);
+    watch.pressButtons('down');
 
-    watch.tapScreen(80, 50);
-    watch.tapScreen(80, 50);
-    watch.tapScreen(20, 50);
+    watch.tapScreen(xPercent, 50);
 
-    expect(getPageLines(watch)).toEqual(['Sun']);
+    expect(getPageLines(watch)).toEqual([expectedLine]);
   });
 
   it('closes on a swipe to the right', async () => {
