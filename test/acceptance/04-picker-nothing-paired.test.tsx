@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { NOTHING_PAIRED, renderSendFlow } from '../support/sending/renderSendFlow';
+import { NOTHING_PAIRED, renderSendFlow } from '../support/renderSendFlow';
 
 describe('Watch Picker with no paired watch', () => {
   it('shows the setup guidance for each family', async () => {

@@ -3,7 +3,7 @@ import { createMonkeyCGarmin } from '../garmin/createMonkeyCGarmin';
 import { joinVisibleText, readFirstBook } from '../garmin/testHelpers';
 import { generateChapterTexts } from '../support/generateBook';
 import { advanceTime } from '../support/renderPhoneApp';
-import { renderSendFlow } from '../support/sending/renderSendFlow';
+import { renderSendFlow } from '../support/renderSendFlow';
 
 interface SentMessage {
   chapters?: { title: string }[];

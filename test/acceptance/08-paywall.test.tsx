@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/renderPhoneApp';
-import { renderSendFlow } from '../support/sending/renderSendFlow';
+import { renderSendFlow } from '../support/renderSendFlow';
 
 async function sendSecondTime() {
   const app = await renderSendFlow();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support/renderPhoneApp';
-import { renderSendFlow, updateConditions } from '../support/sending/renderSendFlow';
+import { renderSendFlow, updateConditions } from '../support/renderSendFlow';
 
 const watchConditions = { openPlatform: { isOnSameWifi: false, confirmDelayMs: 10_000 } };
 

@@ -1,19 +1,19 @@
 import { expect } from '@playwright/test';
 import { createFile } from '../support/bookFiles';
 import { generateChapterTexts } from '../support/generateBook';
-import { type SendFlow, test } from '../support/sending/sendFlowTest';
+import { type PhoneScreens, test } from '../support/PhoneScreens';
 
-async function sendSampleBook(flow: SendFlow, watchName: string) {
-  await flow.simulator.openPage();
-  await flow.simulator.addSampleBook();
-  await flow.pressSendChapters();
-  await flow.sendTo(watchName);
-  await flow.waitForText('ready to read');
+async function sendSampleBook(screens: PhoneScreens, watchName: string) {
+  await screens.simulator.openPage();
+  await screens.simulator.addSampleBook();
+  await screens.pressSendChapters();
+  await screens.sendTo(watchName);
+  await screens.waitForText('ready to read');
 }
 
-async function openSampleBookOnWearOs(flow: SendFlow) {
-  await sendSampleBook(flow, 'Pixel Watch 3');
-  const watch = flow.simulator.getScreen('Wear OS');
+async function openSampleBookOnWearOs(screens: PhoneScreens) {
+  await sendSampleBook(screens, 'Pixel Watch 3');
+  const watch = screens.simulator.getScreen('Wear OS');
   await watch.getByRole('button', { name: /Alice/ }).click();
   await watch.getByRole('button', { name: 'Got it' }).click();
   await expect(watch).toContainText('Rabbit');
@@ -21,7 +21,7 @@ async function openSampleBookOnWearOs(flow: SendFlow) {
 }
 
 test('imports a 2 MB book, sends two chapters and shows them on the watch', async ({
-  flow,
+  screens,
   simulator,
 }) => {
   const { phone } = simulator;
@@ -31,13 +31,13 @@ test('imports a 2 MB book, sends two chapters and shows them on the watch', asyn
 
   const importButton = phone.getByRole('button', { name: 'Import your first book' });
   await simulator.pickFiles(importButton, [createFile('Voyage.txt', text)]);
-  await flow.selectOption('None');
+  await screens.selectOption('None');
   await phone.getByRole('checkbox', { name: /^Chapter 2\b/ }).click();
   await phone.getByRole('checkbox', { name: /^Chapter 3\b/ }).click();
-  await flow.pressButton('Send 2 chapters');
-  await flow.sendTo('Pixel Watch 3');
+  await screens.pressButton('Send 2 chapters');
+  await screens.sendTo('Pixel Watch 3');
   await phone.getByText('Waiting for your watch to save it').waitFor();
-  await flow.waitForText('2 chapters are ready to read');
+  await screens.waitForText('2 chapters are ready to read');
   await watch.getByRole('button', { name: /Voyage/ }).click();
   await watch.getByRole('button', { name: 'Got it' }).click();
 
@@ -48,15 +48,15 @@ for (const [device, watchName] of [
   ['Garmin', 'Forerunner 265'],
   ['Apple Watch', 'Apple Watch'],
 ] as const) {
-  test(`sends the sample book to the ${device} stand-in`, async ({ flow, simulator }) => {
-    await sendSampleBook(flow, watchName);
+  test(`sends the sample book to the ${device} stand-in`, async ({ screens, simulator }) => {
+    await sendSampleBook(screens, watchName);
 
     await expect(simulator.getScreen(device).getByRole('button', { name: /Alice/ })).toBeVisible();
   });
 }
 
-test('keeps the book and its watch badge after a reload', async ({ flow, simulator }) => {
-  await sendSampleBook(flow, 'Pixel Watch 3');
+test('keeps the book and its watch badge after a reload', async ({ screens, simulator }) => {
+  await sendSampleBook(screens, 'Pixel Watch 3');
 
   await simulator.openPage();
 
@@ -65,8 +65,8 @@ test('keeps the book and its watch badge after a reload', async ({ flow, simulat
   );
 });
 
-test('keeps the page that the mouse wheel turned to after a reload', async ({ flow, page }) => {
-  const watch = await openSampleBookOnWearOs(flow);
+test('keeps the page that the mouse wheel turned to after a reload', async ({ screens, page }) => {
+  const watch = await openSampleBookOnWearOs(screens);
   await watch.hover();
   await page.mouse.wheel(0, 120);
   await expect(watch).not.toContainText('Rabbit');
@@ -77,8 +77,8 @@ test('keeps the page that the mouse wheel turned to after a reload', async ({ fl
   await expect(watch.getByTestId('page-line')).toHaveText(lines);
 });
 
-test('turns the crown with the arrow keys', async ({ flow, page }) => {
-  const watch = await openSampleBookOnWearOs(flow);
+test('turns the crown with the arrow keys', async ({ screens, page }) => {
+  const watch = await openSampleBookOnWearOs(screens);
 
   await page.keyboard.press('ArrowDown');
 

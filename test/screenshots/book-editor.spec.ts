@@ -1,41 +1,41 @@
 import { createNovelFile, createOneChapterFile } from '../support/bookFiles';
-import { test } from '../support/BookScreens';
+import { test } from '../support/PhoneScreens';
 
-test('Chapter Editor and its sheets', async ({ books, simulator }) => {
-  await books.importBook(createNovelFile('Moby-Dick', 135, 'Herman Melville'));
-  await books.getButton('Edit chapters').click();
-  await books.captureScreen('editor');
-  await books.getTextBox('Chapter text').click({ position: { x: 20, y: 254 } });
-  await books.captureScreen('editor-cursor');
-  await books.getButton('Split here').click();
-  await books.expectText('2 of 136');
+test.beforeEach(({ simulator }) => simulator.openPage());
 
-  await books.getButton('Rename').click();
-  await books.captureScreen('editor-rename');
-  await books.getButton('Cancel').click();
+test('Chapter Editor and its sheets', async ({ screens, simulator }) => {
+  await screens.importBook(createNovelFile('Moby-Dick', 135, { author: 'Herman Melville' }));
+  await screens.pressButton('Edit chapters');
+  await screens.captureScreen('editor');
+  await screens.getTextBox('Chapter text').click({ position: { x: 20, y: 254 } });
+  await screens.captureScreen('editor-cursor');
+  await screens.pressButton('Split here');
+  await screens.waitForText('2 of 136');
 
-  await books.getButton('Detect again').click();
-  await books.expectText('Use 135 chapters');
-  await books.captureScreen('editor-detect');
-  await books.closeSheet();
+  await screens.pressButton('Rename');
+  await screens.captureScreen('editor-rename');
+  await screens.pressButton('Cancel');
 
-  await books.getButton(/2 of 136/).click();
-  await books.captureScreen('editor-jump');
-  await books.goBack();
+  await screens.pressButton('Detect again');
+  await screens.captureScreen('editor-detect', 'Use 135 chapters');
+  await screens.closeSheet();
 
-  await books.goBack();
-  await books.captureScreen('editor-discard');
-  await books.getButton('Keep editing').click();
+  await screens.pressButton(/2 of 136/);
+  await screens.captureScreen('editor-jump');
+  await screens.pressButton('Back');
+
+  await screens.pressButton('Back');
+  await screens.captureScreen('editor-discard');
+  await screens.pressButton('Keep editing');
 
   await simulator.setCondition('Phone', 'Storage full', true);
-  await books.getButton('Save').click();
-  await books.expectText('Your edits aren’t saved');
-  await books.captureScreen('editor-save-failure');
+  await screens.pressButton('Save');
+  await screens.captureScreen('editor-save-failure', 'Your edits aren’t saved');
 });
 
-test('one chapter of 20 MB', async ({ books }) => {
-  await books.importBook(createOneChapterFile('Collected Works', 20_000_000));
-  await books.getButton('Edit chapters').click();
-  await books.getTextBox('Chapter text').waitFor();
-  await books.captureScreen('editor-long-chapter');
+test('one chapter of 20 MB', async ({ screens }) => {
+  await screens.importBook(createOneChapterFile('Collected Works', 20_000_000));
+  await screens.pressButton('Edit chapters');
+  await screens.getTextBox('Chapter text').waitFor();
+  await screens.captureScreen('editor-long-chapter');
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createEpub } from '../../packages/book/test/createEpub';
 import { createEpubFile, createFile, createNovelFile } from '../support/bookFiles';
-import { test } from '../support/BookScreens';
+import { test } from '../support/PhoneScreens';
 
 const COMPLETION_DISPLAY_MS = 700;
 const MEGABYTE = 1024 * 1024;
@@ -69,71 +69,64 @@ function suspendImportAt(page: Page, minPercent: number) {
   }, minPercent);
 }
 
-test('import in progress', async ({ books, page }) => {
+test.beforeEach(({ simulator }) => simulator.openPage());
+
+test('import in progress', async ({ screens, page }) => {
   await suspendImportAt(page, 30);
-  await books.pickBooks([createNovelFile('War and Peace', 2_000)]);
-  await books.expectText(/^[3-9]\d%$/);
-  await books.captureScreen('import-progress');
+  await screens.pickBooks([createNovelFile('War and Peace', 2_000)]);
+  await screens.captureScreen('import-progress', /^[3-9]\d%$/);
 });
 
-test('import finished', async ({ books }) => {
-  await books.dropTimers(COMPLETION_DISPLAY_MS);
-  await books.pickBooks([createEpubFile()]);
-  await books.expectText('Added to your library');
-  await books.captureScreen('import-finished');
+test('import finished', async ({ screens, simulator }) => {
+  await simulator.dropTimers(COMPLETION_DISPLAY_MS);
+  await screens.pickBooks([createEpubFile()]);
+  await screens.captureScreen('import-finished', 'Added to your library');
 });
 
-test('several files in progress', async ({ books, page }) => {
+test('several files in progress', async ({ screens, page }) => {
   await suspendImportAt(page, 42);
-  await books.pickBooks([
+  await screens.pickBooks([
     createEpubFile(),
     createNovelFile('War and Peace', 2_000),
     createNovelFile('Emma', 3),
   ]);
-  await books.expectText(/^(4[2-9]|[5-9]\d)%$/);
-  await books.captureScreen('import-batch-progress');
+  await screens.captureScreen('import-batch-progress', /^(4[2-9]|[5-9]\d)%$/);
 });
 
-test('several files finished', async ({ books }) => {
-  await books.pickBooks([
+test('several files finished', async ({ screens }) => {
+  await screens.pickBooks([
     createNovelFile('Emma', 55),
     createEpubFile(),
     createFile('notes.md', ''),
     createFile('scan.txt', BINARY_BYTES),
     createNovelFile('Emma', 55),
   ]);
-  await books.expectText('2 books added');
-  await books.captureScreen('import-batch-result');
+  await screens.captureScreen('import-batch-result', '2 books added');
 });
 
 for (const { name, message, createBadFile } of BAD_FILES) {
-  test(`failure: ${name}`, async ({ books }) => {
-    await books.pickBooks([createBadFile()]);
-    await books.expectText(message);
-    await books.captureScreen(`import-failure-${name}`);
+  test(`failure: ${name}`, async ({ screens }) => {
+    await screens.pickBooks([createBadFile()]);
+    await screens.captureScreen(`import-failure-${name}`, message);
   });
 }
 
-test('failure: binary file, with its encoding picker', async ({ books }) => {
-  await books.pickBooks([createFile('scan.txt', BINARY_BYTES)]);
-  await books.expectText('File doesn’t look like text');
-  await books.captureScreen('import-failure-binary');
-  await books.getButton('Choose encoding').click();
-  await books.expectText('UTF-16 LE');
-  await books.captureScreen('import-encoding');
+test('failure: binary file, with its encoding picker', async ({ screens }) => {
+  await screens.pickBooks([createFile('scan.txt', BINARY_BYTES)]);
+  await screens.captureScreen('import-failure-binary', 'File doesn’t look like text');
+  await screens.pressButton('Choose encoding');
+  await screens.captureScreen('import-encoding', 'UTF-16 LE');
 });
 
-test('failure: full storage', async ({ books, simulator }) => {
+test('failure: full storage', async ({ screens, simulator }) => {
   await simulator.setCondition('Phone', 'Storage full', true);
-  await books.pickBooks([createNovelFile('Emma', 3)]);
-  await books.expectText('Your phone is full');
-  await books.captureScreen('import-failure-storage');
+  await screens.pickBooks([createNovelFile('Emma', 3)]);
+  await screens.captureScreen('import-failure-storage', 'Your phone is full');
 });
 
-test('duplicate', async ({ books }) => {
-  await books.importBook(createNovelFile('Emma', 3));
-  await books.goBack();
-  await books.pickBooks([createNovelFile('Emma', 3)]);
-  await books.expectText('Already in your library');
-  await books.captureScreen('import-duplicate');
+test('duplicate', async ({ screens }) => {
+  await screens.importBook(createNovelFile('Emma', 3));
+  await screens.pressButton('Back');
+  await screens.pickBooks([createNovelFile('Emma', 3)]);
+  await screens.captureScreen('import-duplicate', 'Already in your library');
 });

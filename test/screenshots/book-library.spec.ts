@@ -4,80 +4,92 @@ import {
   createNovelFile,
   LONGEST_TITLE,
 } from '../support/bookFiles';
-import { test } from '../support/BookScreens';
+import { test } from '../support/PhoneScreens';
+import type { Simulator } from '../support/simulatorTest';
 
 const UNDO_PERIOD_MS = 8_000;
 
-test('empty library', async ({ books }) => {
-  await books.captureScreen('library-empty');
+/** Turns some pages and closes the book, which reports the position to the phone. */
+async function readOnGarmin(simulator: Simulator, title: string) {
+  const watch = simulator.getScreen('Garmin');
+  await watch.getByRole('button', { name: title }).first().click();
+  await watch.getByRole('button', { name: 'Got it' }).click();
+  for (let turnCount = 0; turnCount < 16; turnCount++) {
+    await watch.getByRole('button', { name: 'Next page' }).click();
+  }
+  await simulator.page.keyboard.press('Escape');
+}
+
+test.beforeEach(({ simulator }) => simulator.openPage());
+
+test('empty library', async ({ screens }) => {
+  await screens.captureScreen('library-empty');
 });
 
-test('books, sort, search and deletion', async ({ books, simulator }) => {
-  await books.importBooks([
-    createNovelFile(LONGEST_TITLE, 20, 'Daniel Defoe'),
+test('books, sort, search and deletion', async ({ screens, simulator }) => {
+  await screens.importBooks([
+    createNovelFile(LONGEST_TITLE, 20, { author: 'Daniel Defoe' }),
     createGbkNovelFile('江上夜行', 100),
     createEpubFile(),
-    createNovelFile('Pride and Prejudice', 61, 'Jane Austen'),
-    createNovelFile('Moby-Dick', 135, 'Herman Melville'),
+    createNovelFile('Pride and Prejudice', 61, { author: 'Jane Austen' }),
+    createNovelFile('Moby-Dick', 135, { author: 'Herman Melville' }),
   ]);
-  await books.captureScreen('library');
+  await screens.captureScreen('library');
 
-  await books.getButton(/Sort by/).click();
-  await books.captureScreen('library-sort');
-  await books.getRadio('Title').click();
+  await screens.pressButton(/Sort by/);
+  await screens.captureScreen('library-sort');
+  await screens.selectOption('Title');
 
-  await books.getButton('Search your library').click();
+  await screens.pressButton('Search your library');
   await simulator.phone.getByRole('searchbox').fill('and');
-  await books.captureScreen('library-search');
+  await screens.captureScreen('library-search');
   await simulator.phone.getByRole('searchbox').fill('Ulysses');
-  await books.captureScreen('library-search-empty');
-  await books.getButton('Done').click();
+  await screens.captureScreen('library-search-empty');
+  await screens.pressButton('Done');
 
-  await books.swipeBookLeft(/Pride and Prejudice/);
-  await books.captureScreen('library-swipe');
-  await books.dropTimers(UNDO_PERIOD_MS);
-  await books.getButton('Delete Pride and Prejudice').click();
-  await books.captureScreen('library-undo');
+  await screens.swipeBookLeft(/Pride and Prejudice/);
+  await screens.captureScreen('library-swipe');
+  await simulator.dropTimers(UNDO_PERIOD_MS);
+  await screens.pressButton('Delete Pride and Prejudice');
+  await screens.captureScreen('library-undo');
 });
 
-test('books on watches', async ({ books, simulator }) => {
-  await books.grantLifetimePlan();
-  await books.importBook(createNovelFile('Pride and Prejudice', 6, 'Jane Austen'));
-  await books.sendToWatch('Apple Watch');
-  for (const name of ['Edit chapters', 'Merge with next', 'Save'])
-    await books.getButton(name).click();
-  await books.expectText('Apple Watch · Outdated');
-  await books.captureScreen('book-detail-outdated');
-  await books.goBack();
+test('books on watches', async ({ screens, simulator }) => {
+  await simulator.setStoreConditions({ ownedPlans: [{ plan: 'lifetime', expiresAt: null }] });
+  await simulator.openPage();
+  await screens.importBook(createNovelFile('Pride and Prejudice', 6, { author: 'Jane Austen' }));
+  await screens.completeTransfer('Apple Watch');
+  for (const name of ['Edit chapters', 'Merge with next', 'Save']) await screens.pressButton(name);
+  await screens.captureScreen('book-detail-outdated', 'Apple Watch · Outdated');
+  await screens.pressButton('Back');
 
-  await books.importBook(createNovelFile('Moby-Dick', 35, 'Herman Melville'));
-  await books.sendToWatch('Apple Watch');
-  await books.getRadio('Range…').click();
-  await books.getTextBox('To').fill('3');
-  await books.getButton('Select 3 chapters').click();
-  await books.sendToWatch('Forerunner 265');
-  await books.readOnGarmin('Moby-Dick');
+  await screens.importBook(createNovelFile('Moby-Dick', 35, { author: 'Herman Melville' }));
+  await screens.completeTransfer('Apple Watch');
+  await screens.selectOption('Range…');
+  await screens.getTextBox('To').fill('3');
+  await screens.pressButton('Select 3 chapters');
+  await screens.completeTransfer('Forerunner 265');
+  await readOnGarmin(simulator, 'Moby-Dick');
+  await screens.waitForText('Reading now');
   await simulator.page.reload();
-  await books.expectText('Reading now');
-  await books.captureScreen('book-detail-on-watch');
+  await screens.captureScreen('book-detail-on-watch', 'Reading now');
 
-  await books.getButton(/Preview Chapter 2\./).click();
-  await books.getRadio('On watch').click();
-  await books.captureScreen('book-preview-garmin');
-  await books.goBack();
-  await books.goBack();
-  await books.captureScreen('library-reading');
+  await screens.pressButton(/Preview Chapter 2\./);
+  await screens.selectOption('On watch');
+  await screens.captureScreen('book-preview-garmin');
+  await screens.pressButton('Back');
+  await screens.pressButton('Back');
+  await screens.captureScreen('library-reading');
 
   await simulator.setCondition('Garmin', 'Slow link', true);
-  await books.importBook(createNovelFile('Candide', 30, 'Voltaire'));
-  await books.getRadio('All').click();
-  await books.startTransfer('Forerunner 265');
-  await books.getButton('Minimize').click();
-  await books.goBack();
-  await books.expectText('Sending to Forerunner 265');
-  await books.captureScreen('library-sending');
+  await screens.importBook(createNovelFile('Candide', 30, { author: 'Voltaire' }));
+  await screens.selectOption('All');
+  await screens.pressSendChapters();
+  await screens.sendTo('Forerunner 265');
+  await screens.pressButton('Minimize');
+  await screens.pressButton('Back');
+  await screens.captureScreen('library-sending', 'Sending to Forerunner 265');
 
   await simulator.setCondition('Garmin', 'Storage full', true);
-  await books.expectText('Forerunner 265 · Stopped');
-  await books.captureScreen('library-sending-stopped');
+  await screens.captureScreen('library-sending-stopped', 'Forerunner 265 · Stopped');
 });

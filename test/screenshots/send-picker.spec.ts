@@ -1,7 +1,6 @@
-import { createGbkNovelFile } from '../support/bookFiles';
-import { createNovel } from '../support/sending/bookFiles';
-import { editStoredRows } from '../support/sending/editStoredRows';
-import { test } from '../support/sending/sendFlowTest';
+import { createGbkNovelFile, createNovelFile } from '../support/bookFiles';
+import { editStoredRows } from '../support/editStoredRows';
+import { test } from '../support/PhoneScreens';
 
 const WATCH_INFO = {
   type: 'watchInfo',
@@ -12,62 +11,62 @@ const WATCH_INFO = {
   bookIds: [],
 };
 
-test('Watch Picker with paired watches', async ({ flow, simulator }) => {
-  await flow.openPicker();
-  await flow.captureScreen('picker', /about\s\d+\sseconds/);
-  await flow.pressButton(/1 KB chunks/);
-  await flow.captureScreen('picker-garmin-settings', 'Chunk size');
+test('Watch Picker with paired watches', async ({ screens, simulator }) => {
+  await screens.openPicker();
+  await screens.captureScreen('picker', /about\s\d+\sseconds/);
+  await screens.pressButton(/1 KB chunks/);
+  await screens.captureScreen('picker-garmin-settings', 'Chunk size');
 
   await simulator.setCondition('Garmin', 'Reader installed', false);
   await simulator.setCondition('Apple Watch', 'In range', false);
   await simulator.setCondition('Wear OS', 'In range', false);
-  await flow.captureScreen('picker-unavailable', 'open Ebook Reader on it');
+  await screens.captureScreen('picker-unavailable', 'open Ebook Reader on it');
 
-  await flow.pressButton('Close sheet');
-  await flow.pressSendChapters();
-  await flow.captureScreen('picker-searching', 'Searching…');
+  await screens.closeSheet();
+  await screens.pressSendChapters();
+  await screens.captureScreen('picker-searching', 'Searching…');
 
   await simulator.setCondition('Phone', 'Bluetooth on', false);
-  await flow.selectOption('Pixel Watch 3');
-  await flow.captureScreen('picker-bluetooth-off', 'Bluetooth is off');
+  await screens.selectOption('Pixel Watch 3');
+  await screens.captureScreen('picker-bluetooth-off', 'Bluetooth is off');
 });
 
-test('Watch Picker with nothing paired', async ({ flow }) => {
-  await flow.unpairWatches();
-  await flow.openPicker();
-  await flow.captureScreen('picker-empty', 'No watch is paired yet');
+test('Watch Picker with nothing paired', async ({ screens, simulator }) => {
+  await simulator.unpairWatches();
+  await screens.openPicker();
+  await screens.captureScreen('picker-empty', 'No watch is paired yet');
 });
 
-test('Watch Picker with a long selection for a Garmin', async ({ flow, simulator }) => {
-  await flow.openPicker(createNovel({ chapterCount: 135 }));
-  await flow.captureScreen('picker-long-selection', 'only the next 5 chapters');
+test('Watch Picker with a long selection for a Garmin', async ({ screens, simulator }) => {
+  await screens.openPicker(createNovelFile('Moby-Dick', 135, { chapterLength: 6_000 }));
+  await screens.captureScreen('picker-long-selection', 'only the next 5 chapters');
   await simulator.setCondition('Phone', 'Storage full', true);
-  await flow.sendTo('Apple Watch');
-  await flow.captureScreen('picker-send-failed', 'Sending didn’t start');
+  await screens.sendTo('Apple Watch');
+  await screens.captureScreen('picker-send-failed', 'Sending didn’t start');
 });
 
-test('Watch Picker with Chinese text for a Garmin', async ({ flow }) => {
-  await flow.openPicker(createGbkNovelFile('江湖夜雨', 5));
-  await flow.captureScreen('picker-fonts-unknown', 'Many Garmin watches');
-  await flow.pressButton('Check watch');
-  await flow.captureScreen('picker-font-missing', 'Send anyway');
+test('Watch Picker with Chinese text for a Garmin', async ({ screens }) => {
+  await screens.openPicker(createGbkNovelFile('江湖夜雨', 5));
+  await screens.captureScreen('picker-fonts-unknown', 'Many Garmin watches');
+  await screens.pressButton('Check watch');
+  await screens.captureScreen('picker-font-missing', 'Send anyway');
 });
 
-test('Watch Picker with little space on the watch', async ({ flow, simulator, page }) => {
-  await flow.openPicker();
-  await flow.pressButton('Close sheet');
+test('Watch Picker with little space on the watch', async ({ screens, simulator, page }) => {
+  await screens.openPicker();
+  await screens.closeSheet();
   await simulator.setCondition('Wear OS', 'In range', false);
 
   async function reportFreeSpace(freeBytes: number) {
     const info = { ...WATCH_INFO, freeBytes };
     await editStoredRows(page, 'watches', { info, infoReceivedAt: new Date().toISOString() });
-    await flow.pressSendChapters();
-    await flow.selectOption('Pixel Watch 3');
+    await screens.pressSendChapters();
+    await screens.selectOption('Pixel Watch 3');
   }
 
   await reportFreeSpace(6_000);
-  await flow.captureScreen('picker-partly-fits', 'Send the 3 chapters that fit');
-  await flow.pressButton('Close sheet');
+  await screens.captureScreen('picker-partly-fits', 'Send the 3 chapters that fit');
+  await screens.closeSheet();
   await reportFreeSpace(0);
-  await flow.captureScreen('picker-watch-full', 'This watch is full');
+  await screens.captureScreen('picker-watch-full', 'This watch is full');
 });

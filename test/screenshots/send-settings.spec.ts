@@ -1,60 +1,60 @@
-import { test } from '../support/sending/sendFlowTest';
+import { test } from '../support/PhoneScreens';
 
-test('Settings', async ({ flow, simulator }) => {
+test('Settings', async ({ screens, simulator }) => {
   await simulator.openPage('/settings');
-  await flow.captureScreen('settings', 'Free plan');
-  await flow.pressButton(/Reading options/);
-  await flow.captureScreen('reading-options', 'Text brightness');
-  await flow.selectOption('Sepia');
-  await flow.pressButton('Increase Font size');
-  await flow.selectOption('Page');
-  await flow.pressButton('Increase Time per page');
-  await flow.captureScreen('reading-options-auto-paging', '11 s');
-  await flow.pressButton('Back');
-  await flow.pressButton(/Transfer defaults/);
-  await flow.captureScreen('transfer-defaults', 'Chapters per send');
-  await flow.pressButton('Back');
-  await flow.pressButton('Privacy statement');
-  await flow.captureScreen('privacy', 'On your phone');
-  await flow.pressButton('Close');
-  await flow.pressButton('Terms of use');
-  await flow.captureScreen('terms', 'Free and paid use');
+  await screens.captureScreen('settings', 'Free plan');
+  await screens.pressButton(/Reading options/);
+  await screens.captureScreen('reading-options', 'Text brightness');
+  await screens.selectOption('Sepia');
+  await screens.pressButton('Increase Font size');
+  await screens.selectOption('Page');
+  await screens.pressButton('Increase Time per page');
+  await screens.captureScreen('reading-options-auto-paging', '11 s');
+  await screens.pressButton('Back');
+  await screens.pressButton(/Transfer defaults/);
+  await screens.captureScreen('transfer-defaults', 'Chapters per send');
+  await screens.pressButton('Back');
+  await screens.pressButton('Privacy statement');
+  await screens.captureScreen('privacy', 'On your phone');
+  await screens.pressButton('Close');
+  await screens.pressButton('Terms of use');
+  await screens.captureScreen('terms', 'Free and paid use');
 });
 
-test('Paywall', async ({ flow, page }) => {
-  await flow.openPicker();
-  await flow.sendTo('Apple Watch');
-  await flow.pressButton('Done');
-  await flow.selectOption('All');
-  await flow.pressSendChapters();
-  await flow.setStoreOutcome('Unreachable');
-  await flow.sendTo('Pixel Watch 3');
-  await flow.captureScreen('paywall-unreachable', 'Can’t reach the store');
-  await flow.setStoreOutcome('Fails');
-  await flow.pressButton('Try again');
-  await flow.captureScreen('paywall', 'Subscribe for $9.99 a year');
-  await flow.pressButton('Restore');
-  await flow.captureScreen('paywall-nothing-to-restore', 'no active plan');
-  await flow.pressButton('Subscribe for $9.99 a year');
-  await flow.captureScreen('paywall-failed', 'didn’t go through');
-  await flow.setStoreOutcome('Needs approval');
-  await flow.pressButton('Subscribe for $9.99 a year');
-  await flow.captureScreen('paywall-pending', 'waiting for approval');
+test('Paywall', async ({ screens, simulator, page }) => {
+  await screens.openPicker();
+  await screens.sendTo('Apple Watch');
+  await screens.pressButton('Done');
+  await screens.selectOption('All');
+  await screens.pressSendChapters();
+  await simulator.setStoreOutcome('Unreachable');
+  await screens.sendTo('Pixel Watch 3');
+  await screens.captureScreen('paywall-unreachable', 'Can’t reach the store');
+  await simulator.setStoreOutcome('Fails');
+  await screens.pressButton('Try again');
+  await screens.captureScreen('paywall', 'Subscribe for $9.99 a year');
+  await screens.pressButton('Restore');
+  await screens.captureScreen('paywall-nothing-to-restore', 'no active plan');
+  await screens.pressButton('Subscribe for $9.99 a year');
+  await screens.captureScreen('paywall-failed', 'didn’t go through');
+  await simulator.setStoreOutcome('Needs approval');
+  await screens.pressButton('Subscribe for $9.99 a year');
+  await screens.captureScreen('paywall-pending', 'waiting for approval');
   await page.getByRole('button', { name: 'Approve purchase' }).click();
-  await flow.waitForText('Saved on your watch');
+  await screens.waitForText('Saved on your watch');
 });
 
-test('Paywall while prices load', async ({ flow, simulator, page }) => {
-  await page.addInitScript(() => localStorage.setItem('store', '{"latencyMs":600000}'));
+test('Paywall while prices load', async ({ screens, simulator }) => {
+  await simulator.setStoreConditions({ latencyMs: 600_000 });
   await simulator.openPage('/paywall');
-  await flow.captureScreen('paywall-loading', 'Loading prices');
+  await screens.captureScreen('paywall-loading', 'Loading prices');
 });
 
-test('Purchase from Settings', async ({ flow, simulator }) => {
+test('Purchase from Settings', async ({ screens, simulator }) => {
   await simulator.openPage('/settings');
-  await flow.pressButton('See plans or restore');
-  await flow.pressButton('Subscribe for $9.99 a year');
-  await flow.captureScreen('paywall-success', 'You’re all set');
-  await flow.pressButton('Done');
-  await flow.captureScreen('settings-subscribed', 'Manage subscription');
+  await screens.pressButton('See plans or restore');
+  await screens.pressButton('Subscribe for $9.99 a year');
+  await screens.captureScreen('paywall-success', 'You’re all set');
+  await screens.pressButton('Done');
+  await screens.captureScreen('settings-subscribed', 'Manage subscription');
 });

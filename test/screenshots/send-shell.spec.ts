@@ -1,22 +1,22 @@
-import { test } from '../support/sending/sendFlowTest';
+import { test } from '../support/PhoneScreens';
 
-test('Unknown route', async ({ flow, simulator }) => {
+test('Unknown route', async ({ screens, simulator }) => {
   await simulator.openPage('/unknown');
-  await flow.captureScreen('shell-unknown-route', 'This page doesn’t exist');
+  await screens.captureScreen('shell-unknown-route', 'This page doesn’t exist');
 });
 
-test('Save failure', async ({ flow, simulator }) => {
+test('Save failure', async ({ screens, simulator }) => {
   await simulator.openPage('/settings');
-  await flow.pressButton(/Reading options/);
+  await screens.pressButton(/Reading options/);
   await simulator.setCondition('Phone', 'Storage full', true);
-  await flow.selectOption('Sepia');
-  await flow.pressButton('Back');
-  await flow.captureScreen('shell-save-failure', 'aren’t saved');
+  await screens.selectOption('Sepia');
+  await screens.pressButton('Back');
+  await screens.captureScreen('shell-save-failure', 'aren’t saved');
 });
 
-test('Storage failure at launch', async ({ flow, simulator }) => {
+test('Storage failure at launch', async ({ screens, simulator }) => {
   await simulator.openPage();
   await simulator.setCondition('Phone', 'Library unreadable at launch', true);
   await simulator.openPage();
-  await flow.captureScreen('shell-storage-failure', 'Your library didn’t open');
+  await screens.captureScreen('shell-storage-failure', 'Your library didn’t open');
 });

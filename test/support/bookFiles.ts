@@ -24,11 +24,22 @@ export function createFile(name: string, content: string | Uint8Array) {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
 }
 
-export function createNovelFile(title: string, chapterCount: number, author?: string) {
+export type BookFile = ReturnType<typeof createFile>;
+
+interface NovelOptions {
+  author?: string;
+  /** Minimum characters of each chapter. The default varies between chapters. */
+  chapterLength?: number;
+  chapterNames?: string[];
+}
+
+export function createNovelFile(title: string, chapterCount: number, options: NovelOptions = {}) {
+  const { author, chapterLength, chapterNames = CHAPTER_NAMES } = options;
   const frontMatter = `---\ntitle: ${title}\n${author ? `author: ${author}\n` : ''}---\n\n`;
   const chapters = range(chapterCount).map((index) => {
-    const heading = `# Chapter ${index + 1}. ${CHAPTER_NAMES[index % CHAPTER_NAMES.length] ?? ''}`;
-    return `${heading}\n\n${generateProse(1_500 + (index % 7) * 400, index + 1)}\n\n`;
+    const heading = `# Chapter ${index + 1}. ${chapterNames[index % chapterNames.length] ?? ''}`;
+    const minLength = chapterLength ?? 1_500 + (index % 7) * 400;
+    return `${heading}\n\n${generateProse(minLength, index + 1)}\n\n`;
   });
   return createFile(`${title}.md`, frontMatter + chapters.join(''));
 }

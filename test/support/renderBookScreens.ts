@@ -5,7 +5,8 @@ import { generateChapterTexts } from './generateBook';
 import { advanceTime, renderPhoneApp } from './renderPhoneApp';
 
 /** Lets file reads, time slices and navigation finish. */
-const STEP_DURATION_MS = 1_000;
+const STEP_DURATION_MS = 100;
+const IMPORT_DURATION_MS = 1_000;
 const TRANSFER_DURATION_MS = 10_000;
 
 /** Returns the texts of short chapters with the titles `Chapter 1`, `Chapter 2` and so on. */
@@ -13,13 +14,16 @@ export function createShortChapters(chapterCount: number) {
   return generateChapterTexts({ chapterCount, chapterLength: 100 });
 }
 
-/** `renderPhoneApp`, with the steps that the tests of the book screens share. */
+/** `renderPhoneApp`, with the steps that the screen tests share. */
 export async function renderBookScreens(options?: Parameters<typeof renderPhoneApp>[0]) {
   const app = await renderPhoneApp(options);
   const { database, bookRepository, transferQueue } = app.runtime;
 
-  async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
-    fireEvent.press(screen.getByRole(role, { name }));
+  async function pressControl(
+    role: 'button' | 'radio' | 'checkbox' | 'link',
+    name: string | RegExp,
+  ) {
+    await app.user.press(screen.getByRole(role, { name }));
     await advanceTime(STEP_DURATION_MS);
   }
 
@@ -27,11 +31,12 @@ export async function renderBookScreens(options?: Parameters<typeof renderPhoneA
     ...app,
     pressControl,
     pressButton: (name: string | RegExp) => pressControl('button', name),
+    selectOption: (name: string) => pressControl('radio', new RegExp(name)),
 
     importDocuments: async (documents: SourceDocument[]) => {
       app.phone.services.documentSource.setPickerResult(documents);
       await pressControl('button', 'Import books');
-      await advanceTime(STEP_DURATION_MS);
+      await advanceTime(IMPORT_DURATION_MS);
     },
 
     /** Adds "Test Book" and opens its Book Detail. */

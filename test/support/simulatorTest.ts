@@ -41,6 +41,37 @@ export class Simulator {
   addSampleBook() {
     return this.page.getByRole('button', { name: 'Add a sample book' }).click();
   }
+
+  setStoreOutcome(label: string) {
+    return this.getControls('Phone').getByRole('combobox').selectOption({ label });
+  }
+
+  /** Takes effect at the next `openPage`. */
+  async unpairWatches() {
+    await this.page.addInitScript(() => {
+      for (const family of ['fitness', 'phoneMaker', 'openPlatform']) {
+        localStorage.setItem(family, JSON.stringify({ isPaired: false }));
+      }
+    });
+  }
+
+  /** Takes effect at the next `openPage`. */
+  async setStoreConditions(conditions: object) {
+    await this.page.addInitScript(
+      (json) => localStorage.setItem('store', json),
+      JSON.stringify(conditions),
+    );
+  }
+
+  /** Holds a state that a timer of `droppedDelayMs` would end before it is captured. */
+  dropTimers(droppedDelayMs: number) {
+    return this.page.evaluate((droppedMs) => {
+      const startTimer = window.setTimeout.bind(window);
+      const startOtherTimer = (callback: () => void, delayMs?: number) =>
+        delayMs === droppedMs ? 0 : startTimer(callback, delayMs);
+      Object.assign(window, { setTimeout: startOtherTimer });
+    }, droppedDelayMs);
+  }
 }
 
 /** Provides `simulator`, and fails the test when the browser console shows an error. */

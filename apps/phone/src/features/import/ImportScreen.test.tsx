@@ -106,12 +106,12 @@ it('reports each outcome of several files', async () => {
 });
 
 it('imports a file that looks binary once the user chooses an encoding', async () => {
-  const { importDocuments, pressButton, pressControl } = await renderBookScreens();
+  const { importDocuments, pressButton, selectOption } = await renderBookScreens();
   const utf16WithoutBom = new Uint8Array(Buffer.from('Снегопад', 'utf16le'));
   await importDocuments([createDocument('Poem.txt', utf16WithoutBom)]);
 
   await pressButton('Choose encoding');
-  await pressControl('radio', /Снегопад/);
+  await selectOption('Снегопад');
   await pressButton('Use UTF-16 LE');
 
   expect(await screen.findByRole('button', { name: 'Send 1 chapter' })).toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe('changing the encoding of a book', () => {
     await app.importDocuments([NOTE]);
     await app.pressButton('Book options');
     await app.pressButton(/Text encoding/);
-    await app.pressControl('radio', /Latin-1/);
+    await app.selectOption('Latin-1');
     await app.pressButton('Use Latin-1');
     await app.answerDialog(true);
     await screen.findByRole('checkbox', {}, { timeout: 3_000 });

@@ -32,11 +32,11 @@ it('shows only the books that match the search', async () => {
 });
 
 it('stores the chosen sort order', async () => {
-  const { addBook, pressButton, pressControl, runtime } = await renderLibraryWithEmma();
+  const { addBook, pressButton, selectOption, runtime } = await renderLibraryWithEmma();
   await addBook(['Text'], 'Walden');
 
   await pressButton('Sort by: Recently added');
-  await pressControl('radio', 'Title');
+  await selectOption('Title');
 
   expect(runtime.database.settings.getValue().librarySort).toBe('title');
 });

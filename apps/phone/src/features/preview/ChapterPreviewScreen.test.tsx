@@ -18,8 +18,8 @@ it('shows the text of the next chapter', async () => {
 });
 
 it('turns to the next page on the watch', async () => {
-  const { pressButton, pressControl } = await renderPreview();
-  await pressControl('radio', 'On watch');
+  const { pressButton, selectOption } = await renderPreview();
+  await selectOption('On watch');
 
   await pressButton('Next page');
 
@@ -27,8 +27,8 @@ it('turns to the next page on the watch', async () => {
 });
 
 it('turns back to the first page', async () => {
-  const { pressButton, pressControl } = await renderPreview();
-  await pressControl('radio', 'On watch');
+  const { pressButton, selectOption } = await renderPreview();
+  await selectOption('On watch');
   await pressButton('Next page');
 
   await pressButton('Previous page');
@@ -37,8 +37,8 @@ it('turns back to the first page', async () => {
 });
 
 it('has no page after the end of the chapter', async () => {
-  const { pressButton, pressControl } = await renderPreview();
-  await pressControl('radio', 'On watch');
+  const { pressButton, selectOption } = await renderPreview();
+  await selectOption('On watch');
 
   await pressButton('Next chapter');
 
@@ -46,12 +46,12 @@ it('has no page after the end of the chapter', async () => {
 });
 
 it('offers the families that the phone supports when no watch is paired', async () => {
-  const { pressControl } = await renderPreview({
+  const { selectOption } = await renderPreview({
     isAndroidPhone: true,
     watchConditions: { fitness: { isPaired: false }, openPlatform: { isPaired: false } },
   });
 
-  await pressControl('radio', 'On watch');
+  await selectOption('On watch');
 
   expect(screen.getByLabelText('Watch')).toHaveTextContent('GarminWear OS');
 });

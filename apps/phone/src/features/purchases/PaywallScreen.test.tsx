@@ -1,8 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  renderSendFlow,
-  updateConditions,
-} from '../../../../../test/support/sending/renderSendFlow';
+import { renderSendFlow, updateConditions } from '../../../../../test/support/renderSendFlow';
 import type { PurchaseOutcome } from '../../services/PurchaseProvider';
 
 async function openPaywall(outcome: PurchaseOutcome = 'purchased') {

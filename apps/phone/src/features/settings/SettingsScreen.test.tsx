@@ -3,7 +3,7 @@ import {
   NOTHING_PAIRED,
   renderSendFlow,
   updateConditions,
-} from '../../../../../test/support/sending/renderSendFlow';
+} from '../../../../../test/support/renderSendFlow';
 
 describe('SettingsScreen', () => {
   it('stores the reading options', async () => {

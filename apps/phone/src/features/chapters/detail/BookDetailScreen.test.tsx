@@ -31,9 +31,9 @@ describe('selection', () => {
   });
 
   it('cannot be sent after None', async () => {
-    const { pressControl } = await renderBookDetail();
+    const { selectOption } = await renderBookDetail();
 
-    await pressControl('radio', 'None');
+    await selectOption('None');
 
     expect(screen.getByRole('button', { name: 'Choose chapters to send' })).toBeDisabled();
   });
@@ -47,8 +47,8 @@ describe('selection', () => {
   });
 
   it('takes a range of a 2,000-chapter book', async () => {
-    const { pressButton, pressControl } = await renderBookDetail(2_000);
-    await pressControl('radio', 'Range…');
+    const { pressButton, selectOption } = await renderBookDetail(2_000);
+    await selectOption('Range…');
 
     fireEvent.changeText(screen.getByLabelText('From'), '1200');
     fireEvent.changeText(screen.getByLabelText('To'), '1250');

@@ -78,10 +78,10 @@ it('has nothing to save after the only edit is undone', async () => {
 });
 
 it('jumps to a chapter from the list', async () => {
-  const { pressButton, pressControl } = await renderEditor();
+  const { pressButton, selectOption } = await renderEditor();
 
   await pressButton(/1 of 3/);
-  await pressControl('radio', /Chapter 3/);
+  await selectOption('Chapter 3');
 
   expect(screen.getByLabelText('Chapter text')).toHaveDisplayValue(/^Chapter 3/);
 });
@@ -106,10 +106,10 @@ describe('detecting again', () => {
   });
 
   it('replaces the chapters with those of the preset', async () => {
-    const { pressButton, pressControl } = await renderEditor(UNSPLIT_BOOK);
+    const { pressButton, selectOption } = await renderEditor(UNSPLIT_BOOK);
     await pressButton('Detect again');
 
-    await pressControl('radio', /Numbered/);
+    await selectOption('Numbered');
     await pressButton('Use 4 chapters');
 
     expect(screen.getByText(/1 of 4/)).toBeOnTheScreen();

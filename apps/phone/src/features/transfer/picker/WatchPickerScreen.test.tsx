@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { generateChapterTexts } from '../../../../../../test/support/generateBook';
-import {
-  renderSendFlow,
-  updateConditions,
-} from '../../../../../../test/support/sending/renderSendFlow';
+import { renderSendFlow, updateConditions } from '../../../../../../test/support/renderSendFlow';
 
 describe('WatchPickerScreen', () => {
   it('starts a transfer with two taps from Book Detail', async () => {

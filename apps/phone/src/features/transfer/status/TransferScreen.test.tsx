@@ -2,10 +2,7 @@ import { TransferError } from '@reader/protocol';
 import { screen } from '@testing-library/react-native';
 import { generateChapterTexts } from '../../../../../../test/support/generateBook';
 import { advanceTime } from '../../../../../../test/support/renderPhoneApp';
-import {
-  renderSendFlow,
-  updateConditions,
-} from '../../../../../../test/support/sending/renderSendFlow';
+import { renderSendFlow, updateConditions } from '../../../../../../test/support/renderSendFlow';
 
 async function sendToUnreachableGarmin() {
   const app = await renderSendFlow({ watchConditions: { fitness: { isInRange: false } } });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../../../../test/support/renderPhoneApp';
-import { renderSendFlow } from '../../../../../../test/support/sending/renderSendFlow';
+import { renderSendFlow } from '../../../../../../test/support/renderSendFlow';
 
 async function openGarminDetail() {
   const app = await renderSendFlow({ initialUrl: '/watches' });

@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../../../../test/support/renderPhoneApp';
-import {
-  NOTHING_PAIRED,
-  renderSendFlow,
-} from '../../../../../../test/support/sending/renderSendFlow';
+import { NOTHING_PAIRED, renderSendFlow } from '../../../../../../test/support/renderSendFlow';
 
 async function showPairingCode() {
   const app = await renderSendFlow({ initialUrl: '/watches', watchConditions: NOTHING_PAIRED });

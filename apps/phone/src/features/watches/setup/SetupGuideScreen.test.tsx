@@ -1,8 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  NOTHING_PAIRED,
-  renderSendFlow,
-} from '../../../../../../test/support/sending/renderSendFlow';
+import { NOTHING_PAIRED, renderSendFlow } from '../../../../../../test/support/renderSendFlow';
 
 const ADD_WATCH_OPTIONS = { initialUrl: '/watches/add', watchConditions: NOTHING_PAIRED };
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DATABASE_PATH } from '../../fakes/createFakeDatabaseStorage';
+import { DATABASE_PATH } from '../fakes/createFakeDatabaseStorage';
 
 /**
  * Sets `cells` in every stored row of a table and reloads the page. It reaches states that no

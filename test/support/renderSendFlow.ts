@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import type { StoreApi } from 'zustand/vanilla';
-import { generateChapterTexts } from '../generateBook';
-import { advanceTime, renderPhoneApp } from '../renderPhoneApp';
+import { generateChapterTexts } from './generateBook';
+import { renderBookScreens } from './renderBookScreens';
+import { advanceTime } from './renderPhoneApp';
 
-type AppOptions = Parameters<typeof renderPhoneApp>[0];
+type AppOptions = Parameters<typeof renderBookScreens>[0];
 
 const UNPAIRED = { isPaired: false };
 export const NOTHING_PAIRED = { fitness: UNPAIRED, phoneMaker: UNPAIRED, openPlatform: UNPAIRED };
@@ -21,24 +22,15 @@ export async function renderSendFlow({
   chapterTexts = generateChapterTexts({ chapterCount: 3, chapterLength: 2_000 }),
   ...appOptions
 }: AppOptions & { chapterTexts?: string[] } = {}) {
-  const app = await renderPhoneApp(appOptions);
+  const app = await renderBookScreens(appOptions);
   const book = await app.addBook(chapterTexts);
 
-  async function pressControl(role: 'button' | 'radio' | 'link', name: string | RegExp) {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTime(100);
-  }
-
-  const pressButton = (name: string | RegExp) => pressControl('button', name);
-  const selectOption = (name: string) => pressControl('radio', new RegExp(name));
+  const { pressButton, selectOption } = app;
   const pressSendChapters = () => pressButton(/^Send [\d,]+ chapters?$/);
 
   return {
     ...app,
     book,
-    pressControl,
-    pressButton,
-    selectOption,
     getTransferStates: () => app.runtime.database.transfers.getRows().map(({ state }) => state),
 
     /** Starts in the Library. */
