@@ -3,7 +3,7 @@ import { getPhoneRuntime } from '@reader/phone/src/features/shell/getPhoneRuntim
 import { openWatchReceiver } from '@reader/protocol';
 import { startPhoneConnection } from '@reader/wear-os/src/connection/startPhoneConnection';
 import { act, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import {
   createFakeDevices,
@@ -12,13 +12,19 @@ import {
 } from '../fakes/createFakeDevices';
 import { createParsedBook } from './generateBook';
 
+const ROUTES_DIRECTORY = './apps/phone/src/app';
+
+// Loading the routes now keeps their compilation out of the first test's timeout.
+const loadRoute = getMockContext(ROUTES_DIRECTORY);
+for (const routePath of loadRoute.keys()) loadRoute(routePath);
+
 /** Advances the fake clock and renders the resulting updates. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export function renderRoutes({ phone }: FakeDevices, initialUrl = '/') {
-  return renderRouter('./apps/phone/src/app', {
+  return renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }: PropsWithChildren) => (
       <AppProviders services={phone.services}>{children}</AppProviders>
