@@ -42,7 +42,7 @@ export async function openBook(
 }
 
 /** Delivers one message without a phone, and returns what the watch transmits within 20 s. */
-export function exchangeMessage(watch: SimulatedWatch, message: unknown) {
+function collectTransmissions(watch: SimulatedWatch, message: unknown) {
   const replies: WatchMessage[] = [];
   watch.communications.onTransmit = (reply) => replies.push(reply);
   watch.communications.receiveMessage(message);
@@ -50,8 +50,13 @@ export function exchangeMessage(watch: SimulatedWatch, message: unknown) {
   return replies;
 }
 
+/** Returns the answers to `message`, without the `bookState` that precedes each `saved`. */
+export function exchangeMessage(watch: SimulatedWatch, message: unknown) {
+  return collectTransmissions(watch, message).filter(({ type }) => type !== 'bookState');
+}
+
 export function readWatchState(watch: SimulatedWatch) {
-  const replies = exchangeMessage(watch, { type: 'hello', protocolVersion: 1 });
+  const replies = collectTransmissions(watch, { type: 'hello', protocolVersion: 1 });
   const watchInfo = replies.findLast((reply) => reply.type === 'watchInfo');
   if (!watchInfo) throw new Error('The watch did not answer hello');
   return { watchInfo, bookState: replies.findLast((reply) => reply.type === 'bookState') };

@@ -165,3 +165,25 @@ describe('the transfer screen', () => {
     expect(watch.getTexts()).toContain('No books yet');
   });
 });
+
+it.each([
+  [0, ['ack', 'saved']],
+  [3, ['ack']],
+])(
+  'after %d failures to transmit the book state, answers %j',
+  async (failureCount, expectedTypes) => {
+    const watch = new SimulatedWatch();
+    const { header, chunks } = await createMessages(10);
+    exchangeMessage(watch, header);
+    const types: string[] = [];
+    watch.communications.onTransmit = ({ type }) => {
+      if (type === 'ack') watch.communications.failingTransmissionCount = failureCount;
+      if (type !== 'bookState') types.push(type);
+    };
+
+    watch.communications.receiveMessage(chunks[0]);
+    jest.advanceTimersByTime(20_000);
+
+    expect(types).toEqual(expectedTypes);
+  },
+);

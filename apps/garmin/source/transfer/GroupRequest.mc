@@ -163,6 +163,8 @@ class GroupRequest {
     private function sendSavedIfComplete() as Void {
         isSaved = _missingIndexes.size() == 0;
         if (isSaved) {
+            // The phone omits the text that it believes is stored, so it needs the state first.
+            _outbox.sendBookState(header.bookId);
             _outbox.sendMessage({
                 "type" => "saved",
                 "transferId" => header.transferId,

@@ -20,6 +20,7 @@ class Outbox extends Communications.ConnectionListener {
     }
 
     function sendMessage(message as Dictionary) as Void {
+        discardIfTimedOut();
         _messages.add(message);
         transmitIfIdle();
     }
@@ -33,6 +34,7 @@ class Outbox extends Communications.ConnectionListener {
     }
 
     function sendBookStates(bookIds as Array<String>) as Void {
+        discardIfTimedOut();
         for (var index = 0; index < bookIds.size(); index++) {
             _unreportedBookIds.remove(bookIds[index]);
         }
@@ -40,10 +42,14 @@ class Outbox extends Communications.ConnectionListener {
         transmitIfIdle();
     }
 
-    // The phone omits the text that it believes is stored, so the state must precede any `saved`.
+    function sendBookState(bookId as String) as Void {
+        sendMessage(StateMessages.createBookState(new Book(bookId)));
+    }
+
+    // An early state lets the phone add the removed text to the delivery in progress.
     function prioritizeBookState(bookId as String) as Void {
         if (_unreportedBookIds.remove(bookId)) {
-            sendMessage(StateMessages.createBookState(new Book(bookId)));
+            sendBookState(bookId);
         }
     }
 
@@ -60,14 +66,25 @@ class Outbox extends Communications.ConnectionListener {
         if (message != null && _attemptCount < MAX_ATTEMPT_COUNT) {
             transmitMessage(message);
         } else {
-            // The phone is out of reach. Its next `hello` requests every state again.
-            _unreportedBookIds = [] as Array<String>;
-            transmitNextMessage();
+            discardMessages();
+        }
+    }
+
+    // No `saved` may follow a lost `bookState`. The phone repeats each request that stays unanswered.
+    private function discardMessages() as Void {
+        _currentMessage = null;
+        _messages = [] as Array<Dictionary>;
+        _unreportedBookIds = [] as Array<String>;
+    }
+
+    private function discardIfTimedOut() as Void {
+        if (_currentMessage != null && System.getTimer() - _transmitTime > TRANSMIT_TIMEOUT_MS) {
+            discardMessages();
         }
     }
 
     private function transmitIfIdle() as Void {
-        if (_currentMessage == null || System.getTimer() - _transmitTime > TRANSMIT_TIMEOUT_MS) {
+        if (_currentMessage == null) {
             transmitNextMessage();
         }
     }
