@@ -1,4 +1,5 @@
 .simulator {
+  --system-font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
   display: flex;
   flex: 1;
   justify-content: center;
@@ -8,11 +9,7 @@
   overflow: hidden auto;
   background: var(--separator);
   color: var(--text);
-  font:
-    13px/1.4 -apple-system,
-    'Segoe UI',
-    Roboto,
-    sans-serif;
+  font: 13px/1.4 var(--system-font);
 }
 
 .watches {

@@ -23,6 +23,10 @@
   outline: none;
 }
 
+.phone [role='tab'] * {
+  font-family: var(--system-font) !important;
+}
+
 .phone-app {
   display: flex;
   flex: 1;
