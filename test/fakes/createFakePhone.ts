@@ -18,7 +18,7 @@ export function createFakePhone(baseFileStore: FileStore, locale: string) {
   const storeConditions = createStoreConditions();
   const fileStore = withFullStorage(baseFileStore, () => conditions.getState().isStorageFull);
   const databaseStorage = createFakeDatabaseStorage(fileStore);
-  /** Each settings page and URL that the app has opened. */
+  /** Each settings page that the app has opened. */
   const openedPages = createStore<{ pages: string[] }>(() => ({ pages: [] }));
 
   async function openPage(page: string) {
@@ -45,7 +45,6 @@ export function createFakePhone(baseFileStore: FileStore, locale: string) {
       appVersion: '1.0.0',
       openAppSettings: () => openPage('App settings'),
       openBluetoothSettings: () => openPage('Bluetooth settings'),
-      openUrl: openPage,
     },
     purchaseProvider: {
       ...createFakePurchaseProvider(storeConditions),

@@ -1,15 +1,8 @@
-import * as englishBookCatalogs from './en/bookCatalogs';
-import { common as englishCommon } from './en/common';
-import * as englishWatchCatalogs from './en/watchCatalogs';
-import * as chineseBookCatalogs from './zh/bookCatalogs';
-import { common as chineseCommon } from './zh/common';
-import * as chineseWatchCatalogs from './zh/watchCatalogs';
+import * as en from './en';
+import * as zh from './zh';
 
 /** Each exported catalog is one i18next namespace. */
-export const resources = {
-  en: { common: englishCommon, ...englishBookCatalogs, ...englishWatchCatalogs },
-  zh: { common: chineseCommon, ...chineseBookCatalogs, ...chineseWatchCatalogs },
-};
+export const resources = { en, zh };
 
 type PhoneCatalogs = typeof resources.en;
 

@@ -12,7 +12,4 @@ export const nativeSystemService: SystemService = {
     Platform.OS === 'android'
       ? Linking.sendIntent('android.settings.BLUETOOTH_SETTINGS')
       : Linking.openSettings(),
-  async openUrl(url) {
-    await Linking.openURL(url);
-  },
 };

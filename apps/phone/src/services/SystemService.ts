@@ -5,5 +5,4 @@ export interface SystemService {
   /** Opens this app's page in the system settings, which lists its permissions. */
   openAppSettings(): Promise<void>;
   openBluetoothSettings(): Promise<void>;
-  openUrl(url: string): Promise<void>;
 }

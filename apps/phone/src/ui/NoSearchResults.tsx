@@ -15,5 +15,5 @@ export function NoSearchResults(text: { title: string; message: string }): React
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xxxl, paddingHorizontal: spacing.gutter },
+  container: { paddingTop: spacing.xxl, paddingHorizontal: spacing.gutter },
 });

@@ -23,7 +23,7 @@ interface RenameSheetProps {
  */
 export function RenameSheet(props: RenameSheetProps): ReactNode {
   const { title, label, initialName, maxLength, onRename } = props;
-  const { t } = useTranslation(['common', 'forms']);
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
   const [text, setText] = useState(initialName);
   const isCancelledRef = useRef(false);
@@ -60,7 +60,7 @@ export function RenameSheet(props: RenameSheetProps): ReactNode {
         label={label}
         value={text}
         maxLength={maxLength}
-        error={name === '' ? t('forms:emptyName') : undefined}
+        error={name === '' ? t('emptyName') : undefined}
         returnKeyType="done"
         onChangeText={setText}
         onSubmitEditing={name === '' ? undefined : closeScreen}

@@ -14,7 +14,6 @@ const DISMISS_ICONS = { back: ChevronLeft, close: X, minimize: ChevronDown };
 interface ScreenHeaderProps {
   title?: string;
   dismissKind?: keyof typeof DISMISS_ICONS;
-  onDismiss?: () => void;
   /** At most two trailing actions. */
   children?: ReactNode;
 }
@@ -22,7 +21,6 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   dismissKind = 'back',
-  onDismiss = closeScreen,
   children,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation('common');
@@ -31,7 +29,11 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       <View style={sideStyle}>
-        <IconButton icon={DISMISS_ICONS[dismissKind]} label={t(dismissKind)} onPress={onDismiss} />
+        <IconButton
+          icon={DISMISS_ICONS[dismissKind]}
+          label={t(dismissKind)}
+          onPress={closeScreen}
+        />
       </View>
       {title !== undefined && (
         <AppText role="heading" variant="label" numberOfLines={1} style={styles.title}>

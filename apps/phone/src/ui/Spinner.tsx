@@ -4,6 +4,6 @@ import { ActivityIndicator } from 'react-native';
 import { useColors } from './tokens';
 
 export function Spinner(): ReactNode {
-  const { t } = useTranslation('forms');
+  const { t } = useTranslation('common');
   return <ActivityIndicator aria-label={t('loading')} color={useColors().accent} />;
 }

@@ -37,7 +37,7 @@ export function useColors(): Colors {
   return useIsDarkMode() ? darkColors : lightColors;
 }
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32, xxxl: 40 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 40 };
 export const radii = { field: 12, group: 16, sheet: 28, pill: 999 };
 
 /** Android's minimum, which also exceeds the 44 points of iOS. */

@@ -10,13 +10,13 @@ import { useStore } from 'zustand';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { closeScreen } from '../../ui/closeScreen';
+import { Hero } from '../../ui/Hero';
 import { IconCircle } from '../../ui/IconCircle';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { ScreenFooter } from '../../ui/Screen';
 import { Separator } from '../../ui/Separator';
 import { spacing } from '../../ui/tokens';
 import { useLibrary } from '../library/LibraryContext';
-import { ImportHeading } from './ImportHeading';
 import { ImportJobRow } from './ImportJobRow';
 import { type ImportJob, isJobPending } from './ImportQueue';
 
@@ -31,17 +31,19 @@ function BatchProgress({ jobs }: BatchProps): ReactNode {
   const progress = useStore(useLibrary().importQueue.progress);
   const finishedCount = jobs.filter((job) => !isJobPending(job)).length;
   const fraction = (finishedCount + progress.fraction) / jobs.length;
+  const picture = (
+    <ProgressRing fraction={fraction} label={t('progress')} size={PICTURE_SIZE}>
+      <AppText variant="headline" isTabular maxFontSizeMultiplier={1.3}>
+        {formatPercent(fraction)}
+      </AppText>
+    </ProgressRing>
+  );
   return (
-    <ImportHeading
+    <Hero
+      picture={picture}
       title={t('batch.importing', { fileNumber: finishedCount + 1, fileCount: jobs.length })}
-      subtitle={t(`stages.${progress.stage}`)}
-    >
-      <ProgressRing fraction={fraction} label={t('progress')} size={PICTURE_SIZE}>
-        <AppText variant="headline" isTabular maxFontSizeMultiplier={1.3}>
-          {formatPercent(fraction)}
-        </AppText>
-      </ProgressRing>
-    </ImportHeading>
+      message={t(`stages.${progress.stage}`)}
+    />
   );
 }
 
@@ -50,17 +52,19 @@ function BatchResult({ jobs }: BatchProps): ReactNode {
   const addedCount = jobs.filter(({ state }) => state.status === 'imported').length;
   const failedCount = jobs.filter(({ state }) => state.status === 'failed').length;
   const hasAdded = addedCount > 0;
+  const picture = (
+    <IconCircle
+      icon={hasAdded ? Check : FileX}
+      tone={hasAdded ? 'accent' : 'warning'}
+      size={PICTURE_SIZE}
+    />
+  );
   return (
-    <ImportHeading
+    <Hero
+      picture={picture}
       title={hasAdded ? t('batch.added', { count: addedCount }) : t('batch.noneAdded')}
-      subtitle={failedCount > 0 ? t('batch.failed', { count: failedCount }) : undefined}
-    >
-      <IconCircle
-        icon={hasAdded ? Check : FileX}
-        tone={hasAdded ? 'accent' : 'warning'}
-        size={PICTURE_SIZE}
-      />
-    </ImportHeading>
+      message={failedCount > 0 ? t('batch.failed', { count: failedCount }) : undefined}
+    />
   );
 }
 

@@ -14,7 +14,7 @@ export function DuplicateImport({ bookId }: { bookId: string }): ReactNode {
   if (!book) return null;
   return (
     <>
-      <ScreenContent>
+      <ScreenContent hasFooter>
         <EmptyState
           picture={<BookCover book={book} width={120} />}
           title={t('duplicate.title')}

@@ -46,7 +46,7 @@ export function FailedImport({ job, failure }: FailedImportProps): ReactNode {
   const picture = <IconCircle icon={FAILURE_ICONS[failure] ?? FileX} tone="warning" size={96} />;
   return (
     <>
-      <ScreenContent>
+      <ScreenContent hasFooter>
         <EmptyState picture={picture} title={title} message={message}>
           <AppText variant="captionLabel" color="secondaryText" isCentered numberOfLines={2}>
             {job.request.sourceDocument.fileName}

@@ -8,7 +8,7 @@ import {
 } from './importDocument';
 import { type DocumentProgress, getDocumentProgress } from './importProgress';
 
-export type ImportState = { status: 'waiting' } | { status: 'importing' } | ImportOutcome;
+type ImportState = { status: 'waiting' } | { status: 'importing' } | ImportOutcome;
 
 export interface ImportJob {
   id: number;

@@ -3,17 +3,18 @@ import { formatPercent } from '@reader/common/src/page/ProgressBar';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { closeScreen } from '../../ui/closeScreen';
 import { Group } from '../../ui/Group';
+import { Hero } from '../../ui/Hero';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { ScreenContent, ScreenFooter } from '../../ui/Screen';
 import { BookCover } from '../library/BookCover';
 import { useLibrary } from '../library/LibraryContext';
-import { ImportHeading } from './ImportHeading';
 import { getDocumentProgress } from './importProgress';
 import type { ImportJob } from './ImportQueue';
 import { ImportStepRow } from './ImportStepRow';
@@ -45,23 +46,27 @@ export function RunningImport({ job }: { job: ImportJob }): ReactNode {
     return () => clearTimeout(timer);
   }, [bookId, haptics, isReplacement]);
 
+  const picture = (
+    <ProgressRing fraction={fraction} label={t('progress')}>
+      {book ? (
+        <BookCover book={book} width={72} />
+      ) : (
+        <AppText variant="largeTitle" isTabular maxFontSizeMultiplier={1.3}>
+          {formatPercent(fraction)}
+        </AppText>
+      )}
+    </ProgressRing>
+  );
   return (
     <>
-      <ScreenContent>
-        <ImportHeading
-          title={book ? t('imported') : pendingTitle}
-          subtitle={job.request.sourceDocument.fileName}
-        >
-          <ProgressRing fraction={fraction} label={t('progress')}>
-            {book ? (
-              <BookCover book={book} width={72} />
-            ) : (
-              <AppText variant="largeTitle" isTabular maxFontSizeMultiplier={1.3}>
-                {formatPercent(fraction)}
-              </AppText>
-            )}
-          </ProgressRing>
-        </ImportHeading>
+      <ScreenContent hasFooter>
+        <View style={styles.hero}>
+          <Hero
+            picture={picture}
+            title={book ? t('imported') : pendingTitle}
+            message={job.request.sourceDocument.fileName}
+          />
+        </View>
         <Group>
           {IMPORT_STEPS.map((step) => (
             <ImportStepRow key={step} step={step} currentStage={stage} />
@@ -79,3 +84,7 @@ export function RunningImport({ job }: { job: ImportJob }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'center' },
+});

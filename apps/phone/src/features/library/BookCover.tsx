@@ -1,12 +1,18 @@
+import { getCoverColor } from '@reader/common/src/design/coverColors';
 import { type ReactNode, useCallback } from 'react';
 import type { Book } from '../../storage/rows/book';
-import { Cover, type CoverProps } from '../../ui/cover/Cover';
+import { CoverArt, type CoverArtProps } from '../../ui/cover/CoverArt';
+import { getCoverPattern } from '../../ui/cover/coverPatterns';
 import { useAsyncValue } from '../../ui/useAsyncValue';
 import { useRuntime } from '../shell/RuntimeContext';
 
-function ImageCover({ fileName, ...coverProps }: CoverProps & { fileName: string }): ReactNode {
+interface ImageCoverProps extends CoverArtProps {
+  bookId: string;
+  fileName: string;
+}
+
+function ImageCover({ bookId, fileName, ...artProps }: ImageCoverProps): ReactNode {
   const { bookRepository } = useRuntime();
-  const { bookId } = coverProps;
   const { value: imageUri, isLoading } = useAsyncValue(
     useCallback(
       () => bookRepository.getCoverUri(bookId, fileName),
@@ -14,11 +20,12 @@ function ImageCover({ fileName, ...coverProps }: CoverProps & { fileName: string
     ),
   );
   // While a recycled row loads, `imageUri` is still the previous book's.
-  return <Cover {...coverProps} imageUri={isLoading ? undefined : imageUri} />;
+  return <CoverArt {...artProps} imageUri={isLoading ? undefined : imageUri} />;
 }
 
 export function BookCover({ book, width }: { book: Book; width: number }): ReactNode {
-  const coverProps = { bookId: book.id, title: book.title, width };
-  if (book.coverFileName === null) return <Cover {...coverProps} />;
-  return <ImageCover {...coverProps} fileName={book.coverFileName} />;
+  const { id, title, coverFileName } = book;
+  const artProps = { title, width, color: getCoverColor(id), pattern: getCoverPattern(id) };
+  if (coverFileName === null) return <CoverArt {...artProps} />;
+  return <ImageCover {...artProps} bookId={id} fileName={coverFileName} />;
 }

@@ -11,14 +11,11 @@ export function BookReadState({
   hasFailed,
   reload,
 }: Pick<AsyncValue<unknown>, 'hasFailed' | 'reload'>): ReactNode {
-  const { t } = useTranslation(['forms', 'common']);
+  const { t } = useTranslation('common');
   return (
     <View style={styles.container}>
       {hasFailed ? (
-        <Banner
-          message={t('readFailure')}
-          action={{ label: t('common:tryAgain'), onPress: reload }}
-        />
+        <Banner message={t('readFailure')} action={{ label: t('tryAgain'), onPress: reload }} />
       ) : (
         <Spinner />
       )}

@@ -4,7 +4,7 @@ import { useRuntime } from '../shell/RuntimeContext';
 import type { RestoreOutcome } from './EntitlementManager';
 
 type Outcome = PurchaseOutcome | RestoreOutcome;
-export type PurchaseNotice = Exclude<Outcome, 'purchased' | 'restored' | 'cancelled'>;
+type PurchaseNotice = Exclude<Outcome, 'purchased' | 'restored' | 'cancelled'>;
 
 export interface PurchaseFlow {
   runningRequest: 'purchase' | 'restore' | null;

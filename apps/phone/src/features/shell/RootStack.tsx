@@ -9,8 +9,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useColors } from '../../ui/tokens';
 import { useIsDarkMode } from '../../ui/useIsDarkMode';
-import { BOOK_ROUTES } from '../library/bookRoutes';
-import { WATCH_ROUTES } from '../watches/watchRoutes';
+import { ROUTE_PRESENTATIONS } from './routePresentations';
 
 const MODAL_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
@@ -26,7 +25,7 @@ export function RootStack(): ReactNode {
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
-        {Object.entries({ ...BOOK_ROUTES, ...WATCH_ROUTES }).map(([name, presentation]) => (
+        {Object.entries(ROUTE_PRESENTATIONS).map(([name, presentation]) => (
           <Stack.Screen
             key={name}
             name={name}

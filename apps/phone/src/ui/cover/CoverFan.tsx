@@ -8,7 +8,7 @@ const SIDE_COVER_SCALE = 0.86;
 const [BLUE, ROSE, RUST] = COVER_COLORS;
 
 /** Three sample covers as a decoration, about 2.7 times as wide as `coverWidth`. */
-export function CoverFan({ coverWidth = 84 }: { coverWidth?: number }): ReactNode {
+export function CoverFan({ coverWidth }: { coverWidth: number }): ReactNode {
   const { chevrons, rings, waves } = COVER_PATTERNS;
   const sideWidth = coverWidth * SIDE_COVER_SCALE;
 

@@ -1,1 +1,1 @@
-export { RenameWatchScreen as default } from '../../../features/watches/detail/RenameWatchScreen';
+export { RenameWatchSheet as default } from '../../../features/watches/detail/RenameWatchSheet';

@@ -13,7 +13,7 @@ interface DraftSnapshot {
   chapterIndex: number;
 }
 
-export interface DraftState extends DraftSnapshot {
+interface DraftState extends DraftSnapshot {
   /** The state before each unsaved edit, oldest first. */
   undoStack: readonly DraftSnapshot[];
 }

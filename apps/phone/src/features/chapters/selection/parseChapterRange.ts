@@ -1,4 +1,4 @@
-export type BoundError = 'outOfRange' | 'reversed';
+type BoundError = 'outOfRange' | 'reversed';
 
 /** One end of a range: its zero-based chapter index, or why it has none. */
 export type RangeBound = { index: number; error?: never } | { index?: never; error: BoundError };

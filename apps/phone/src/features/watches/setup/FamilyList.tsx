@@ -10,11 +10,11 @@ import { useRuntime } from '../../shell/RuntimeContext';
 import { openSetupGuide } from './openSetupGuide';
 
 /** Summarizes the setup of each family and opens its guide. */
-export function FamilyList({ title }: { title?: string }): ReactNode {
+export function FamilyList(): ReactNode {
   const { t } = useTranslation(['setup', 'common']);
   const { transports } = useRuntime();
   return (
-    <Group title={title}>
+    <Group>
       {watchFamilySchema.options.map((family) => (
         <ListRow
           key={family}

@@ -7,7 +7,7 @@ import { useRuntime } from '../../shell/RuntimeContext';
 
 const MAX_NAME_LENGTH = 40;
 
-export function RenameWatchScreen(): ReactNode {
+export function RenameWatchSheet(): ReactNode {
   const { t } = useTranslation('watches');
   const { database, watchRegistry } = useRuntime();
   const { watchId } = useLocalSearchParams<{ watchId: string }>();

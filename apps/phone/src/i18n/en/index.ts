@@ -1,7 +1,13 @@
+export { bookDetail } from './bookDetail';
+export { bookImport } from './bookImport';
+export { chapterEditor } from './chapterEditor';
+export { common } from './common';
 export { legal } from './legal';
+export { library } from './library';
 export { pairing } from './pairing';
 export { paywall } from './paywall';
 export { picker } from './picker';
+export { preview } from './preview';
 export { settings } from './settings';
 export { setup } from './setup';
 export { transfer } from './transfer';
