@@ -17,6 +17,8 @@
 
 .phone * {
   scrollbar-width: none;
+  /* The browser registers Literata SemiBold as a regular weight, and would embolden it again. */
+  font-synthesis-weight: none;
 }
 
 .phone :is(input, textarea) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type ColorName, typography, useColors } from './tokens';
+import { type ColorName, MAX_FONT_SCALE, typography, useColors } from './tokens';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -21,7 +21,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },

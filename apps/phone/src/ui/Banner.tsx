@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { MIN_TARGET_SIZE, radii, spacing, useColors } from './tokens';
 import { type Tone, TONE_COLORS } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const LINE_HEIGHT = 20;
 
@@ -25,8 +26,9 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { container, content } = TONE_COLORS[tone];
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: useColors()[container] }]}>
+    <View style={[styles.banner, { backgroundColor: useColors()[container] }]}>
       <View style={styles.column}>
         <Icon icon={icon} size={LINE_HEIGHT} color={content} />
       </View>

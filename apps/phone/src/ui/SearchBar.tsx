@@ -1,23 +1,36 @@
+import { useFocusEffect } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { MIN_TARGET_SIZE, radii, spacing, typography, useColors } from './tokens';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing, typography, useColors } from './tokens';
 
 interface SearchBarProps {
   /** The placeholder and the accessibility label. */
   label: string;
   query: string;
   onChangeQuery: (query: string) => void;
-  /** For a bar that a button has opened: it takes the focus and has a Done button. */
+  /** For a temporary bar: it takes the focus, and Done or Android's Back closes it. */
   onClose?: () => void;
 }
 
 export function SearchBar({ label, query, onChangeQuery, onClose }: SearchBarProps): ReactNode {
   const { t } = useTranslation('common');
   const colors = useColors();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!onClose || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
   return (
     <View style={styles.bar}>
       <View style={[styles.field, { backgroundColor: colors.fill }]}>
@@ -33,6 +46,7 @@ export function SearchBar({ label, query, onChangeQuery, onClose }: SearchBarPro
           autoCorrect={false}
           clearButtonMode="while-editing"
           returnKeyType="search"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={query}
           onChangeText={onChangeQuery}
           style={[styles.input, { color: colors.text }]}

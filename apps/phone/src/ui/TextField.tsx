@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { AppText } from './AppText';
-import { radii, spacing, typography, useColors } from './tokens';
+import { MAX_FONT_SCALE, radii, spacing, typography, useColors } from './tokens';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -24,6 +24,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text, backgroundColor: colors.surface, borderColor }]}

@@ -43,14 +43,20 @@ export const radii = { field: 12, group: 16, sheet: 28, pill: 999 };
 /** Android's minimum, which also exceeds the 44 points of iOS. */
 export const MIN_TARGET_SIZE = 48;
 
-export const fontFamilies = { book: 'Literata_400Regular', title: 'Literata_600SemiBold' };
+export const MAX_FONT_SCALE = 2;
+
+export const fonts = {
+  book: { fontFamily: 'Literata_400Regular' },
+  // The weight is for the fallback font, which draws Chinese. From 700, Android would drop Literata.
+  title: { fontFamily: 'Literata_600SemiBold', fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
 
 export const typography = {
-  largeTitle: { fontFamily: fontFamilies.title, fontSize: 32, lineHeight: 40 },
-  title: { fontFamily: fontFamilies.title, fontSize: 24, lineHeight: 30 },
-  headline: { fontFamily: fontFamilies.title, fontSize: 18, lineHeight: 24 },
-  bookText: { fontFamily: fontFamilies.book, fontSize: 18, lineHeight: 28 },
-  chapterTitle: { fontFamily: fontFamilies.book, fontSize: 16, lineHeight: 22 },
+  largeTitle: { ...fonts.title, fontSize: 32, lineHeight: 40 },
+  title: { ...fonts.title, fontSize: 24, lineHeight: 30 },
+  headline: { ...fonts.title, fontSize: 18, lineHeight: 24 },
+  bookText: { ...fonts.book, fontSize: 18, lineHeight: 28 },
+  chapterTitle: { ...fonts.book, fontSize: 16, lineHeight: 22 },
   body: { fontSize: 16, lineHeight: 22 },
   label: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },

@@ -16,6 +16,7 @@ import { ProgressRing } from '../../ui/ProgressRing';
 import { ScreenFooter } from '../../ui/Screen';
 import { Separator } from '../../ui/Separator';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLibrary } from '../library/LibraryContext';
 import { ImportJobRow } from './ImportJobRow';
 import { type ImportJob, isJobPending } from './ImportQueue';
@@ -52,6 +53,8 @@ function BatchResult({ jobs }: BatchProps): ReactNode {
   const addedCount = jobs.filter(({ state }) => state.status === 'imported').length;
   const failedCount = jobs.filter(({ state }) => state.status === 'failed').length;
   const hasAdded = addedCount > 0;
+  const title = hasAdded ? t('batch.added', { count: addedCount }) : t('batch.noneAdded');
+  useAnnouncement(title);
   const picture = (
     <IconCircle
       icon={hasAdded ? Check : FileX}
@@ -62,7 +65,7 @@ function BatchResult({ jobs }: BatchProps): ReactNode {
   return (
     <Hero
       picture={picture}
-      title={hasAdded ? t('batch.added', { count: addedCount }) : t('batch.noneAdded')}
+      title={title}
       message={failedCount > 0 ? t('batch.failed', { count: failedCount }) : undefined}
     />
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRow } from '../../storage/databaseHooks';
@@ -7,10 +6,12 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ScreenContent, ScreenFooter } from '../../ui/Screen';
 import { BookCover } from '../library/BookCover';
 import { useRuntime } from '../shell/RuntimeContext';
+import { useOpenImportedBook } from './useOpenImportedBook';
 
 export function DuplicateImport({ bookId }: { bookId: string }): ReactNode {
   const { t } = useTranslation('bookImport');
   const book = useRow(useRuntime().database.books, bookId);
+  const openBook = useOpenImportedBook();
   if (!book) return null;
   return (
     <>
@@ -22,10 +23,7 @@ export function DuplicateImport({ bookId }: { bookId: string }): ReactNode {
         />
       </ScreenContent>
       <ScreenFooter>
-        <Button
-          label={t('duplicate.openBook')}
-          onPress={() => router.replace(`/books/${bookId}`)}
-        />
+        <Button label={t('duplicate.openBook')} onPress={() => openBook(bookId)} />
       </ScreenFooter>
     </>
   );

@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconCircle } from '../../ui/IconCircle';
 import { ScreenContent, ScreenFooter } from '../../ui/Screen';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLibrary } from '../library/LibraryContext';
 import type { ImportFailure } from './importDocument';
 import type { ImportJob } from './ImportQueue';
@@ -41,6 +42,7 @@ export function FailedImport({ job, failure }: FailedImportProps): ReactNode {
     importQueue.addRequests(documents.map((sourceDocument) => ({ sourceDocument })));
   });
 
+  useAnnouncement(title);
   useEffect(() => haptics.playEffect('error'), [haptics]);
 
   const picture = <IconCircle icon={FAILURE_ICONS[failure] ?? FileX} tone="warning" size={96} />;

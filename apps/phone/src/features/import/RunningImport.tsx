@@ -1,6 +1,6 @@
 import { IMPORT_STEPS } from '@reader/book';
 import { formatPercent } from '@reader/common/src/page/ProgressBar';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,7 @@ import { getDocumentProgress } from './importProgress';
 import type { ImportJob } from './ImportQueue';
 import { ImportStepRow } from './ImportStepRow';
 import { useJobBook } from './useJobBook';
+import { useOpenImportedBook } from './useOpenImportedBook';
 
 /** How long the finished import stays visible, so that a small file does not flash the screen. */
 const COMPLETION_DISPLAY_MS = 700;
@@ -30,21 +31,23 @@ export function RunningImport({ job }: { job: ImportJob }): ReactNode {
   const { haptics } = useServices();
   const liveProgress = useStore(useLibrary().importQueue.progress);
   const book = useJobBook(job);
+  const openBook = useOpenImportedBook();
+  const isFocused = useIsFocused();
   const bookId = book?.id;
   const isReplacement = job.request.replacedBook !== undefined;
   const { stage, fraction } = book ? COMPLETE_PROGRESS : liveProgress;
   const pendingTitle = stage === 'save' ? t('stages.save') : t('importing');
 
   useEffect(() => {
-    if (bookId === undefined) return;
+    if (bookId === undefined || !isFocused) return;
     haptics.playEffect('success');
     const timer = setTimeout(() => {
       // The Book Detail of a replaced book is still in the stack, and now shows the new book.
       if (isReplacement) router.dismissTo(`/books/${bookId}`);
-      else router.replace(`/books/${bookId}`);
+      else openBook(bookId);
     }, COMPLETION_DISPLAY_MS);
     return () => clearTimeout(timer);
-  }, [bookId, haptics, isReplacement]);
+  }, [bookId, haptics, isFocused, isReplacement, openBook]);
 
   const picture = (
     <ProgressRing fraction={fraction} label={t('progress')}>

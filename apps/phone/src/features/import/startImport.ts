@@ -6,5 +6,5 @@ import type { ImportQueue } from './ImportQueue';
 export function startImport(importQueue: ImportQueue, documents: readonly SourceDocument[]): void {
   const isScreenOpen = importQueue.state.getState().jobs.length > 0;
   importQueue.addRequests(documents.map((sourceDocument) => ({ sourceDocument })));
-  if (!isScreenOpen && documents.length > 0) router.push('/import');
+  if (!isScreenOpen && documents.length > 0) router.navigate('/import');
 }

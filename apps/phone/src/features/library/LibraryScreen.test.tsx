@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createDocument } from '../../../../../test/fakes/documents/createFakeDocumentSource';
 import { MemoryFileStore } from '../../../../../test/fakes/MemoryFileStore';
 import { createParsedBook } from '../../../../../test/support/generateBook';
@@ -30,6 +31,17 @@ it('shows only the books that match the search', async () => {
 
   expect(screen.getByRole('button', { name: /chapter/ })).toHaveTextContent(/Walden/);
 });
+
+if (Platform.OS === 'android') {
+  it('closes the search with the system’s Back button', async () => {
+    const { pressButton } = await renderLibraryWithEmma();
+    await pressButton('Search your library');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByRole('searchbox')).toBeNull();
+  });
+}
 
 it('stores the chosen sort order', async () => {
   const { addBook, pressButton, selectOption, runtime } = await renderLibraryWithEmma();

@@ -57,7 +57,7 @@ export function PaywallFooter({ flow, offer, isLoading, onReload }: PaywallFoote
           <Touchable
             key={page}
             role="link"
-            onPress={() => router.push(`/${page}`)}
+            onPress={() => router.navigate(`/${page}`)}
             style={styles.link}
           >
             <AppText variant="caption" color="secondaryText" style={styles.linkText}>

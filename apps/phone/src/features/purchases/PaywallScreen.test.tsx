@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderSendFlow, updateConditions } from '../../../../../test/support/renderSendFlow';
 import type { PurchaseOutcome } from '../../services/PurchaseProvider';
 
@@ -29,6 +30,15 @@ describe('PaywallScreen', () => {
     await app.pressButton('Subscribe for $9.99 a year');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+  });
+
+  it('tells a screen reader that a purchase failed', async () => {
+    const app = await openPaywall('failed');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await app.pressButton('Subscribe for $9.99 a year');
+
+    expect(announce).toHaveBeenCalledWith(expect.stringMatching(/didn’t go through/));
   });
 
   it('shows no error when the user cancels', async () => {

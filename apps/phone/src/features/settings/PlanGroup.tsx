@@ -47,7 +47,7 @@ export function PlanGroup(): ReactNode {
         <ListRow
           title={t('seePlans')}
           titleColor="accent"
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
       {(tier === 'monthly' || tier === 'yearly') && (

@@ -33,13 +33,13 @@ export function SettingsScreen(): ReactNode {
             leading={<IconCircle icon={ALargeSmall} tone="neutral" size={PICTURE_SIZE} />}
             title={t('reading.title')}
             subtitle={t('reading.summary', { theme: t(`reading.themes.${theme}`), fontSize })}
-            onPress={() => router.push('/settings/reading')}
+            onPress={() => router.navigate('/settings/reading')}
           />
           <ListRow
             leading={<IconCircle icon={Gauge} tone="neutral" size={PICTURE_SIZE} />}
             title={t('defaults.title')}
             subtitle={t('defaults.summary')}
-            onPress={() => router.push('/settings/transfers')}
+            onPress={() => router.navigate('/settings/transfers')}
           />
         </Group>
         <Group title={t('guides')}>
@@ -57,8 +57,8 @@ export function SettingsScreen(): ReactNode {
           ))}
         </Group>
         <Group title={t('about')} footer={t('privacyFooter')}>
-          <ListRow title={t('legal:privacy.title')} onPress={() => router.push('/privacy')} />
-          <ListRow title={t('legal:terms.title')} onPress={() => router.push('/terms')} />
+          <ListRow title={t('legal:privacy.title')} onPress={() => router.navigate('/privacy')} />
+          <ListRow title={t('legal:terms.title')} onPress={() => router.navigate('/terms')} />
           <ListRow title={t('version')} value={appVersion} />
         </Group>
       </ScreenContent>

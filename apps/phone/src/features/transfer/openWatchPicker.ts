@@ -14,5 +14,5 @@ export const sendSelectionStore = createStore<{ selection?: SendSelection }>(() 
 
 export function openWatchPicker(selection: SendSelection): void {
   sendSelectionStore.setState({ selection });
-  router.push(`/books/${selection.bookId}/send`);
+  router.navigate(`/books/${selection.bookId}/send`);
 }

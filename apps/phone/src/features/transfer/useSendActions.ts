@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useRuntime } from '../shell/RuntimeContext';
 import type { SendResult, TransferRequest } from './queue/TransferQueue';
@@ -17,6 +17,7 @@ export interface SendActions {
 /** An action that needs a plan opens the Paywall, and runs again when the user returns with one. */
 export function useSendActions(): SendActions {
   const { transferQueue } = useRuntime();
+  const navigation = useNavigation();
   const [isRunning, setIsRunning] = useState(false);
   const [refusal, setRefusal] = useState<SendActions['refusal']>(null);
   const interruptedCommandRef = useRef<SendCommand>(null);
@@ -28,7 +29,7 @@ export function useSendActions(): SendActions {
     setRefusal(status === 'storageFull' || status === 'failed' ? status : null);
     if (status === 'paywall') {
       interruptedCommandRef.current = command;
-      router.push('/paywall?origin=send');
+      router.navigate('/paywall?origin=send');
     }
   }, []);
 
@@ -42,7 +43,10 @@ export function useSendActions(): SendActions {
 
   async function enqueueAndOpen(request: TransferRequest): Promise<SendResult> {
     const result = await transferQueue.enqueueTransfer(request);
-    if (result.status === 'queued') router.replace(`/transfers/${result.transferId}`);
+    // After the user has left, `replace` would remove another screen.
+    if (result.status === 'queued' && navigation.isFocused()) {
+      router.replace(`/transfers/${result.transferId}`);
+    }
     return result;
   }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { fontFamilies } from '../tokens';
+import { fonts } from '../tokens';
 import { COVER_ASPECT_RATIO, COVER_VIEW_BOX } from './coverPatterns';
 import { getCoverTitleSize, TITLE_BOX, TITLE_LINE_HEIGHT } from './coverTitleSize';
 
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   title: {
     position: 'absolute',
     color: FOREGROUND_COLOR,
-    fontFamily: fontFamilies.title,
+    ...fonts.title,
     textAlign: 'center',
   },
   binding: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },

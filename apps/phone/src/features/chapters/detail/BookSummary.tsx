@@ -34,18 +34,15 @@ export const BookSummary = memo(function BookSummary({ book }: BookProps): React
             aria-label={t('renameTitle', { title })}
             hitSlop={spacing.md}
             onPress={() => router.navigate(`/books/${id}/rename`)}
+            style={styles.titleButton}
           >
             <AppText
               variant={isCompact || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
               style={styles.title}
             >
               {title}
-              <View style={styles.pencil}>
-                <View style={styles.pencilIcon}>
-                  <Icon icon={Pencil} size={15} color="secondaryText" />
-                </View>
-              </View>
             </AppText>
+            <Icon icon={Pencil} size={15} color="secondaryText" />
           </Touchable>
           {author !== null && (
             <AppText color="secondaryText" numberOfLines={2}>
@@ -85,10 +82,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1, gap: spacing.xs },
-  // The pencil has no width and hangs into the title's padding, so it never wraps onto its own line.
-  title: { paddingRight: spacing.xl },
-  pencil: { width: 0 },
-  pencilIcon: { width: spacing.xl, alignItems: 'flex-end' },
+  titleButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

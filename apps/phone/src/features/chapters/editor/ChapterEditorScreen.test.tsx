@@ -1,5 +1,6 @@
 import { StorageFullError } from '@reader/platform';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import {
   createShortChapters,
   moveEditorCursor,
@@ -135,6 +136,17 @@ describe('unsaved edits', () => {
     await answerDialog(true);
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  });
+
+  it('are saved also when they are made during a save', async () => {
+    const { pressButton, runtime } = await renderEditor();
+    jest.spyOn(runtime.bookRepository, 'saveChapters').mockImplementationOnce(() => delay(500));
+    await pressButton('Merge with next');
+    await pressButton('Save');
+
+    await pressButton('Merge with next');
+
+    expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
   });
 
   it('can be saved again after a full disk', async () => {

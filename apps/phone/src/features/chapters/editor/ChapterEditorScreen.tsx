@@ -26,7 +26,7 @@ export function ChapterEditorScreen(): ReactNode {
   const { chapters, chapterIndex } = draftState;
   const chapter = getCurrentChapter(draftState);
   const [splitPoint, setSplitPoint] = useState<SplitPoint | null>(null);
-  const { hasEdits, saveStatus, saveDraft } = useDraftSaving();
+  const { hasEdits, isSaving, saveDraft } = useDraftSaving();
 
   return (
     <Screen>
@@ -40,7 +40,8 @@ export function ChapterEditorScreen(): ReactNode {
         <Button
           label={t('common:save')}
           variant="text"
-          isDisabled={!hasEdits || saveStatus === 'saving'}
+          isDisabled={!hasEdits}
+          isBusy={isSaving}
           onPress={() => void saveDraft()}
         />
       </ScreenHeader>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { spacing, typography, useColors } from '../../../ui/tokens';
+import { MAX_FONT_SCALE, spacing, typography, useColors } from '../../../ui/tokens';
 import type { TextRange } from '@reader/protocol';
 import type { Passage } from '../text/passages';
 import { findSplitPoint, type SplitPoint } from './findSplitPoint';
@@ -33,7 +33,7 @@ export function CursorText({ chapter, passage, onChangeSplitPoint }: CursorTextP
       autoCorrect={false}
       spellCheck={false}
       importantForAutofill="no"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       selectionColor={colors.accent}
       onSelectionChange={({ nativeEvent }) =>
         onChangeSplitPoint(findSplitPoint(chapter, passage, nativeEvent.selection.start))

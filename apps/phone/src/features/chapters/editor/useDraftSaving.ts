@@ -1,10 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/ServicesContext';
-import { closeScreen } from '../../../ui/closeScreen';
 import { useRuntime } from '../../shell/RuntimeContext';
 import { useEditor } from './EditorContext';
 
@@ -12,7 +11,7 @@ type SaveStatus = 'idle' | 'saving' | 'saved';
 
 interface DraftSaving {
   hasEdits: boolean;
-  saveStatus: SaveStatus;
+  isSaving: boolean;
   saveDraft: () => Promise<void>;
 }
 
@@ -41,13 +40,16 @@ export function useDraftSaving(): DraftSaving {
 
   // The editor closes in an effect, because the guard above is released only by a render.
   useEffect(() => {
-    if (saveStatus === 'saved') closeScreen();
-  }, [saveStatus]);
+    if (saveStatus === 'saved') router.dismissTo(`/books/${book.id}`);
+  }, [saveStatus, book.id]);
 
   async function saveDraft(): Promise<void> {
     setSaveStatus('saving');
+    const { chapters } = draft.state.getState();
     try {
-      await bookRepository.saveChapters(book.id, [...draft.state.getState().chapters]);
+      await bookRepository.saveChapters(book.id, [...chapters]);
+      // The editor stays usable during a save.
+      if (draft.state.getState().chapters !== chapters) return await saveDraft();
       haptics.playEffect('success');
       setSaveStatus('saved');
     } catch {
@@ -63,5 +65,5 @@ export function useDraftSaving(): DraftSaving {
     }
   }
 
-  return { hasEdits, saveStatus, saveDraft };
+  return { hasEdits, isSaving: saveStatus === 'saving', saveDraft };
 }

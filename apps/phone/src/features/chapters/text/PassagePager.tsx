@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/IconButton';
-import { MIN_TARGET_SIZE, spacing, typography, useColors } from '../../../ui/tokens';
+import { MIN_TARGET_SIZE, radii, spacing, typography, useColors } from '../../../ui/tokens';
 
 interface PassagePagerProps {
   index: number;
@@ -36,20 +36,17 @@ export function PassagePager({ index, passageCount, onChange }: PassagePagerProp
       <AppText variant="caption" color="secondaryText">
         {t('passage.prefix')}
       </AppText>
-      <View style={styles.field}>
-        <View style={[styles.fieldBackground, { backgroundColor: colors.fill }]} />
-        <TextInput
-          aria-label={t('passage.numberField')}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.5}
-          value={typedText ?? String(index + 1)}
-          onChangeText={setTypedText}
-          onBlur={showTypedPassage}
-          style={[styles.input, { color: colors.text }]}
-        />
-      </View>
+      <TextInput
+        aria-label={t('passage.numberField')}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        maxFontSizeMultiplier={1.5}
+        value={typedText ?? String(index + 1)}
+        onChangeText={setTypedText}
+        onBlur={showTypedPassage}
+        style={[styles.input, { color: colors.text, backgroundColor: colors.fill }]}
+      />
       <AppText variant="caption" color="secondaryText" style={styles.suffix}>
         {t('passage.suffix', { passageCount })}
       </AppText>
@@ -77,17 +74,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingRight: spacing.lg,
   },
-  field: { marginHorizontal: spacing.sm },
-  fieldBackground: {
-    position: 'absolute',
-    inset: 0,
-    marginVertical: spacing.sm,
-    borderRadius: spacing.sm,
-    zIndex: -1,
-  },
   input: {
     width: 56,
     height: MIN_TARGET_SIZE,
+    marginHorizontal: spacing.sm,
+    marginVertical: spacing.xs,
+    borderRadius: radii.field,
     padding: 0,
     fontSize: typography.caption.fontSize,
     fontWeight: '600',

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { AppText } from '../../../ui/AppText';
 import { MIN_TARGET_SIZE, radii, spacing, useColors } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 interface UndoDeletionBarProps {
   title: string;
@@ -16,7 +17,7 @@ export function UndoDeletionBar({ title, onUndo }: UndoDeletionBarProps): ReactN
   const backgroundColor = useColors().text;
   const message = t('deletion.deleted', { title });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View entering={FadeInDown.duration(200)} style={[styles.bar, { backgroundColor }]}>

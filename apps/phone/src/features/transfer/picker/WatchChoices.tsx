@@ -54,7 +54,7 @@ export function WatchChoices({ watches, selectedWatchId, onSelect }: WatchChoice
           variant="text"
           icon={Plus}
           label={t('addWatch')}
-          onPress={() => router.push('/watches/add')}
+          onPress={() => router.navigate('/watches/add')}
         />
       </View>
     </>

@@ -39,7 +39,7 @@ export function ChapterWindow({ details, maxRowCount }: ChapterWindowProps): Rea
         <ListRow
           title={t('allChapters', { count: chapters.length })}
           titleColor="accent"
-          onPress={() => router.push(`/transfers/${transferId}/chapters`)}
+          onPress={() => router.navigate(`/transfers/${transferId}/chapters`)}
         />
       )}
     </Group>

@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services/ServicesContext';
 import type { Watch } from '../../../storage/rows/watch';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { closeScreen } from '../../../ui/closeScreen';
 import { useRuntime } from '../../shell/RuntimeContext';
 
 export function ForgetWatchButton({ watch }: { watch: Watch }): ReactNode {
@@ -24,7 +24,7 @@ export function ForgetWatchButton({ watch }: { watch: Watch }): ReactNode {
     if (!isConfirmed) return;
     try {
       await watchRegistry.forgetWatch(watch.id);
-      closeScreen();
+      router.dismissTo('/watches');
     } catch {
       setHasFailed(true);
     }

@@ -26,7 +26,7 @@ function CopyRow({ book, copy }: { book: Book; copy: WatchCopy }): ReactNode {
       titleVariant="chapterTitle"
       subtitle={facts.join(' · ')}
       subtitleColor={isOutdated ? 'warning' : undefined}
-      onPress={() => router.push(`/books/${book.id}`)}
+      onPress={() => router.navigate(`/books/${book.id}`)}
     />
   );
 }

@@ -43,7 +43,7 @@ export function WatchDetailScreen(): ReactNode {
         <Button
           variant="text"
           label={t('rename.action')}
-          onPress={() => router.push(`/watches/${watchId}/rename`)}
+          onPress={() => router.navigate(`/watches/${watchId}/rename`)}
         />
       </ScreenHeader>
       <ScreenContent>

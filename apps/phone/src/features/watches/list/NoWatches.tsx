@@ -17,7 +17,7 @@ export function NoWatches(): ReactNode {
   );
   return (
     <EmptyState picture={picture} title={t('empty.title')} message={t('empty.message')}>
-      <Button label={t('empty.action')} onPress={() => router.push('/watches/add')} />
+      <Button label={t('empty.action')} onPress={() => router.navigate('/watches/add')} />
     </EmptyState>
   );
 }

@@ -16,7 +16,7 @@ export function WatchRow({ watch }: { watch: WatchEntry }): ReactNode {
   const { t, i18n } = useTranslation('watches');
   const { id, family, name, lastSyncAt } = watch;
   return (
-    <Touchable onPress={() => router.push(`/watches/${id}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(`/watches/${id}`)} style={styles.row}>
       <DeviceIllustration device={family} height={76} />
       <View style={styles.text}>
         <AppText variant="headline" numberOfLines={2}>

@@ -21,7 +21,7 @@ export function WatchesScreen(): ReactNode {
           icon={Plus}
           tone="primary"
           label={t('addWatch')}
-          onPress={() => router.push('/watches/add')}
+          onPress={() => router.navigate('/watches/add')}
         />
       </TabHeader>
       <ScreenContent>

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import type { PairingState } from '../../../transports/wear-os/WearOsTransport';
 import { DeviceIllustration } from '../../../ui/devices/DeviceIllustration';
 import { Hero } from '../../../ui/Hero';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useIsShortScreen } from '../../../ui/useIsShortScreen';
 
 const SHORT_LAYOUT = { height: 112, paddingTop: 0 };
@@ -36,8 +37,10 @@ export function PairingHero({ state }: { state: PairingState }): ReactNode {
   const { height, paddingTop } = useIsShortScreen() ? SHORT_LAYOUT : REGULAR_LAYOUT;
   const textKey = getTextKey(state);
   const watchName = 'watchName' in state ? state.watchName : '';
+  const title = t(`${textKey}.title`);
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={{ paddingTop }}>
+    <View style={{ paddingTop }}>
       <Hero
         picture={
           <DeviceIllustration
@@ -46,7 +49,7 @@ export function PairingHero({ state }: { state: PairingState }): ReactNode {
             height={height}
           />
         }
-        title={t(`${textKey}.title`)}
+        title={title}
         message={t(`${textKey}.message`, { watchName })}
       />
     </View>

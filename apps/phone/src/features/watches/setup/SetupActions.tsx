@@ -45,7 +45,7 @@ export function SetupActions({ family, watches }: SetupActionsProps): ReactNode 
   async function findWatches(): Promise<void> {
     watchRegistry.restoreForgottenWatches(family);
     if (family === 'openPlatform') {
-      router.push('/watches/add/pair');
+      router.navigate('/watches/add/pair');
       return;
     }
     setSearch({ isRunning: true, initialCounts: counts });

@@ -2,5 +2,5 @@ import type { WatchFamily } from '@reader/protocol';
 import { router } from 'expo-router';
 
 export function openSetupGuide(family: WatchFamily): void {
-  router.push(`/watches/add/${family}`);
+  router.navigate(`/watches/add/${family}`);
 }
