@@ -17,8 +17,6 @@
 
 .phone * {
   scrollbar-width: none;
-  /* The browser registers Literata SemiBold as a regular weight, and would embolden it again. */
-  font-synthesis-weight: none;
 }
 
 .phone :is(input, textarea) {

@@ -36,7 +36,13 @@ export function ScreenHeader({
         />
       </View>
       {title !== undefined && (
-        <AppText role="heading" variant="label" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

@@ -2,15 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { MIN_TARGET_SIZE, radii, useColors } from './tokens';
 import { Touchable } from './Touchable';
-
-/** Above it, the label and the value do not fit side by side on a small phone. */
-const MAX_INLINE_FONT_SCALE = 1.15;
+import { useHasLargeText } from './useHasLargeText';
 
 interface StepperRowProps {
   label: string;
@@ -30,7 +28,7 @@ export function StepperRow({
 }: StepperRowProps): ReactNode {
   const { t } = useTranslation('common');
   const { haptics } = useServices();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const buttons = [
     { icon: Minus, name: t('decrease', { label }), step: steps.findLast((step) => step < value) },
     { icon: Plus, name: t('increase', { label }), step: steps.find((step) => step > value) },
@@ -57,7 +55,7 @@ export function StepperRow({
       ))}
     </View>
   );
-  if (fontScale > MAX_INLINE_FONT_SCALE) {
+  if (hasLargeText) {
     return <ListRow title={label} subtitle={formatValue(value)} trailing={stepper} />;
   }
   return <ListRow title={label} value={formatValue(value)} trailing={stepper} />;

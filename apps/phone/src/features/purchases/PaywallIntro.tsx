@@ -7,17 +7,19 @@ import { AppText } from '../../ui/AppText';
 import { CoverFan } from '../../ui/cover/CoverFan';
 import { Icon } from '../../ui/Icon';
 import { spacing } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsShortScreen } from '../../ui/useIsShortScreen';
 import { useRuntime } from '../shell/RuntimeContext';
 
 const BENEFIT_KEYS = ['books', 'watches', 'privacy'] as const;
 
-/** The benefits give their space to a notice, so that the plans stay in view. */
+/** The benefits give their space to a notice or to large text, so that the plans stay in view. */
 export function PaywallIntro({ hasNotice }: { hasNotice: boolean }): ReactNode {
   const { t } = useTranslation('paywall');
   const { database, transferQueue } = useRuntime();
   const { syncsUsed } = useSingleton(database.entitlement);
   const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.intro}>
       {!isShortScreen && <CoverFan coverWidth={72} />}
@@ -36,7 +38,7 @@ export function PaywallIntro({ hasNotice }: { hasNotice: boolean }): ReactNode {
           </AppText>
         )}
       </View>
-      {!hasNotice && (
+      {!hasNotice && !hasLargeText && (
         <View style={[styles.benefits, !isShortScreen && styles.regularBenefits]}>
           {BENEFIT_KEYS.map((key) => (
             <View key={key} style={styles.benefit}>

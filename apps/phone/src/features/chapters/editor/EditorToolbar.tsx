@@ -36,7 +36,7 @@ export function EditorToolbar({ isLastChapter }: { isLastChapter: boolean }): Re
       {tools.map(({ icon, label, onPress, isDisabled }) => (
         <Touchable key={label} disabled={isDisabled} onPress={onPress} style={styles.tool}>
           <Icon icon={icon} />
-          <AppText variant="caption" isCentered maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </Touchable>
@@ -46,6 +46,6 @@ export function EditorToolbar({ isLastChapter }: { isLastChapter: boolean }): Re
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', marginHorizontal: -spacing.lg },
+  toolbar: { flexDirection: 'row', gap: spacing.xs, marginHorizontal: -spacing.lg },
   tool: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm },
 });

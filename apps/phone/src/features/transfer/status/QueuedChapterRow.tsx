@@ -6,6 +6,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { spacing } from '../../../ui/tokens';
+import { useIsCompactWidth } from '../../../ui/useIsCompactWidth';
 import { type ChapterStatus, getChapterStatus } from './chapterQueue';
 import type { TransferDetails } from './TransferDetails';
 
@@ -33,7 +34,11 @@ export const QueuedChapterRow = memo(function QueuedChapterRow({
   const statusText = t(`chapterStatus.${status}`);
   return (
     <View accessible role="group" aria-label={`${title}, ${statusText}`} style={styles.row}>
-      <AppText variant="chapterTitle" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="chapterTitle"
+        numberOfLines={useIsCompactWidth() ? 2 : 1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {status === 'received' && <Icon icon={Check} size={20} color="accent" strokeWidth={2.2} />}
@@ -53,6 +58,6 @@ export const QueuedChapterRow = memo(function QueuedChapterRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   progress: { width: 64 },
 });
