@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface PhoneConditions {
   isBluetoothOn: boolean;
   isPermissionDenied: boolean;
+  isGarminConnectMissing: boolean;
   isStorageFull: boolean;
   isDatabaseUnreadable: boolean;
 }
@@ -12,6 +13,8 @@ export interface WatchConditions {
   isPaired: boolean;
   isInRange: boolean;
   isReaderInstalled: boolean;
+  /** Garmin only. */
+  isReaderOpen: boolean;
   /** Wear OS only. */
   isOnSameWifi: boolean;
   /** Probability in [0, 1] that a message is lost. */
@@ -30,6 +33,7 @@ export function createPhoneConditions(overrides: Partial<PhoneConditions> = {}) 
   return createStore<PhoneConditions>(() => ({
     isBluetoothOn: true,
     isPermissionDenied: false,
+    isGarminConnectMissing: false,
     isStorageFull: false,
     isDatabaseUnreadable: false,
     ...overrides,
@@ -41,6 +45,7 @@ export function createWatchConditions(overrides: Partial<WatchConditions> = {}) 
     isPaired: true,
     isInRange: true,
     isReaderInstalled: true,
+    isReaderOpen: true,
     isOnSameWifi: true,
     lossRate: 0,
     sendsSaved: true,

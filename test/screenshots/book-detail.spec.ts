@@ -71,13 +71,9 @@ test('preview', async ({ screens }) => {
   await screens.captureScreen('book-preview-apple-watch');
 });
 
-test('unreadable book', async ({ screens, page }) => {
+test('unreadable book', async ({ screens, simulator }) => {
   await screens.importBook(createNovelFile('Emma', 3));
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.get = () => {
-      throw new Error('Disk I/O error');
-    };
-  });
+  await simulator.breakStorage('get');
   await screens.pressButton(/Preview Chapter 1\./);
   await screens.captureScreen('book-read-failure', 'This book couldn’t be read');
 });

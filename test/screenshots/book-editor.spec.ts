@@ -39,3 +39,13 @@ test('one chapter of 20 MB', async ({ screens }) => {
   await screens.getTextBox('Chapter text').waitFor();
   await screens.captureScreen('editor-long-chapter');
 });
+
+test('split failure', async ({ screens, simulator }) => {
+  // The split must read more text than the repository caches.
+  await screens.importBook(createOneChapterFile('Collected Works', 3_000_000));
+  await screens.pressButton('Edit chapters');
+  await screens.getTextBox('Chapter text').click({ position: { x: 20, y: 114 } });
+  await simulator.breakStorage('get');
+  await screens.pressButton('Split here');
+  await screens.captureScreen('editor-split-failure', 'The chapter can’t be split there');
+});

@@ -124,6 +124,30 @@ test('failure: full storage', async ({ screens, simulator }) => {
   await screens.captureScreen('import-failure-storage', 'Your phone is full');
 });
 
+test('failure: unreadable file', async ({ screens, page }) => {
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => Promise.reject(new Error('The provider is offline'));
+  });
+  await screens.pickBooks([createNovelFile('Emma', 3)]);
+  await screens.captureScreen('import-failure-unreadable', 'Couldn’t read the file');
+});
+
+test('failure: unexpected error', async ({ screens, simulator }) => {
+  await simulator.breakStorage('put');
+  await screens.pickBooks([createNovelFile('Emma', 3)]);
+  await screens.captureScreen('import-failure-unexpected', 'Import didn’t finish');
+});
+
+test('failure: file picker', async ({ screens, page }) => {
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.click = () => {
+      throw new Error('The picker is unavailable');
+    };
+  });
+  await screens.pressButton('Import books');
+  await screens.captureScreen('import-failure-picker', 'Couldn’t open your files');
+});
+
 test('duplicate', async ({ screens }) => {
   await screens.importBook(createNovelFile('Emma', 3));
   await screens.pressButton('Back');

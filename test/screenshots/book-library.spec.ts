@@ -55,7 +55,9 @@ test('books, sort, search and deletion', async ({ screens, simulator }) => {
 });
 
 test('books on watches', async ({ screens, simulator }) => {
-  await simulator.setStoreConditions({ ownedPlans: [{ plan: 'lifetime', expiresAt: null }] });
+  await simulator.presetConditions('store', {
+    ownedPlans: [{ plan: 'lifetime', expiresAt: null }],
+  });
   await simulator.openPage();
   await screens.importBook(createNovelFile('Pride and Prejudice', 6, { author: 'Jane Austen' }));
   await screens.completeTransfer('Apple Watch');

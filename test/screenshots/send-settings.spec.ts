@@ -45,7 +45,7 @@ test('Paywall', async ({ screens, simulator, page }) => {
 });
 
 test('Paywall while prices load', async ({ screens, simulator }) => {
-  await simulator.setStoreConditions({ latencyMs: 600_000 });
+  await simulator.presetConditions('store', { latencyMs: 600_000 });
   await simulator.openPage('/paywall');
   await screens.captureScreen('paywall-loading', 'Loading prices');
 });

@@ -23,6 +23,13 @@ test('Transfer to a Garmin', async ({ screens, simulator }) => {
   await screens.captureScreen('transfer-saved', 'Saved on your watch');
 });
 
+test('Transfer that waits for the Garmin reader', async ({ screens, simulator }) => {
+  await screens.openPicker();
+  await simulator.setCondition('Garmin', 'Reader open', false);
+  await screens.sendTo('Forerunner 265');
+  await screens.captureScreen('transfer-open-reader', 'Open the reader on your watch');
+});
+
 test('Transfer that awaits its confirmation', async ({ screens, simulator }) => {
   await screens.openPicker();
   await simulator.setCondition('Apple Watch', 'Never confirms', true);
@@ -73,6 +80,7 @@ test('Transfer failures', async ({ screens, simulator, page }) => {
       bytesAcked: 14_000,
     });
     await simulator.setCondition('Phone', 'Permission denied', error === 'permissionDenied');
+    await simulator.setCondition('Phone', 'No Garmin Connect', error === 'garminConnectMissing');
     await screens.captureScreen(`transfer-failed-${error}`, transferTexts.errors[error].title);
   }
 });

@@ -45,6 +45,18 @@ test('Setup guides', async ({ screens, simulator }) => {
   await screens.captureScreen('setup-garmin-models', 'Done');
 });
 
+test('Garmin guide without Garmin Connect', async ({ screens, simulator }) => {
+  await simulator.unpairWatches();
+  await simulator.openPage('/watches/add/fitness');
+  await simulator.setCondition('Phone', 'No Garmin Connect', true);
+  await screens.captureScreen('setup-garmin-connect-missing', 'Garmin Connect isn’t installed');
+});
+
+test('Removed watch', async ({ screens, simulator }) => {
+  await simulator.openPage('/watches/unknown');
+  await screens.captureScreen('watch-removed', 'This watch was removed');
+});
+
 test('Apple Watch guide on Android', async ({ screens, simulator }) => {
   await simulator.openPage('/watches/add?os=android');
   await screens.pressButton(/^Apple Watch/);
@@ -68,12 +80,34 @@ test('Wear OS pairing', async ({ screens, simulator }) => {
   await screens.captureScreen('pairing-done', 'is ready for your books');
 });
 
-test('Wear OS pairing that loses its connection', async ({ screens, simulator }) => {
-  await simulator.unpairWatches();
-  await simulator.openPage('/watches/add/pair');
-  await simulator.getScreen('Wear OS').getByRole('button', { name: 'Pair phone' }).click();
-  await screens.pressButton('Pixel Watch 3');
-  await screens.waitForText('Do the codes match?');
-  await simulator.setCondition('Wear OS', 'In range', false);
-  await screens.captureScreen('pairing-failed', 'Lost the connection');
+test.describe('Unfinished Wear OS pairing', () => {
+  test.beforeEach(async ({ screens, simulator, page }) => {
+    await page.clock.install();
+    await simulator.presetConditions('openPlatform', { isPaired: false, latencyMs: 1_500 });
+    await simulator.openPage('/watches/add/pair');
+    await simulator.getScreen('Wear OS').getByRole('button', { name: 'Pair phone' }).click();
+    await screens.pressButton('Pixel Watch 3');
+  });
+
+  test('connecting', async ({ screens }) => {
+    await screens.captureScreen('pairing-connecting', 'Connecting');
+  });
+
+  test('lost connection', async ({ screens, simulator }) => {
+    await screens.waitForText('Do the codes match?');
+    await simulator.setCondition('Wear OS', 'In range', false);
+    await screens.captureScreen('pairing-failed', 'Lost the connection');
+  });
+
+  test('declined on the watch', async ({ screens, simulator }) => {
+    await screens.waitForText('Do the codes match?');
+    await simulator.getScreen('Wear OS').getByRole('button', { name: 'Codes don’t match' }).click();
+    await screens.captureScreen('pairing-declined', 'Pairing was declined');
+  });
+
+  test('expired code', async ({ screens, page }) => {
+    await screens.waitForText('Do the codes match?');
+    await page.clock.fastForward('01:00');
+    await screens.captureScreen('pairing-expired', 'The code expired');
+  });
 });

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page, test as baseTest } from '@playwright/test';
+import { type WatchFamily, watchFamilySchema } from '@reader/protocol';
 
 type DeviceName = 'Phone' | 'Wear OS' | 'Apple Watch' | 'Garmin';
 type FileInput = string[] | { name: string; mimeType: string; buffer: Buffer }[];
@@ -46,21 +47,27 @@ export class Simulator {
     return this.getControls('Phone').getByRole('combobox').selectOption({ label });
   }
 
-  /** Takes effect at the next `openPage`. */
-  async unpairWatches() {
-    await this.page.addInitScript(() => {
-      for (const family of ['fitness', 'phoneMaker', 'openPlatform']) {
-        localStorage.setItem(family, JSON.stringify({ isPaired: false }));
-      }
+  /** Takes effect at the next `openPage`, and reaches conditions that have no switch. */
+  async presetConditions(storageKey: WatchFamily | 'store', conditions: object) {
+    await this.page.addInitScript(({ key, json }) => localStorage.setItem(key, json), {
+      key: storageKey,
+      json: JSON.stringify(conditions),
     });
   }
 
-  /** Takes effect at the next `openPage`. */
-  async setStoreConditions(conditions: object) {
-    await this.page.addInitScript(
-      (json) => localStorage.setItem('store', json),
-      JSON.stringify(conditions),
-    );
+  async unpairWatches() {
+    for (const family of watchFamilySchema.options) {
+      await this.presetConditions(family, { isPaired: false });
+    }
+  }
+
+  /** Makes every later file read (`get`) or write (`put`) throw. */
+  breakStorage(methodName: 'get' | 'put') {
+    return this.page.evaluate((name) => {
+      IDBObjectStore.prototype[name] = () => {
+        throw new Error('Disk I/O error');
+      };
+    }, methodName);
   }
 
   /** Holds a state that a timer of `droppedDelayMs` would end before it is captured. */

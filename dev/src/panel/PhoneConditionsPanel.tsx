@@ -9,6 +9,7 @@ import { type ConditionSwitch, ConditionSwitches, createSwitch } from './Conditi
 const SWITCHES: ConditionSwitch<PhoneConditions>[] = [
   createSwitch('Bluetooth on', 'isBluetoothOn'),
   createSwitch('Permission denied', 'isPermissionDenied'),
+  createSwitch('No Garmin Connect', 'isGarminConnectMissing'),
   createSwitch('Storage full', 'isStorageFull'),
   createSwitch('Library unreadable at launch', 'isDatabaseUnreadable'),
 ];

@@ -25,6 +25,7 @@ export function WatchConditionsPanel({
     createSwitch('Storage full', 'isStorageFull'),
     { label: 'Slow link', on: { bytesPerSecond: SLOW_BYTES_PER_SECOND }, off: LINK_SPEEDS[family] },
   ];
+  if (family === 'fitness') switches.push(createSwitch('Reader open', 'isReaderOpen'));
   if (family === 'openPlatform') switches.push(createSwitch('Same Wi-Fi', 'isOnSameWifi'));
   return (
     <div className="panel watch-panel" role="group" aria-label={`${name} conditions`}>

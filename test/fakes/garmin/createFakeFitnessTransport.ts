@@ -25,7 +25,9 @@ export function createFakeFitnessTransport(
   const getRandom = createRandom(265);
 
   function getIssue() {
-    const { isBluetoothOn, isPermissionDenied } = phoneConditions.getState();
+    const { isBluetoothOn, isPermissionDenied, isGarminConnectMissing } =
+      phoneConditions.getState();
+    if (isGarminConnectMissing) return 'garminConnectMissing';
     if (!watchConditions.getState().isPaired) return null;
     if (isPermissionDenied) return 'permissionDenied';
     return isBluetoothOn ? null : 'bluetoothOff';

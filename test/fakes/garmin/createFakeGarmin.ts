@@ -18,9 +18,12 @@ export async function createFakeGarmin(options: FakeWatchOptions) {
     cryptoProvider: options.cryptoProvider,
     decodePayload: decodePages,
   });
+  const isRunning = () => options.watchConditions.getState().isReaderOpen;
   const fitnessTransport = createFakeFitnessTransport(options, {
-    isRunning: () => true,
-    handleMessage: (message) => void receiver.handleMessage(decodeMessage(message)),
+    isRunning,
+    handleMessage(message) {
+      if (isRunning()) void receiver.handleMessage(decodeMessage(message));
+    },
     setMessageListener: (listener) => receiver.addMessageListener(listener),
   });
   return { fitnessTransport, receiver };
