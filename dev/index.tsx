@@ -6,14 +6,17 @@ import { createBrowserDevices } from './src/services/createBrowserDevices';
 import { Simulator } from './src/Simulator';
 
 // expo-font declares no weight on the web, so the browser would embolden this font a second time.
-document.fonts.add(
-  new FontFace('Literata_600SemiBold', `url("${Literata_600SemiBold}")`, { weight: '600' }),
-);
+const TITLE_FONT_RULE = `@font-face {
+  font-family: Literata_600SemiBold;
+  font-weight: 600;
+  src: url("${Literata_600SemiBold}");
+}`;
 
 const devicesPromise = createBrowserDevices();
 
 registerRootComponent(() => (
   <Suspense>
+    <style>{TITLE_FONT_RULE}</style>
     <Simulator devicesPromise={devicesPromise} />
   </Suspense>
 ));

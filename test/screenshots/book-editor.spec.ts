@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createNovelFile, createOneChapterFile } from '../support/bookFiles';
 import { test } from '../support/PhoneScreens';
 
@@ -41,9 +42,12 @@ test('one chapter of 20 MB', async ({ screens }) => {
 });
 
 test('split failure', async ({ screens, simulator }) => {
-  // The split must read more text than the repository caches.
   await screens.importBook(createOneChapterFile('Collected Works', 3_000_000));
   await screens.pressButton('Edit chapters');
+  // A split in the middle reads more text than the repository caches.
+  await screens.getTextBox('Part number').fill('90');
+  await screens.getTextBox('Part number').blur();
+  await expect(screens.getTextBox('Chapter text')).not.toHaveValue(/^Collected Works/);
   await screens.getTextBox('Chapter text').click({ position: { x: 20, y: 114 } });
   await simulator.breakStorage('get');
   await screens.pressButton('Split here');

@@ -72,8 +72,9 @@ test('books on watches', async ({ screens, simulator }) => {
   await screens.pressButton('Select 3 chapters');
   await screens.completeTransfer('Forerunner 265');
   await readOnGarmin(simulator, 'Moby-Dick');
-  await screens.waitForText('Reading now');
-  await simulator.page.reload();
+  await screens.selectOption('Next 5');
+  await screens.pressButton('Back');
+  await screens.pressButton(/Moby-Dick/);
   await screens.captureScreen('book-detail-on-watch', 'Reading now');
 
   await screens.pressButton(/Preview Chapter 2\./);

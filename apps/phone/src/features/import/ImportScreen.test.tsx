@@ -25,12 +25,19 @@ it('imports a file that another app shares', async () => {
   expect(await screen.findByRole('button', { name: 'Send 1 chapter' })).toBeOnTheScreen();
 });
 
-it('shows the file name and the percentage while importing', async () => {
+it('shows the file name while importing', async () => {
   const { importDocuments } = await renderBookScreens();
 
   await importDocuments([STALLED_DOCUMENT]);
 
   expect(screen.getByText('Note.md')).toBeOnTheScreen();
+});
+
+it('shows the percentage while importing', async () => {
+  const { importDocuments } = await renderBookScreens();
+
+  await importDocuments([STALLED_DOCUMENT]);
+
   expect(screen.getByRole('progressbar', { name: 'Import progress' })).toHaveTextContent('0%');
 });
 

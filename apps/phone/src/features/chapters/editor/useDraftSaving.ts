@@ -43,13 +43,17 @@ export function useDraftSaving(): DraftSaving {
     if (saveStatus === 'saved') router.dismissTo(`/books/${book.id}`);
   }, [saveStatus, book.id]);
 
+  async function saveLatestChapters(): Promise<void> {
+    const { chapters } = draft.state.getState();
+    await bookRepository.saveChapters(book.id, [...chapters]);
+    // The editor stays usable during a save.
+    if (draft.state.getState().chapters !== chapters) await saveLatestChapters();
+  }
+
   async function saveDraft(): Promise<void> {
     setSaveStatus('saving');
-    const { chapters } = draft.state.getState();
     try {
-      await bookRepository.saveChapters(book.id, [...chapters]);
-      // The editor stays usable during a save.
-      if (draft.state.getState().chapters !== chapters) return await saveDraft();
+      await saveLatestChapters();
       haptics.playEffect('success');
       setSaveStatus('saved');
     } catch {
