@@ -3,6 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { getStatusLineMargin, STATUS_LINE_HEIGHT } from './createPageLayout';
 
+/** The clock is narrower than the footer, so it can move toward the rim and away from the text. */
+const CLOCK_OFFSET = 3;
+
 interface StatusLineProps {
   screen: WatchScreen;
   edge: 'top' | 'bottom';
@@ -11,7 +14,8 @@ interface StatusLineProps {
 
 /** The row outside the text area that holds the clock or the footer. */
 export function StatusLine({ screen, edge, children }: StatusLineProps): ReactElement {
-  return <View style={[styles.line, { [edge]: getStatusLineMargin(screen) }]}>{children}</View>;
+  const margin = getStatusLineMargin(screen) - (edge === 'top' ? CLOCK_OFFSET : 0);
+  return <View style={[styles.line, { [edge]: margin }]}>{children}</View>;
 }
 
 export function StatusText({ text, color }: { text: string; color: string }): ReactElement {
