@@ -58,6 +58,6 @@ export const QueuedChapterRow = memo(function QueuedChapterRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   progress: { width: 64 },
 });
