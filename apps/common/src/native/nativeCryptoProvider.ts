@@ -12,6 +12,11 @@ import {
 
 const TAG_BYTES = 16;
 
+function importKey(key: Uint8Array): Promise<AESEncryptionKey> {
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- The documented factory is declared on the base class.
+  return AESEncryptionKey.import(key);
+}
+
 export const nativeCryptoProvider: CryptoProvider = {
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
 
@@ -21,7 +26,7 @@ export const nativeCryptoProvider: CryptoProvider = {
   },
 
   async encryptAesGcm(key, nonce, plaintext) {
-    const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key), {
+    const sealedData = await aesEncryptAsync(plaintext, await importKey(key), {
       nonce: { bytes: nonce },
     });
     return sealedData.ciphertext({ includeTag: true, encoding: 'bytes' });
@@ -29,7 +34,7 @@ export const nativeCryptoProvider: CryptoProvider = {
 
   async decryptAesGcm(key, nonce, ciphertext) {
     const sealedData = AESSealedData.fromParts(nonce, ciphertext);
-    const plaintext = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+    const plaintext = await aesDecryptAsync(sealedData, await importKey(key));
     // On Android, the result is the cipher's whole output buffer, which can be longer.
     return plaintext.subarray(0, ciphertext.length - TAG_BYTES);
   },
