@@ -51,5 +51,5 @@ test('split failure', async ({ screens, simulator }) => {
   await screens.getTextBox('Chapter text').click({ position: { x: 20, y: 114 } });
   await simulator.breakStorage('get');
   await screens.pressButton('Split here');
-  await screens.captureScreen('editor-split-failure', 'The chapter can’t be split there');
+  await screens.captureScreen('editor-split-failure', 'The chapter wasn’t split');
 });

@@ -11,7 +11,7 @@ export const chapterEditor = {
   merge: 'Merge with next',
   detect: 'Detect again',
   goToChapter: 'Go to chapter',
-  splitFailure: 'The chapter can’t be split there.',
+  splitFailure: 'The chapter wasn’t split. Move the cursor and try again.',
   saveFailure: {
     title: 'Your edits aren’t saved',
     message: 'Free up some space on your phone, then try again.',

@@ -14,7 +14,7 @@ export const chapterEditor: ChineseCatalog<typeof englishCatalog> = {
   merge: '与下一章合并',
   detect: '重新识别',
   goToChapter: '跳转到章节',
-  splitFailure: '无法在此处拆分章节。',
+  splitFailure: '未能拆分章节，请移动光标后重试。',
   saveFailure: { title: '编辑尚未保存', message: '请清理手机的存储空间，然后重试。' },
   discard: {
     question: '放弃编辑？',
