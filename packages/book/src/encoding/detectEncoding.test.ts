@@ -22,6 +22,7 @@ it.each([
 
 it.each([
   ['windows-1252', 'It’s late, and the café is closed.'],
+  ['windows-1252', 'They met in the evening at the café'],
   ['windows-1251', 'В тот вечер шел снег, и мы остались дома.'],
   ['koi8-r', 'В тот вечер шел снег, и мы остались дома.'],
 ])('detects the single-byte %s', async (encoding, text) => {

@@ -37,7 +37,9 @@ export function* skipAsciiPrefix(bytes: Uint8Array): Task<Uint8Array> {
 function decodesAsUtf8(bytes: Uint8Array): boolean {
   const decoder = new TextDecoder();
   return [0, SAMPLE_BYTES, 2 * SAMPLE_BYTES].some((offset) => {
-    const text = decoder.decode(bytes.subarray(offset, offset + SAMPLE_BYTES), { stream: true });
+    const endOffset = offset + SAMPLE_BYTES;
+    const stream = endOffset < bytes.length;
+    const text = decoder.decode(bytes.subarray(offset, endOffset), { stream });
     return !NON_TEXT_CHARACTER.test(text) && (offset === 0 || NON_ASCII_CHARACTER.test(text));
   });
 }
