@@ -46,10 +46,27 @@ it.each([
   expect(await importBytes(bytes)).toMatchObject({ encoding, text: '风起 🌧' });
 });
 
-it('detects English UTF-16 without a BOM', async () => {
-  const book = await importBytes(Buffer.from('Snow fell on the town.', 'utf16le'));
+describe.each([
+  ['English', 'Snow fell on the town.'],
+  ['Russian', 'В тот вечер шел снег, и мы остались дома.'],
+  ['Chinese', '第一章\u3000风雨\n他走进房间，看见桌上放着一封信。'.repeat(5)],
+  ['Japanese', 'その夜は雪が降っていたので、私は一日中家にいました。'.repeat(5)],
+])('%s UTF-16 without a BOM', (_, text) => {
+  it.each([
+    ['utf-16le', Buffer.from(text, 'utf16le')],
+    ['utf-16be', Buffer.from(text, 'utf16le').swap16()],
+  ])('is detected as %s', async (encoding, bytes) => {
+    expect(await importBytes(bytes)).toMatchObject({ encoding, text });
+  });
+});
 
-  expect(book.text).toBe('Snow fell on the town.');
+it('does not take Latin-1 with a stray NUL byte for UTF-16', async () => {
+  const bytes = Buffer.from(
+    'They met in the evening at the café, and it was closed.\n\0',
+    'latin1',
+  );
+
+  expect((await importBytes(bytes)).encoding).toBe('windows-1252');
 });
 
 it('detects an encoding whose only evidence is at the end of the file', async () => {

@@ -5,10 +5,11 @@ import {
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
-import { maxBy } from 'es-toolkit';
+import { minBy, orderBy, union } from 'es-toolkit';
 import type { Task } from '../Task';
-import { DECODE_STEP_BYTES } from './decodeText';
-import { type Encoding, SUPPORTED_ENCODINGS } from './encodings';
+import { DECODE_STEP_BYTES, decodeSample } from './decodeText';
+import { type Encoding, isUtf16, SUPPORTED_ENCODINGS } from './encodings';
+import { countUnprintableCharacters, isBinary } from './unprintableCharacters';
 
 // chardet takes about 10 ms per KB on Hermes, in one call.
 const SAMPLE_BYTES = 4096;
@@ -44,15 +45,36 @@ function decodesAsUtf8(bytes: Uint8Array): boolean {
   });
 }
 
+/** Returns the supported encodings that chardet finds possible, the most likely first. */
+function rankEncodings(sample: Uint8Array): Encoding[] {
+  const matches = analyse(sample);
+  const supportedMatches = SUPPORTED_ENCODINGS.flatMap((encoding) => {
+    const match = matches.find(({ name }) => normalizeEncoding(name) === encoding);
+    return match ? [{ encoding, confidence: match.confidence }] : [];
+  });
+  return orderBy(supportedMatches, ['confidence'], ['desc']).map(({ encoding }) => encoding);
+}
+
+/** Returns the UTF-16 encoding that decodes `sample` best, unless neither decodes it. */
+function findByteOrder(sample: Uint8Array, rankedEncodings: Encoding[]): Encoding | undefined {
+  const decodings = union(rankedEncodings, SUPPORTED_ENCODINGS)
+    .filter(isUtf16)
+    .map((encoding) => ({ encoding, text: decodeSample(sample, encoding) }))
+    .filter(({ text }) => !NON_TEXT_CHARACTER.test(text));
+  return minBy(decodings, ({ text }) => countUnprintableCharacters(text))?.encoding;
+}
+
 export function* detectEncoding(fileBytes: Uint8Array): Task<Encoding> {
   const bomEncoding = getBOMEncoding(fileBytes);
   if (bomEncoding) return bomEncoding;
   const bytes = yield* skipAsciiPrefix(fileBytes);
   if (decodesAsUtf8(bytes)) return 'utf-8';
-  const matches = analyse(bytes.subarray(0, SAMPLE_BYTES));
-  const supportedMatches = SUPPORTED_ENCODINGS.flatMap((encoding) => {
-    const match = matches.find(({ name }) => normalizeEncoding(name) === encoding);
-    return match ? [{ encoding, confidence: match.confidence }] : [];
-  });
-  return maxBy(supportedMatches, (match) => match.confidence)?.encoding ?? 'windows-1252';
+  const sample = bytes.subarray(0, SAMPLE_BYTES);
+  const rankedEncodings = rankEncodings(sample);
+  // The first use of an encoding loads its table.
+  yield 1;
+  const [bestEncoding = 'windows-1252'] = rankedEncodings;
+  if (!isUtf16(bestEncoding) && !isBinary(decodeSample(sample, bestEncoding))) return bestEncoding;
+  // chardet recognizes UTF-16 only in Latin script. Other scripts look binary when misread.
+  return findByteOrder(sample, rankedEncodings) ?? bestEncoding;
 }

@@ -21,6 +21,10 @@ function isSupportedEncoding(label: string): label is Encoding {
   return SUPPORTED_ENCODINGS.some((encoding) => encoding === label);
 }
 
+export function isUtf16(encoding: Encoding): boolean {
+  return encoding === 'utf-16le' || encoding === 'utf-16be';
+}
+
 export function getEncodingName(label: string): string {
   return isSupportedEncoding(label) ? NAME_BY_ENCODING[label] : label;
 }
