@@ -132,8 +132,8 @@ describe('metadata', () => {
 
   it.each([
     ['Snow fell\non the town.', 5],
-    ['他走进房间。', 5],
-    ['他用 iPhone 读书。', 5],
+    ['他走进房间。', 6],
+    ['他用 iPhone\u3000读书。', 6],
     ['눈이 내렸다', 2],
   ])('counts the words of %j', async (source, expectedCount) => {
     expect((await importText(source)).chapters[0]?.wordCount).toBe(expectedCount);

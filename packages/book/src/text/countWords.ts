@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import type { Task } from '../Task';
-import { CJK_LETTERS, CJK_PUNCTUATION, containsCjk } from './characters';
 import { WINDOW_LENGTH } from './windows';
 
-const CJK_RUN = new RegExp(`[${CJK_LETTERS}]+`, 'g');
-const SPACED_WORD = new RegExp(`[^ \\n${CJK_PUNCTUATION}]+`, 'g');
+// Kana, ideographs, their punctuation and the full-width forms.
+const CJK_RUN = /[\u3001-\u9fff\uff01-\uff65]+/;
+const SPACED_WORD = /[^ \n]+/g;
 
 /** Without a JIT, `split` is several times faster than a regular expression. */
 function countSpacedWords(line: string): number {
@@ -12,12 +12,13 @@ function countSpacedWords(line: string): number {
   return words.includes('') ? words.filter(Boolean).length : words.length;
 }
 
-/** Each Chinese or Japanese character is one word, as in those languages' own word counts. */
-export function countWords(text: string): number {
-  if (!containsCjk(text)) return sumBy(text.split('\n').filter(Boolean), countSpacedWords);
+/** Each Chinese or Japanese character or punctuation mark is one word, as in a word processor. */
+export function countWords(source: string): number {
+  const text = source.replaceAll('\u3000', ' ');
   const otherRuns = text.split(CJK_RUN);
-  const cjkLetterCount = text.length - otherRuns.join('').length;
-  return cjkLetterCount + (otherRuns.join(' ').match(SPACED_WORD)?.length ?? 0);
+  if (otherRuns.length === 1) return sumBy(text.split('\n').filter(Boolean), countSpacedWords);
+  const cjkCharacterCount = text.length - otherRuns.join('').length;
+  return cjkCharacterCount + (otherRuns.join(' ').match(SPACED_WORD)?.length ?? 0);
 }
 
 /** Returns 1 if a cut at `offset` turns one word into two, otherwise 0. */
