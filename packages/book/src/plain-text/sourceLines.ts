@@ -1,4 +1,4 @@
-import { FIRST_WIDE_CHARACTER, startsLowerCase } from '../text/characters';
+import { FIRST_WIDE_CODE, startsLowerCase } from '../text/characters';
 import { WINDOW_LENGTH } from '../text/windows';
 import { extractAozoraHeading } from './aozora';
 
@@ -28,7 +28,7 @@ function parseLine(
   if (!text) return null;
   // Sampling two characters is enough to tell a line of double-width script.
   const isWide =
-    text.charAt(0) >= FIRST_WIDE_CHARACTER || text.charAt(text.length / 2) >= FIRST_WIDE_CHARACTER;
+    text.charCodeAt(0) >= FIRST_WIDE_CODE || text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CODE;
   return {
     text,
     indentLength: indentedText.length - text.length,

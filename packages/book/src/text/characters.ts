@@ -1,16 +1,20 @@
-/** Character class contents: kana and the ideographs of the Basic Multilingual Plane. */
-export const CJK_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff';
-export const CJK_PUNCTUATION =
-  '\\u3000-\\u303f\\ufe30-\\ufe6f\\uff01-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65';
-/** The scripts from here on are double-width and have no letter case. */
-export const FIRST_WIDE_CHARACTER = '\u2e80';
+/** The scripts from this code unit on are double-width and have no letter case. */
+export const FIRST_WIDE_CODE = 0x2e80;
 
-const CJK_CHARACTER = new RegExp(`[${CJK_LETTERS}${CJK_PUNCTUATION}]`);
+// Punctuation, kana and the ideographs of the Basic Multilingual Plane.
+const CJK_CHARACTER =
+  /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\ufe30-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]/;
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
-const LINE_END = /\r{1,2}\n|[\r\v\f\x85\u2028\u2029]/g;
-// C0 and C1 controls other than whitespace; soft hyphen, zero-width space, word joiner and BOM.
+const LINE_ENDS = '\r\v\f\x85\u2028\u2029';
+// C0 and C1 controls other than tab and line feed; soft hyphen, zero-width space, line and
+// paragraph separators, word joiner and BOM.
 const INVISIBLE_CHARACTERS =
-  /[^\t\n -~\xa0-\xac\xae-\u200a\u200c-\u205f\u2061-\ufefe\uff00-\ufffd]/g;
+  /[^\t\n -~\xa0-\xac\xae-\u200a\u200c-\u2027\u202a-\u205f\u2061-\ufefe\uff00-\ufffd]/g;
+
+/** The most common Chinese and Japanese characters. Without a JIT, this is faster than a pattern. */
+export function isUnifiedIdeograph(code: number): boolean {
+  return code >= 0x4e00 && code <= 0x9fff;
+}
 
 /** Chinese and Japanese, which put no spaces between words. Korean does. */
 export function containsCjk(text: string): boolean {
@@ -22,21 +26,26 @@ export function endsSentence(text: string): boolean {
 }
 
 export function startsLowerCase(text: string): boolean {
+  if (text.charCodeAt(0) >= FIRST_WIDE_CODE) return false;
   const initial = text.charAt(0);
-  return initial < FIRST_WIDE_CHARACTER && initial !== initial.toUpperCase();
+  return initial !== initial.toUpperCase();
 }
 
 export function isUpperCase(text: string): boolean {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
+/** A character that ends a line becomes `\n`. */
 export function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '');
+  return text.replace(INVISIBLE_CHARACTERS, (character) =>
+    LINE_ENDS.includes(character) ? '\n' : '',
+  );
 }
 
 /** Unifies line ends and composes accents, which some watch fonts cannot place separately. */
 export function normalizeCharacters(text: string): string {
-  return removeInvisibleCharacters(text.replace(LINE_END, '\n')).normalize('NFC');
+  const unixText = text.replaceAll('\r\r\n', '\n').replaceAll('\r\n', '\n');
+  return removeInvisibleCharacters(unixText).normalize('NFC');
 }
 
 /** Removes the differences of letter case, accents and character width. */

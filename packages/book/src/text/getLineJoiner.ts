@@ -1,10 +1,14 @@
-import { containsCjk, FIRST_WIDE_CHARACTER } from './characters';
+import { containsCjk, FIRST_WIDE_CODE, isUnifiedIdeograph } from './characters';
+
+const HYPHEN_CODE = 0x2d;
+const EM_DASH_CODE = 0x2014;
 
 /** Returns what replaces the line break between two wrapped lines: a space or nothing. */
 export function getLineJoiner(line: string, nextLine: string): string {
-  const last = line.charAt(line.length - 1);
-  const first = nextLine.charAt(0);
-  if (last === '-' || last === '—') return line.charAt(line.length - 2) === ' ' ? ' ' : '';
-  if (last < FIRST_WIDE_CHARACTER && first < FIRST_WIDE_CHARACTER) return ' ';
-  return containsCjk(last + first) ? '' : ' ';
+  const lastCode = line.charCodeAt(line.length - 1);
+  if (isUnifiedIdeograph(lastCode)) return '';
+  if (lastCode === HYPHEN_CODE || lastCode === EM_DASH_CODE) return line.at(-2) === ' ' ? ' ' : '';
+  const firstCode = nextLine.charCodeAt(0);
+  if (lastCode < FIRST_WIDE_CODE && firstCode < FIRST_WIDE_CODE) return ' ';
+  return containsCjk(String.fromCharCode(lastCode, firstCode)) ? '' : ' ';
 }
