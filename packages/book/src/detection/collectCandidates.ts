@@ -1,3 +1,4 @@
+import { isCjkProse } from '../labels/isCjkProse';
 import { parseLabel } from '../labels/parseLabel';
 import { KIND_BY_TITLE, type TitleKind } from '../languages/vocabulary';
 import type { Task } from '../Task';
@@ -14,8 +15,6 @@ const LINES_PER_STEP = 256;
 const MAX_NUMBERED_COUNT = 100_000;
 export const MAX_TITLE_COUNT = 50_000;
 const MAX_NAMED_COUNT = 3000;
-const CJK_CLAUSE_END = /[，；]$|[！？][”」]$/;
-const CJK_HEADING_START = /^(?:第|[\d０-９]+[話话章])/;
 const DOT_LEADER = '.....';
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 const NON_TITLE_START = /^[[({（—–-]/;
@@ -92,9 +91,7 @@ function addCandidate(
 
 /** A cheap test that spares most lines of dialogue and verse the other tests. */
 function isRunningText({ text, hasBlankBefore }: Line, previousLine: Line | undefined): boolean {
-  if (text.includes('。') || CJK_CLAUSE_END.test(text.slice(-2)))
-    return !CJK_HEADING_START.test(text);
-  return !hasBlankBefore && previousLine?.text.endsWith(',') === true;
+  return isCjkProse(text) || (!hasBlankBefore && previousLine?.text.endsWith(',') === true);
 }
 
 export function* collectCandidates({ text, startOffset, endOffset }: Body): Task<Candidates> {

@@ -1,4 +1,5 @@
 import { getMedian } from '../quantiles';
+import { isCjkProse } from '../labels/isCjkProse';
 import { parseLabel } from '../labels/parseLabel';
 import { endsSentence, isUpperCase } from '../text/characters';
 import type { SourceLine } from './sourceLines';
@@ -12,8 +13,8 @@ const OVERLONG_FACTOR = 1.5;
 const MIN_DOUBLE_SPACED_LINE_COUNT = 10;
 
 const UNCASED_LETTER = /[\u0590-\u06ff\u3040-\u9fff\uac00-\ud7a3]/;
-const LIST_MARKER = /^(?:[-*•·+]|\d{1,3}[.)]|[IVXL]{2,7}\.) /;
 const RULE = /^[-=*_~—─]{4}/;
+const LIST_MARKER = /^(?:[-*•·+]|\d{1,3}[.)]|[IVXL]{2,7}\.) /;
 const FIRST_WORD = /^[^ \u2e80-\uffff]{0,30}/;
 
 export interface HardWrap {
@@ -25,7 +26,8 @@ export interface HardWrap {
 
 function breaksMidSentence(line: SourceLine, nextLine: SourceLine): boolean {
   if (nextLine.hasLowerCaseStart) return true;
-  return nextLine.indentLength <= line.indentLength && UNCASED_LETTER.test(line.text.slice(-1));
+  if (nextLine.indentLength > line.indentLength) return false;
+  return line.hasIdeographEnd || UNCASED_LETTER.test(line.text.slice(-1));
 }
 
 /** Measures the lines that end in mid-sentence. Returns null if `lines` are not hard-wrapped. */
@@ -56,10 +58,12 @@ export function measureHardWrap(lines: SourceLine[]): HardWrap | null {
 }
 
 function startsOwnBlock(line: SourceLine, previousLine: SourceLine): boolean {
-  if (line.indentLength > previousLine.indentLength + 1 || LIST_MARKER.test(line.text)) return true;
-  if (RULE.test(line.text) || RULE.test(previousLine.text)) return true;
-  if (!endsSentence(previousLine.text)) return false;
-  return line.indentLength > previousLine.indentLength || parseLabel(line.text)?.kind === 'chapter';
+  if (line.indentLength > previousLine.indentLength + 1) return true;
+  if (!line.hasWideStart && (LIST_MARKER.test(line.text) || RULE.test(line.text))) return true;
+  if (!previousLine.hasWideStart && RULE.test(previousLine.text)) return true;
+  if (previousLine.hasIdeographEnd || !endsSentence(previousLine.text)) return false;
+  if (line.indentLength > previousLine.indentLength) return true;
+  return !isCjkProse(line.text) && parseLabel(line.text)?.kind === 'chapter';
 }
 
 /** A line is full if the first word of the next line would not have fitted. */

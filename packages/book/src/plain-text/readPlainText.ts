@@ -1,11 +1,11 @@
 import type { BookContent, Heading } from '../BookContent';
 import { scaleProgress, type Task } from '../Task';
-import { getLineJoiner } from '../text/getLineJoiner';
 import { TextBuilder } from '../text/TextBuilder';
 import { MAX_TITLE_LENGTH } from '../text/titles';
 import { mapWindows } from '../text/windows';
 import { hasAozoraHeading } from './aozora';
 import { cleanSource } from './cleanSource';
+import { getLineJoiner } from './getLineJoiner';
 import { continuesParagraph, measureHardWrap } from './hardWrap';
 import { readHeaderMetadata } from './readHeaderMetadata';
 import { readLineBatches, type SourceLine } from './sourceLines';
@@ -39,7 +39,7 @@ function* joinParagraphs(source: string): Task<BookContent> {
     const isCompact = !wrap && hasRareBlankLines(lines);
     for (const line of lines) {
       if (wrap && previousLine && continuesParagraph(line, previousLine, wrap, isInParagraph)) {
-        builder.appendText(getLineJoiner(previousLine.text, line.text) + line.text);
+        builder.appendText(getLineJoiner(previousLine, line) + line.text);
         isInParagraph = true;
       } else {
         builder.endLine(line.precedingBlankCount);

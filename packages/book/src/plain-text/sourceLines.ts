@@ -1,4 +1,4 @@
-import { FIRST_WIDE_CODE, startsLowerCase } from '../text/characters';
+import { FIRST_WIDE_CODE, isUnifiedIdeograph, startsLowerCase } from '../text/characters';
 import { WINDOW_LENGTH } from '../text/windows';
 import { extractAozoraHeading } from './aozora';
 
@@ -13,6 +13,9 @@ export interface SourceLine {
   width: number;
   precedingBlankCount: number;
   hasLowerCaseStart: boolean;
+  /** This and `hasIdeographEnd` spare most Chinese and Japanese lines the slower pattern tests. */
+  hasWideStart: boolean;
+  hasIdeographEnd: boolean;
   /** The heading level that the file's own markup gives the line. */
   annotatedLevel: number | undefined;
 }
@@ -26,15 +29,17 @@ function parseLine(
   const indentedText = (heading?.text ?? rawLine).trimEnd();
   const text = indentedText.trimStart();
   if (!text) return null;
+  const hasWideStart = text.charCodeAt(0) >= FIRST_WIDE_CODE;
   // Sampling two characters is enough to tell a line of double-width script.
-  const isWide =
-    text.charCodeAt(0) >= FIRST_WIDE_CODE || text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CODE;
+  const isWide = hasWideStart || text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CODE;
   return {
     text,
     indentLength: indentedText.length - text.length,
     width: indentedText.length + (isWide ? text.length : 0),
     precedingBlankCount,
-    hasLowerCaseStart: startsLowerCase(text),
+    hasLowerCaseStart: !hasWideStart && startsLowerCase(text),
+    hasWideStart,
+    hasIdeographEnd: isWide && isUnifiedIdeograph(text.charCodeAt(text.length - 1)),
     annotatedLevel: heading?.level,
   };
 }

@@ -26,7 +26,6 @@ export function endsSentence(text: string): boolean {
 }
 
 export function startsLowerCase(text: string): boolean {
-  if (text.charCodeAt(0) >= FIRST_WIDE_CODE) return false;
   const initial = text.charAt(0);
   return initial !== initial.toUpperCase();
 }
