@@ -1,5 +1,5 @@
 import { isCjkProse } from '../labels/isCjkProse';
-import { parseLabel } from '../labels/parseLabel';
+import { DIALOGUE_START, parseLabel } from '../labels/parseLabel';
 import { KIND_BY_TITLE, type TitleKind } from '../languages/vocabulary';
 import type { Task } from '../Task';
 import { endsSentence, getComparisonKey, isUpperCase, startsLowerCase } from '../text/characters';
@@ -89,17 +89,28 @@ function addCandidate(
   if (namedLine && named.length < MAX_NAMED_COUNT) named.push(namedLine);
 }
 
-/** A cheap test that spares most lines of dialogue and verse the other tests. */
+/** A cheap test that spares most lines of verse and of Chinese prose the other tests. */
 function isRunningText({ text, hasBlankBefore }: Line, previousLine: Line | undefined): boolean {
   return isCjkProse(text) || (!hasBlankBefore && previousLine?.text.endsWith(',') === true);
 }
 
-export function* collectCandidates({ text, startOffset, endOffset }: Body): Task<Candidates> {
+function isSpeech({ text }: Line): boolean {
+  if (!DIALOGUE_START.test(text)) return false;
+  return text.endsWith('」') || (endsSentence(text) && !isUpperCase(text));
+}
+
+/** `levelByOffset` has the lines that layout sets apart, which can be titles even in quotes. */
+export function* collectCandidates(
+  { text, startOffset, endOffset }: Body,
+  levelByOffset: ReadonlyMap<number, number>,
+): Task<Candidates> {
   const candidates: Candidates = { numbered: [], titles: [], named: [] };
   let previousLine: Line | undefined;
   for (let offset = startOffset, lineCount = 1; offset < endOffset; lineCount++) {
     const line = readLine(text, offset);
-    if (!isRunningText(line, previousLine)) addCandidate(candidates, line, previousLine);
+    const isProse =
+      isRunningText(line, previousLine) || (isSpeech(line) && !levelByOffset.has(offset));
+    if (!isProse) addCandidate(candidates, line, previousLine);
     previousLine = line;
     offset = line.nextOffset;
     if (lineCount % LINES_PER_STEP === 0) yield offset / text.length;

@@ -9,6 +9,7 @@ import { findHashMarkLines } from './findHashMarkLines';
 import { findNamedHeadings } from './findNamedHeadings';
 import { findNumberedSeries } from './findNumberedSeries';
 import { findTitleSeries } from './findTitleSeries';
+import { indexLevels } from './indexLevels';
 import { sortByOffset } from './Line';
 import { CHAPTER_LEVEL, createHeading, PART_LEVEL, readChapterTitles } from './readChapterTitles';
 import { MIN_SCORE, scoreSeries } from './scoreSeries';
@@ -37,11 +38,13 @@ export function* detectHeadings(
   outline: TextOutline,
   styles: 'all' | 'numbered',
 ): Task<Heading[]> {
-  const candidates = yield* scaleProgress(collectCandidates(body), 0, 0.7);
+  const levelByOffset = yield* scaleProgress(indexLevels(body, outline), 0, 0.01);
+  const candidates = yield* scaleProgress(collectCandidates(body, levelByOffset), 0.01, 0.7);
   const numberedSeries = yield* scaleProgress(findNumberedSeries(candidates.numbered), 0.7, 0.8);
   const allSeries: Series[] = [...numberedSeries];
   if (styles === 'all') {
-    const titleSeries = yield* scaleProgress(findTitleSeries(body, candidates, outline), 0.8, 0.9);
+    const findTitles = findTitleSeries(body, candidates, levelByOffset);
+    const titleSeries = yield* scaleProgress(findTitles, 0.8, 0.9);
     const hashMarkLines = yield* scaleProgress(findHashMarkLines(body.text), 0.9, 0.92);
     allSeries.push(...titleSeries, { kind: 'hashMark', lines: hashMarkLines });
   }

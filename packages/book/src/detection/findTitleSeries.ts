@@ -1,12 +1,10 @@
 import { clamp } from 'es-toolkit';
-import type { TextOutline } from '../book';
 import { getMedian } from '../quantiles';
 import { forEachInSteps, scaleProgress, type Task } from '../Task';
-import { endsSentence } from '../text/characters';
 import type { Body } from './Body';
 import type { Candidates } from './collectCandidates';
 import { completeListedTitles, findListedTitles } from './findListedTitles';
-import { type Line, measureBodies, readLine } from './Line';
+import { type Line, measureBodies } from './Line';
 import type { Series, SeriesKind } from './Series';
 import { NO_LEVEL, parseTitleLine, type TitleLine } from './TitleLine';
 
@@ -68,22 +66,12 @@ function skipTitlePage(lines: Line[], contentsLine: Line | undefined, body: Body
   return lines.filter(({ offset }) => offset > contentsLine.nextOffset);
 }
 
-function* indexLevels({ text }: Body, { headings }: TextOutline): Task<Map<number, number>> {
-  const levelByOffset = new Map<number, number>();
-  // No space can precede the first line. Above prose, it takes the level of the next title.
-  const secondLine = readLine(text, readLine(text, 0).nextOffset);
-  if (headings[0] && endsSentence(secondLine.text)) levelByOffset.set(0, headings[0].level);
-  yield* forEachInSteps(headings, ({ offset, level }) => levelByOffset.set(offset, level));
-  return levelByOffset;
-}
-
 /** Returns one series for each way in which unnumbered titles can stand out. */
 export function* findTitleSeries(
   body: Body,
   candidates: Candidates,
-  outline: TextOutline,
+  levelByOffset: ReadonlyMap<number, number>,
 ): Task<Series[]> {
-  const levelByOffset = yield* scaleProgress(indexLevels(body, outline), 0, 0.1);
   const getLevel = (line: Line): number => levelByOffset.get(line.offset) ?? NO_LEVEL;
   const contentsLine = candidates.named.find(({ kind }) => kind === 'contents');
 
@@ -95,7 +83,7 @@ export function* findTitleSeries(
       if (title) titles.push(title);
     },
   );
-  yield* scaleProgress(parseTitles, 0.1, 0.5);
+  yield* scaleProgress(parseTitles, 0, 0.5);
 
   const allSeries: Series[] = [];
   for (const [kind, hasStyle] of TITLE_STYLES) {

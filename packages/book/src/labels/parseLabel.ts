@@ -13,7 +13,7 @@ const MAX_CJK_HEADING_LENGTH = 80;
 const MAX_SPELLED_LENGTH = 20;
 const RUN_IN_START = /^(?:第|[A-ZА-Я]{3})/;
 const RUN_IN_LABEL_LENGTH = 20;
-const DIALOGUE_START = /^["'“‘„«»「『—–-]/;
+export const DIALOGUE_START = /^["'“‘„«»「『—–-]/;
 const EAST_ASIAN_CHARACTER = /[\u3001-\u9fff\uac00-\ud7a3\uff01-\uff5e]/;
 
 function matchPattern(line: string, labelPattern: LabelPattern): Label | null {

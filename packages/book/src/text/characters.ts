@@ -5,6 +5,7 @@ export const FIRST_WIDE_CODE = 0x2e80;
 const CJK_CHARACTER =
   /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\ufe30-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]/;
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
+const COMMON_LOWER_CASE_LETTER = /[a-zа-я]/;
 const LINE_ENDS = '\r\v\f\x85\u2028\u2029';
 // C0 and C1 controls other than tab and line feed; soft hyphen, zero-width space, line and
 // paragraph separators, word joiner and BOM.
@@ -31,6 +32,7 @@ export function startsLowerCase(text: string): boolean {
 }
 
 export function isUpperCase(text: string): boolean {
+  if (COMMON_LOWER_CASE_LETTER.test(text)) return false;
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
