@@ -1,5 +1,5 @@
 import type { MarkdownIt, StateCore } from 'markdown-it';
-import { MIN_WRAP_WIDTH } from '../plain-text/hardWrap';
+import { MIN_WRAP_WIDTH } from '../plain-text/measureHardWrap';
 import { containsCjk, endsSentence } from '../text/characters';
 
 const CJK_VERSE_LINE = /^.{1,10}，$/;

@@ -6,6 +6,7 @@ const WRAPPED_LINES = [
   'Norway and the long wake that followed us all the way across the grey',
   'sea.',
 ];
+const CHINESE_SENTENCE = '天还没有亮，渡船就离开了码头。';
 
 async function normalizeText(source: string) {
   return (await importText(source)).text;
@@ -55,6 +56,41 @@ it('joins wrapped Chinese without spaces', async () => {
   const line = '山外青山楼外楼'.repeat(5);
 
   expect(await normalizeText(`${line}\n${line}\n完。`)).toBe(`${line}${line}完。`);
+});
+
+it('joins prose that is wrapped as narrowly as verse', async () => {
+  const paragraph = Array<string>(10).fill(WRAPPED_LINES.join(' ')).join(' ');
+
+  expect(await normalizeText(paragraph.replace(/(.{1,44})(?: |$)/g, '$1\n'))).toBe(paragraph);
+});
+
+it('keeps the lines of verse that start in lower case', async () => {
+  const stanza = [
+    'The ferry left the pier before the morning,',
+    'and all the hills were grey behind us,',
+    'no gull came out to follow in the wake,',
+    'no lamp was lit on the shore.',
+  ].join('\n');
+  const source = Array<string>(10).fill(stanza).join('\n\n');
+
+  expect(await normalizeText(source)).toBe(source);
+});
+
+it('joins Chinese that is wrapped at 22 characters', async () => {
+  const paragraph = CHINESE_SENTENCE.repeat(50);
+
+  expect(await normalizeText(paragraph.replace(/.{22}/g, '$&\n'))).toBe(paragraph);
+});
+
+it('joins a Chinese paragraph that is wrapped more narrowly than its neighbors', async () => {
+  const wideParagraph = CHINESE_SENTENCE.repeat(20);
+  const narrowParagraph = CHINESE_SENTENCE.repeat(3);
+  const source = [
+    wideParagraph.replace(/.{35}/g, '$&\n'),
+    narrowParagraph.replace(/.{24}/g, '$&\n'),
+  ].join('\n\n');
+
+  expect(await normalizeText(source)).toBe(`${wideParagraph}\n\n${narrowParagraph}`);
 });
 
 it('joins the lines of a double-spaced file', async () => {

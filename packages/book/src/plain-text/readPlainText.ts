@@ -5,8 +5,9 @@ import { MAX_TITLE_LENGTH } from '../text/titles';
 import { mapWindows } from '../text/windows';
 import { hasAozoraHeading } from './aozora';
 import { cleanSource } from './cleanSource';
+import { continuesParagraph } from './continuesParagraph';
 import { getLineJoiner } from './getLineJoiner';
-import { continuesParagraph, measureHardWrap } from './hardWrap';
+import { measureHardWrap } from './measureHardWrap';
 import { readHeaderMetadata } from './readHeaderMetadata';
 import { readLineBatches, type SourceLine } from './sourceLines';
 

@@ -3,6 +3,7 @@ import { WINDOW_LENGTH } from '../text/windows';
 import { extractAozoraHeading } from './aozora';
 
 const MAX_BATCH_LINE_COUNT = 1000;
+const FIRST_WORD = /^[^ \u2e80-\uffff]{0,30}/;
 
 /** A non-blank line of the file. */
 export interface SourceLine {
@@ -18,6 +19,11 @@ export interface SourceLine {
   hasIdeographEnd: boolean;
   /** The heading level that the file's own markup gives the line. */
   annotatedLevel: number | undefined;
+}
+
+/** Returns 0 for a line that starts in a double-width script. */
+export function measureFirstWord({ text }: SourceLine): number {
+  return FIRST_WORD.exec(text)?.[0].length ?? 0;
 }
 
 function parseLine(

@@ -1,0 +1,93 @@
+import { getMedian, getQuantile } from '../quantiles';
+import { measureFirstWord, type SourceLine } from './sourceLines';
+
+// Lines of verse are usually narrower than this range, and unwrapped paragraphs wider.
+export const MIN_WRAP_WIDTH = 50;
+const MAX_WRAP_WIDTH = 200;
+export const WIDTH_TOLERANCE = 6;
+export const OVERLONG_FACTOR = 1.5;
+const MAX_RAGGED_SHARE = 0.15;
+const MIN_DOUBLE_SPACED_LINE_COUNT = 10;
+
+export const MIN_NARROW_MARGIN = 40;
+const MIN_NARROW_LINE_WIDTH = 25;
+const MIN_NARROW_LINE_COUNT = 20;
+const MARGIN_QUANTILE = 0.95;
+const MIN_FORCED_BREAK_SHARE = 0.85;
+/** A double-width character and the punctuation mark that has to stay with it. */
+const WIDE_WORD_WIDTH = 4;
+
+const UNCASED_LETTER = /[\u0590-\u06ff\u3040-\u9fff\uac00-\ud7a3]/;
+
+export interface HardWrap {
+  /** The typical width of a full line. */
+  width: number;
+  /** Blank lines between the lines of one paragraph; 1 in a double-spaced file. */
+  blankCount: number;
+}
+
+/** The widths of the lines that end in mid-sentence, and the line that follows each. */
+interface LineBreaks {
+  widths: number[];
+  nextLines: SourceLine[];
+}
+
+function breaksMidSentence(line: SourceLine, nextLine: SourceLine): boolean {
+  if (nextLine.hasLowerCaseStart) return true;
+  if (nextLine.indentLength > line.indentLength) return false;
+  return line.hasIdeographEnd || UNCASED_LETTER.test(line.text.slice(-1));
+}
+
+function findLineBreaks(lines: SourceLine[], minWidth: number): LineBreaks {
+  const widths: number[] = [];
+  const nextLines: SourceLine[] = [];
+  let previousLine: SourceLine | undefined;
+  for (const line of lines) {
+    if (previousLine && previousLine.width >= minWidth && breaksMidSentence(previousLine, line)) {
+      widths.push(previousLine.width);
+      nextLines.push(line);
+    }
+    previousLine = line;
+  }
+  return { widths, nextLines };
+}
+
+/** The lines of lower-case notes also seem to end in mid-sentence, but at any width. */
+function isWideProse({ widths }: LineBreaks, width: number): boolean {
+  if (width < MIN_WRAP_WIDTH + WIDTH_TOLERANCE) return false;
+  const fullWidths = widths.filter((value) => Math.abs(value - width) <= width * MAX_RAGGED_SHARE);
+  return fullWidths.length > widths.length / 2;
+}
+
+/** Narrow prose differs from verse in that a line ends only where the next word would not fit. */
+function isNarrowProse({ widths, nextLines }: LineBreaks): boolean {
+  const margin = getQuantile(widths, MARGIN_QUANTILE);
+  if (widths.length < MIN_NARROW_LINE_COUNT || margin < MIN_NARROW_MARGIN) return false;
+  const forcedLines = nextLines.filter((line, index) => {
+    const wordWidth = line.hasWideStart ? WIDE_WORD_WIDTH : measureFirstWord(line);
+    return (widths[index] ?? 0) + wordWidth >= margin;
+  });
+  return forcedLines.length >= widths.length * MIN_FORCED_BREAK_SHARE;
+}
+
+function measureProse(
+  lines: SourceLine[],
+  minWidth: number,
+  isProse: (lineBreaks: LineBreaks, width: number) => boolean,
+): HardWrap | null {
+  const { widths, nextLines } = findLineBreaks(lines, minWidth);
+  const width = getMedian(widths);
+  if (width > MAX_WRAP_WIDTH || !isProse({ widths, nextLines }, width)) return null;
+  const overlongLines = lines.filter((line) => line.width > width * OVERLONG_FACTOR);
+  if (overlongLines.length > widths.length) return null;
+  if (widths.length < MIN_DOUBLE_SPACED_LINE_COUNT) return { width, blankCount: 0 };
+  return { width, blankCount: getMedian(nextLines.map((line) => line.precedingBlankCount)) };
+}
+
+/** Returns null if `lines` are not hard-wrapped. */
+export function measureHardWrap(lines: SourceLine[]): HardWrap | null {
+  return (
+    measureProse(lines, MIN_WRAP_WIDTH, isWideProse) ??
+    measureProse(lines, MIN_NARROW_LINE_WIDTH, isNarrowProse)
+  );
+}
