@@ -1,5 +1,7 @@
 import type { Label } from '../labels/Label';
 
+const LINE_FEED_CODE = 0x0a;
+
 /** A non-blank line of the normalized text. */
 export interface Line {
   text: string;
@@ -23,12 +25,12 @@ export function isNumbered(line: Line): line is NumberedLine {
 export function readLine(text: string, offset: number): Line {
   const lineBreakOffset = text.indexOf('\n', offset);
   const endOffset = lineBreakOffset < 0 ? text.length : lineBreakOffset;
-  const hasBlankAfter = text[endOffset + 1] === '\n';
+  const hasBlankAfter = text.charCodeAt(endOffset + 1) === LINE_FEED_CODE;
   return {
     text: text.slice(offset, endOffset),
     offset,
     nextOffset: Math.min(text.length, endOffset + (hasBlankAfter ? 2 : 1)),
-    hasBlankBefore: offset === 0 || text[offset - 2] === '\n',
+    hasBlankBefore: offset === 0 || text.charCodeAt(offset - 2) === LINE_FEED_CODE,
     hasBlankAfter,
     label: null,
   };

@@ -1,4 +1,4 @@
-const CLAUSE_END = /[，；]$|[．！？]["”」]$/;
+const CLAUSE_END = /[，；]$|[．！？]["”」]$|[\u3040-\u30ff]、$/;
 const HEADING_START = /^(?:第|[\d０-９]+[話话章])/;
 // "．" is a full stop in some editions, but it also follows the number of a heading.
 const MAX_NUMBER_LENGTH = 10;

@@ -9,7 +9,7 @@ const KANA_RUBY =
 const UNICODE_ANNOTATION =
   /※［＃[^］\n]{0,80}U\+([2-9A-CF][0-9A-F]{3}|2[0-9A-F]{4})\b[^］\n]{0,40}］/g;
 const NON_HEADING_ANNOTATION = /［＃[^［］\n]{1,200}(?<!見出し)］/g;
-const LAYOUT_ANNOTATION_LINE = /^［＃ここ[^］\n]{1,80}］\n/gm;
+const LAYOUT_ANNOTATION_LINE = /［(?<=^［)＃ここ[^］\n]{1,80}］\n/gm;
 const HEADING_ANNOTATION = /［＃[^］\n]{0,200}([大中小])見出し］/g;
 const HEADING_SIZES = '大中小';
 

@@ -1,13 +1,7 @@
 import { isCjkProse } from '../labels/isCjkProse';
 import { parseLabel } from '../labels/parseLabel';
 import { endsSentence, isUpperCase } from '../text/characters';
-import {
-  type HardWrap,
-  MIN_NARROW_MARGIN,
-  MIN_WRAP_WIDTH,
-  OVERLONG_FACTOR,
-  WIDTH_TOLERANCE,
-} from './measureHardWrap';
+import { type HardWrap, MIN_NARROW_MARGIN, MIN_WRAP_WIDTH } from './measureHardWrap';
 import { measureFirstWord, type SourceLine } from './sourceLines';
 
 const RULE = /^[-=*_~—─]{4}/;
@@ -17,14 +11,14 @@ function startsOwnBlock(line: SourceLine, previousLine: SourceLine): boolean {
   if (line.indentLength > previousLine.indentLength + 1) return true;
   if (!line.hasWideStart && (LIST_MARKER.test(line.text) || RULE.test(line.text))) return true;
   if (!previousLine.hasWideStart && RULE.test(previousLine.text)) return true;
-  if (previousLine.hasIdeographEnd || !endsSentence(previousLine.text)) return false;
+  if (previousLine.endsInCjkLetter || !endsSentence(previousLine.text)) return false;
   if (line.indentLength > previousLine.indentLength) return true;
   return !isCjkProse(line.text) && parseLabel(line.text)?.kind === 'chapter';
 }
 
 /** A line is full if the first word of the next line would not have fitted. */
 function isFull(line: SourceLine, nextLine: SourceLine, wrap: HardWrap): boolean {
-  const freeWidth = wrap.width - WIDTH_TOLERANCE - line.width;
+  const freeWidth = wrap.minWidth - line.width;
   return freeWidth <= 0 || measureFirstWord(nextLine) >= freeWidth;
 }
 
@@ -33,8 +27,8 @@ function isUnfinished({ text }: SourceLine): boolean {
 }
 
 /** Chinese has no lower case to show that a line narrower than its neighbors was wrapped. */
-function isCutCjkProse({ text, width, hasIdeographEnd }: SourceLine): boolean {
-  return hasIdeographEnd && width >= MIN_NARROW_MARGIN && text.includes('，') && !parseLabel(text);
+function isCutCjkProse({ text, width, endsInCjkLetter }: SourceLine): boolean {
+  return endsInCjkLetter && width >= MIN_NARROW_MARGIN && text.includes('，') && !parseLabel(text);
 }
 
 /** `isInParagraph` says that `previousLine` itself continued the line before it. */
@@ -47,7 +41,7 @@ export function continuesParagraph(
   if (line.precedingBlankCount > wrap.blankCount) return false;
   if (line.hasLowerCaseStart && (isInParagraph || previousLine.width >= MIN_WRAP_WIDTH))
     return true;
-  if (previousLine.width > wrap.width * OVERLONG_FACTOR) return false;
+  if (previousLine.width > wrap.maxWidth) return false;
   if (previousLine.text.endsWith(',') && isUpperCase(previousLine.text + line.text)) return true;
   const isWrapped =
     isFull(previousLine, line, wrap) ||

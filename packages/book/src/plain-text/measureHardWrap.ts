@@ -4,8 +4,8 @@ import { measureFirstWord, type SourceLine } from './sourceLines';
 // Lines of verse are usually narrower than this range, and unwrapped paragraphs wider.
 export const MIN_WRAP_WIDTH = 50;
 const MAX_WRAP_WIDTH = 200;
-export const WIDTH_TOLERANCE = 6;
-export const OVERLONG_FACTOR = 1.5;
+const WIDTH_TOLERANCE = 6;
+const OVERLONG_FACTOR = 1.5;
 const MAX_RAGGED_SHARE = 0.15;
 const MIN_DOUBLE_SPACED_LINE_COUNT = 10;
 
@@ -17,11 +17,11 @@ const MIN_FORCED_BREAK_SHARE = 0.85;
 /** A double-width character and the punctuation mark that has to stay with it. */
 const WIDE_WORD_WIDTH = 4;
 
-const UNCASED_LETTER = /[\u0590-\u06ff\u3040-\u9fff\uac00-\ud7a3]/;
-
 export interface HardWrap {
-  /** The typical width of a full line. */
-  width: number;
+  /** A line of at least this width is full. */
+  minWidth: number;
+  /** A wider line was not wrapped. */
+  maxWidth: number;
   /** Blank lines between the lines of one paragraph; 1 in a double-spaced file. */
   blankCount: number;
 }
@@ -32,10 +32,14 @@ interface LineBreaks {
   nextLines: SourceLine[];
 }
 
+function isHebrewArabicOrHangul(code: number): boolean {
+  return (code >= 0x0590 && code <= 0x06ff) || (code >= 0xac00 && code <= 0xd7a3);
+}
+
 function breaksMidSentence(line: SourceLine, nextLine: SourceLine): boolean {
   if (nextLine.hasLowerCaseStart) return true;
   if (nextLine.indentLength > line.indentLength) return false;
-  return line.hasIdeographEnd || UNCASED_LETTER.test(line.text.slice(-1));
+  return line.endsInCjkLetter || isHebrewArabicOrHangul(line.text.charCodeAt(line.text.length - 1));
 }
 
 function findLineBreaks(lines: SourceLine[], minWidth: number): LineBreaks {
@@ -72,16 +76,17 @@ function isNarrowProse({ widths, nextLines }: LineBreaks): boolean {
 
 function measureProse(
   lines: SourceLine[],
-  minWidth: number,
+  minLineWidth: number,
   isProse: (lineBreaks: LineBreaks, width: number) => boolean,
 ): HardWrap | null {
-  const { widths, nextLines } = findLineBreaks(lines, minWidth);
+  const { widths, nextLines } = findLineBreaks(lines, minLineWidth);
   const width = getMedian(widths);
   if (width > MAX_WRAP_WIDTH || !isProse({ widths, nextLines }, width)) return null;
-  const overlongLines = lines.filter((line) => line.width > width * OVERLONG_FACTOR);
-  if (overlongLines.length > widths.length) return null;
-  if (widths.length < MIN_DOUBLE_SPACED_LINE_COUNT) return { width, blankCount: 0 };
-  return { width, blankCount: getMedian(nextLines.map((line) => line.precedingBlankCount)) };
+  const maxWidth = width * OVERLONG_FACTOR;
+  if (lines.filter((line) => line.width > maxWidth).length > widths.length) return null;
+  const blankCounts = nextLines.map((line) => line.precedingBlankCount);
+  const blankCount = widths.length >= MIN_DOUBLE_SPACED_LINE_COUNT ? getMedian(blankCounts) : 0;
+  return { minWidth: width - WIDTH_TOLERANCE, maxWidth, blankCount };
 }
 
 /** Returns null if `lines` are not hard-wrapped. */

@@ -1,8 +1,12 @@
-import { FIRST_WIDE_CODE, isUnifiedIdeograph, startsLowerCase } from '../text/characters';
+import { startsLowerCase } from '../text/characters';
 import { WINDOW_LENGTH } from '../text/windows';
 import { extractAozoraHeading } from './aozora';
 
 const MAX_BATCH_LINE_COUNT = 1000;
+/** The scripts from this code unit on are double-width and have no letter case. */
+const FIRST_WIDE_CODE = 0x2e80;
+const FIRST_KANA_CODE = 0x3040;
+const LAST_IDEOGRAPH_CODE = 0x9fff;
 const FIRST_WORD = /^[^ \u2e80-\uffff]{0,30}/;
 
 /** A non-blank line of the file. */
@@ -14,9 +18,10 @@ export interface SourceLine {
   width: number;
   precedingBlankCount: number;
   hasLowerCaseStart: boolean;
-  /** This and `hasIdeographEnd` spare most Chinese and Japanese lines the slower pattern tests. */
+  // Without a JIT, comparing code units once is far faster than testing each line with patterns.
   hasWideStart: boolean;
-  hasIdeographEnd: boolean;
+  hasWideEnd: boolean;
+  endsInCjkLetter: boolean;
   /** The heading level that the file's own markup gives the line. */
   annotatedLevel: number | undefined;
 }
@@ -36,6 +41,7 @@ function parseLine(
   const text = indentedText.trimStart();
   if (!text) return null;
   const hasWideStart = text.charCodeAt(0) >= FIRST_WIDE_CODE;
+  const lastCode = text.charCodeAt(text.length - 1);
   // Sampling two characters is enough to tell a line of double-width script.
   const isWide = hasWideStart || text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CODE;
   return {
@@ -45,7 +51,8 @@ function parseLine(
     precedingBlankCount,
     hasLowerCaseStart: !hasWideStart && startsLowerCase(text),
     hasWideStart,
-    hasIdeographEnd: isWide && isUnifiedIdeograph(text.charCodeAt(text.length - 1)),
+    hasWideEnd: lastCode >= FIRST_WIDE_CODE,
+    endsInCjkLetter: lastCode >= FIRST_KANA_CODE && lastCode <= LAST_IDEOGRAPH_CODE,
     annotatedLevel: heading?.level,
   };
 }

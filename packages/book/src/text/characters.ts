@@ -1,21 +1,13 @@
-/** The scripts from this code unit on are double-width and have no letter case. */
-export const FIRST_WIDE_CODE = 0x2e80;
-
 // Punctuation, kana and the ideographs of the Basic Multilingual Plane.
 const CJK_CHARACTER =
   /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\ufe30-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]/;
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
 const COMMON_LOWER_CASE_LETTER = /[a-zа-я]/;
-const LINE_ENDS = '\r\v\f\x85\u2028\u2029';
-// C0 and C1 controls other than tab and line feed; soft hyphen, zero-width space, line and
-// paragraph separators, word joiner and BOM.
-const INVISIBLE_CHARACTERS =
-  /[^\t\n -~\xa0-\xac\xae-\u200a\u200c-\u2027\u202a-\u205f\u2061-\ufefe\uff00-\ufffd]/g;
-
-/** The most common Chinese and Japanese characters. Without a JIT, this is faster than a pattern. */
-export function isUnifiedIdeograph(code: number): boolean {
-  return code >= 0x4e00 && code <= 0x9fff;
-}
+const LINE_ENDS = ['\r\r\n', '\r\n', '\r', '\v', '\f', '\x85', '\u2028', '\u2029'];
+// C0 and C1, other than tab and line feed.
+const CONTROL_CHARACTER = /[^\t\n -~\xa0-\uffff]/g;
+// Soft hyphen, zero-width space, word joiner, BOM and two noncharacters.
+const ZERO_WIDTH_CHARACTERS = ['\xad', '\u200b', '\u2060', '\ufeff', '\ufffe', '\uffff'];
 
 /** Chinese and Japanese, which put no spaces between words. Korean does. */
 export function containsCjk(text: string): boolean {
@@ -36,17 +28,18 @@ export function isUpperCase(text: string): boolean {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
-/** A character that ends a line becomes `\n`. */
+/** Without a JIT, several substring searches cost less than one pattern that finds the same. */
+function replaceSubstrings(text: string, substrings: string[], replacement: string): string {
+  return substrings.reduce((result, substring) => result.replaceAll(substring, replacement), text);
+}
+
 export function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, (character) =>
-    LINE_ENDS.includes(character) ? '\n' : '',
-  );
+  return replaceSubstrings(text.replace(CONTROL_CHARACTER, ''), ZERO_WIDTH_CHARACTERS, '');
 }
 
 /** Unifies line ends and composes accents, which some watch fonts cannot place separately. */
 export function normalizeCharacters(text: string): string {
-  const unixText = text.replaceAll('\r\r\n', '\n').replaceAll('\r\n', '\n');
-  return removeInvisibleCharacters(unixText).normalize('NFC');
+  return removeInvisibleCharacters(replaceSubstrings(text, LINE_ENDS, '\n')).normalize('NFC');
 }
 
 /** Removes the differences of letter case, accents and character width. */
