@@ -29,7 +29,7 @@ export function readLine(text: string, offset: number): Line {
   return {
     text: text.slice(offset, endOffset),
     offset,
-    nextOffset: Math.min(text.length, endOffset + (hasBlankAfter ? 2 : 1)),
+    nextOffset: lineBreakOffset < 0 ? endOffset : endOffset + (hasBlankAfter ? 2 : 1),
     hasBlankBefore: offset === 0 || text.charCodeAt(offset - 2) === LINE_FEED_CODE,
     hasBlankAfter,
     label: null,

@@ -1,10 +1,10 @@
-import { isCjkProse } from '../labels/isCjkProse';
-import { DIALOGUE_START, parseLabel } from '../labels/parseLabel';
+import { parseLabel } from '../labels/parseLabel';
 import { KIND_BY_TITLE, type TitleKind } from '../languages/vocabulary';
 import type { Task } from '../Task';
 import { endsSentence, getComparisonKey, isUpperCase, startsLowerCase } from '../text/characters';
 import { stripDecoration } from '../text/titles';
 import type { Body } from './Body';
+import { isProse } from './isProse';
 import { isNumbered, type Line, type NumberedLine, readLine } from './Line';
 
 export const MAX_TITLE_LINE_LENGTH = 100;
@@ -89,17 +89,6 @@ function addCandidate(
   if (namedLine && named.length < MAX_NAMED_COUNT) named.push(namedLine);
 }
 
-/** A cheap test that spares most lines of verse and of Chinese prose the other tests. */
-function isRunningText({ text, hasBlankBefore }: Line, previousLine: Line | undefined): boolean {
-  return isCjkProse(text) || (!hasBlankBefore && previousLine?.text.endsWith(',') === true);
-}
-
-function isSpeech({ text }: Line): boolean {
-  if (!DIALOGUE_START.test(text)) return false;
-  return text.endsWith('」') || (endsSentence(text) && !isUpperCase(text));
-}
-
-/** `levelByOffset` has the lines that layout sets apart, which can be titles even in quotes. */
 export function* collectCandidates(
   { text, startOffset, endOffset }: Body,
   levelByOffset: ReadonlyMap<number, number>,
@@ -108,9 +97,7 @@ export function* collectCandidates(
   let previousLine: Line | undefined;
   for (let offset = startOffset, lineCount = 1; offset < endOffset; lineCount++) {
     const line = readLine(text, offset);
-    const isProse =
-      isRunningText(line, previousLine) || (isSpeech(line) && !levelByOffset.has(offset));
-    if (!isProse) addCandidate(candidates, line, previousLine);
+    if (!isProse(line, previousLine, levelByOffset)) addCandidate(candidates, line, previousLine);
     previousLine = line;
     offset = line.nextOffset;
     if (lineCount % LINES_PER_STEP === 0) yield offset / text.length;

@@ -25,6 +25,9 @@ function definePattern(
   return { name, pattern: new RegExp(`^${source}$`), maxLength, defaultKind };
 }
 
+/** Every line that `CJK_PATTERNS` match also matches this pattern, and most prose does not. */
+export const CJK_PREFILTER = new RegExp(`[第제卷巻화]|^(?:[（(【〔]|その|其の?)?${CJK_NUMBER}`);
+
 /** For lines in Chinese, Japanese or Korean. The first pattern that matches applies. */
 export const CJK_PATTERNS = [
   // 第一卷 风起 第三章 夜雨; 正文 第三章 夜雨

@@ -2,7 +2,7 @@ import { KIND_BY_KEYWORD } from '../languages/vocabulary';
 import { endsSentence, foldText, getComparisonKey } from '../text/characters';
 import { stripDecoration } from '../text/titles';
 import type { Label } from './Label';
-import { CJK_PATTERNS, type LabelPattern, WESTERN_PATTERNS } from './labelPatterns';
+import { CJK_PATTERNS, CJK_PREFILTER, type LabelPattern, WESTERN_PATTERNS } from './labelPatterns';
 import { parseKeywordLabel } from './parseKeywordLabel';
 import { parseNumeral } from './parseNumeral';
 import { parseSpelledNumber } from './parseSpelledNumber';
@@ -77,7 +77,7 @@ export function parseLabel(line: string): Label | null {
   const maxLength = isEastAsian ? MAX_CJK_HEADING_LENGTH : MAX_HEADING_LENGTH;
   if (line.length > maxLength) return parseRunInLabel(line, isEastAsian);
   const text = stripDecoration(line.replaceAll('\xa0', ' '));
-  if (DIALOGUE_START.test(text)) return null;
+  if (DIALOGUE_START.test(text) || (isEastAsian && !CJK_PREFILTER.test(text))) return null;
   const label = isEastAsian
     ? matchPatterns(text, CJK_PATTERNS)
     : (parseKeywordLabel(text) ?? matchPatterns(text, WESTERN_PATTERNS) ?? parseSpelledLabel(text));

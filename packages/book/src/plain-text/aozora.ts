@@ -1,6 +1,6 @@
 // The markup of Aozora Bunko, which Japanese web novels also use.
 
-const LEGEND_TITLE = '【テキスト中に現れる記号について】';
+const LEGEND_TITLE_END = '記号について】';
 const LEGEND = /^-{20,}\n【テキスト中に現れる記号について】\n[^]{0,3000}?\n-{20,}$/m;
 const MARKED_RUBY = /[｜|]([^｜|《\n]{1,40})《[^》\n]{1,60}》/g;
 // Chinese puts book titles in the same brackets, so an unmarked reading has to be kana.
@@ -14,13 +14,13 @@ const HEADING_ANNOTATION = /［＃[^］\n]{0,200}([大中小])見出し］/g;
 const HEADING_SIZES = '大中小';
 
 export function hasAozoraMarkup(source: string): boolean {
-  return source.includes('［＃') || source.includes(LEGEND_TITLE);
+  return source.includes('［＃') || source.includes(LEGEND_TITLE_END);
 }
 
 /** Removes ruby and all annotations other than those that `extractAozoraHeading` reads. */
 export function removeAozoraMarkup(source: string): string {
   // A substring search costs far less than a regular expression that finds nothing.
-  let text = source.includes(LEGEND_TITLE) ? source.replace(LEGEND, '') : source;
+  let text = source.includes(LEGEND_TITLE_END) ? source.replace(LEGEND, '') : source;
   if (text.includes('《')) text = text.replace(MARKED_RUBY, '$1').replace(KANA_RUBY, '');
   if (!text.includes('［＃')) return text;
   return text

@@ -1,4 +1,3 @@
-import { isCjkProse } from '../labels/isCjkProse';
 import { parseLabel } from '../labels/parseLabel';
 import { endsSentence, isUpperCase } from '../text/characters';
 import { type HardWrap, MIN_NARROW_MARGIN, MIN_WRAP_WIDTH } from './measureHardWrap';
@@ -12,8 +11,7 @@ function startsOwnBlock(line: SourceLine, previousLine: SourceLine): boolean {
   if (!line.hasWideStart && (LIST_MARKER.test(line.text) || RULE.test(line.text))) return true;
   if (!previousLine.hasWideStart && RULE.test(previousLine.text)) return true;
   if (previousLine.endsInCjkLetter || !endsSentence(previousLine.text)) return false;
-  if (line.indentLength > previousLine.indentLength) return true;
-  return !isCjkProse(line.text) && parseLabel(line.text)?.kind === 'chapter';
+  return line.indentLength > previousLine.indentLength || parseLabel(line.text)?.kind === 'chapter';
 }
 
 /** A line is full if the first word of the next line would not have fitted. */

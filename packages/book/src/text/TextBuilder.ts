@@ -28,8 +28,9 @@ export class TextBuilder {
 
   appendText(text: string): void {
     if (this.hasPendingBlankRun) this.blankRunOffsets.push(this.nextOffset);
-    this.parts.push(this.pendingBreak, text);
-    this.length += this.pendingBreak.length + text.length;
+    const part = this.pendingBreak + text;
+    this.parts.push(part);
+    this.length += part.length;
     this.pendingBreak = '';
     this.hasPendingBlankRun = false;
     // Joining in chunks keeps the final join short.

@@ -3,7 +3,12 @@ const CJK_CHARACTER =
   /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\ufe30-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]/;
 const SENTENCE_END = /[.!?…。．！？][ "'”’»«)\]」』）]*$/;
 const COMMON_LOWER_CASE_LETTER = /[a-zа-я]/;
-const LINE_ENDS = ['\r\r\n', '\r\n', '\r', '\v', '\f', '\x85', '\u2028', '\u2029'];
+const NON_ASCII_CHARACTER = /[\x80-\uffff]/;
+const COMBINING_ACCENT = /[\u0300-\u036f]/g;
+const ASCII_PUNCTUATION = /[^a-zA-Z\d\x80-\uffff]+/g;
+const NON_ALPHANUMERIC = /[^\p{L}\p{N}]+/gu;
+// The second pass finishes the "\r\r\n" of a file that was converted twice.
+const LINE_ENDS = ['\r\n', '\r\n', '\r', '\v', '\f', '\x85', '\u2028', '\u2029'];
 // C0 and C1, other than tab and line feed.
 const CONTROL_CHARACTER = /[^\t\n -~\xa0-\uffff]/g;
 // Soft hyphen, zero-width space, word joiner, BOM and two noncharacters.
@@ -45,11 +50,13 @@ export function normalizeCharacters(text: string): string {
 /** Removes the differences of letter case, accents and character width. */
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
-  const decomposedText = lowerCaseText.normalize('NFKD');
-  return decomposedText.replace(/[\u0300-\u036f]/g, '');
+  if (!NON_ASCII_CHARACTER.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText.normalize('NFKD').replace(COMBINING_ACCENT, '');
 }
 
 /** Returns only the folded letters and digits, by which two printings of a title compare equal. */
 export function getComparisonKey(text: string): string {
-  return foldText(text).replace(/[^\p{L}\p{N}]+/gu, '');
+  const key = foldText(text).replace(ASCII_PUNCTUATION, '');
+  // Unicode property classes are slow without a JIT.
+  return NON_ASCII_CHARACTER.test(key) ? key.replace(NON_ALPHANUMERIC, '') : key;
 }

@@ -13,12 +13,13 @@ function countSpacedWords(line: string): number {
 }
 
 /** Each Chinese or Japanese character or punctuation mark is one word, as in a word processor. */
-export function countWords(source: string): number {
-  const text = source.replaceAll('\u3000', ' ');
+export function countWords(text: string): number {
   const otherRuns = text.split(CJK_RUN);
-  if (otherRuns.length === 1) return sumBy(text.split('\n').filter(Boolean), countSpacedWords);
-  const cjkCharacterCount = text.length - otherRuns.join('').length;
-  return cjkCharacterCount + (otherRuns.join(' ').match(SPACED_WORD)?.length ?? 0);
+  const spacedText = otherRuns.join(' ').replaceAll('\u3000', ' ');
+  if (otherRuns.length === 1)
+    return sumBy(spacedText.split('\n').filter(Boolean), countSpacedWords);
+  const cjkCharacterCount = text.length - spacedText.length + otherRuns.length - 1;
+  return cjkCharacterCount + (spacedText.match(SPACED_WORD)?.length ?? 0);
 }
 
 /** Returns 1 if a cut at `offset` turns one word into two, otherwise 0. */
