@@ -1,6 +1,6 @@
 import type { MarkdownIt, StateBlock, StateCore } from 'markdown-it';
 
-const NOTE_SYNTAX_START = /[[^]|==|\*\*/;
+const NOTE_SYNTAX_START = /[[^=*]/;
 // Link labels usually start with a digit or a lower-case letter, and speaker names do not.
 const ONE_WORD_DEFINITION = /^\[(?![a-z\d])[^\]]+\]: *(\S+) *$/;
 const LINK_DESTINATION = /[/#<]|[.:]\w/;
