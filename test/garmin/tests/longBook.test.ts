@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
+import { VENU_X1 } from '../deviceProfiles';
 import { estimateByteCount } from '../interpreter/estimateByteCount';
 import { getFocusedText, selectRow } from '../selectRow';
-import { SimulatedWatch } from '../SimulatedWatch';
+import { SimulatedWatch, type WatchOptions } from '../SimulatedWatch';
 import { getPageLines, installBook, listStorageKeys } from '../testHelpers';
 
 jest.useFakeTimers();
@@ -15,8 +16,8 @@ beforeAll(async () => {
   storedValues = watch.storage.exportJson();
 });
 
-function createWatchWithLongBook() {
-  const watch = new SimulatedWatch();
+function createWatchWithLongBook(options?: WatchOptions) {
+  const watch = new SimulatedWatch(options);
   watch.storage.importJson(storedValues);
   return watch;
 }
@@ -42,6 +43,20 @@ it('retains less than 32 KB of data while the contents are open', () => {
   expect(estimateByteCount([app, globals, viewStack.entries.map(({ view }) => view)])).toBeLessThan(
     32_768,
   );
+});
+
+it('renumbers the last of 2,000 chapters after the first two are merged', async () => {
+  // The footer of a round screen has no room for four digits.
+  const watch = createWatchWithLongBook({ profile: VENU_X1 });
+
+  await installBook(watch, CHAPTERS, {
+    book: { revision: 2 },
+    chapters: [{ id: 'merged', title: 'Merged', index: 0, startOffset: 0, endOffset: 26 }],
+  });
+
+  watch.pressButtons('start', 'start');
+  for (const row of ['Go to', 'Chapter 1951', 'Chapter 2000']) selectRow(watch, row);
+  expect(watch.getTexts()).toContain('Ch. 1999');
 });
 
 it('replaces 2,000 chapters with one merged chapter', async () => {

@@ -1,7 +1,7 @@
 import Toybox.Lang;
 
 // Receives one group: verifies the parts that are already stored, answers with `resumeState`,
-// then stores and verifies the missing parts.
+// stores and verifies the missing parts, then renumbers the later chapters.
 class GroupRequest {
     var header as GroupHeader;
     var isSaved as Boolean = false;
@@ -11,6 +11,7 @@ class GroupRequest {
     private var _outbox as Outbox;
     private var _partial as PartialPayload = new PartialPayload();
     private var _commit as PartCommit? = null;
+    private var _renumbering as ChapterRenumbering? = null;
     private var _checkedPartCount as Number = 0;
     private var _missingIndexes as Array<Number> = [] as Array<Number>;
     private var _committedByteCount as Number = 0;
@@ -33,22 +34,15 @@ class GroupRequest {
     }
 
     function hasSteps() as Boolean {
-        return _commit != null || isChecking();
+        return _commit != null || _renumbering != null || isChecking();
     }
 
     function runStep() as Void {
-        var commit = _commit;
-        var status = commit != null ? commit.runStep() : startCheck();
-        if (status == :running) {
-            return;
-        }
-        _commit = null;
-        if (status == :storageFull) {
-            errorCode = "storageFull";
-        } else if (isChecking()) {
-            finishCheck(status == :committed);
+        var renumbering = _renumbering;
+        if (renumbering != null) {
+            runRenumberingStep(renumbering);
         } else {
-            finishReceivedPart(status == :committed);
+            runPartStep();
         }
     }
 
@@ -77,6 +71,22 @@ class GroupRequest {
             sendAck();
         } else {
             _commit = new PartCommit(header, part, _partial.payloadId);
+        }
+    }
+
+    private function runPartStep() as Void {
+        var commit = _commit;
+        var status = commit != null ? commit.runStep() : startCheck();
+        if (status == :running) {
+            return;
+        }
+        _commit = null;
+        if (status == :storageFull) {
+            errorCode = "storageFull";
+        } else if (isChecking()) {
+            finishCheck(status == :committed);
+        } else {
+            finishReceivedPart(status == :committed);
         }
     }
 
@@ -125,7 +135,7 @@ class GroupRequest {
             "missingPartIndexes" => _missingIndexes,
             "partialByteCount" => getPartialByteCount(),
         });
-        sendSavedIfComplete();
+        startRenumberingIfComplete();
     }
 
     private function finishReceivedPart(isCommitted as Boolean) as Void {
@@ -137,7 +147,7 @@ class GroupRequest {
         _committedByteCount += header.parts[_missingIndexes[0]].byteCount;
         _missingIndexes = _missingIndexes.slice(1, null);
         sendAck();
-        sendSavedIfComplete();
+        startRenumberingIfComplete();
     }
 
     // True when a restart or full storage interrupted the commit of `part`.
@@ -160,18 +170,35 @@ class GroupRequest {
         });
     }
 
-    private function sendSavedIfComplete() as Void {
-        isSaved = _missingIndexes.size() == 0;
-        if (isSaved) {
-            // The phone omits the text that it believes is stored, so it needs the state first.
-            _outbox.sendBookState(header.bookId);
-            _outbox.sendMessage({
-                "type" => "saved",
-                "transferId" => header.transferId,
-                "bookId" => header.bookId,
-                "hash" => header.listingHash,
-                "stateVersion" => Library.getStateVersion(),
-            });
+    private function startRenumberingIfComplete() as Void {
+        if (_missingIndexes.size() == 0) {
+            _renumbering = new ChapterRenumbering(header);
         }
+    }
+
+    private function runRenumberingStep(renumbering as ChapterRenumbering) as Void {
+        var status = renumbering.runStep();
+        if (status == :running) {
+            return;
+        }
+        _renumbering = null;
+        if (status == :storageFull) {
+            errorCode = "storageFull";
+        } else {
+            sendSaved();
+        }
+    }
+
+    private function sendSaved() as Void {
+        isSaved = true;
+        // The phone omits the text that it believes is stored, so it needs the state first.
+        _outbox.sendBookState(header.bookId);
+        _outbox.sendMessage({
+            "type" => "saved",
+            "transferId" => header.transferId,
+            "bookId" => header.bookId,
+            "hash" => header.listingHash,
+            "stateVersion" => Library.getStateVersion(),
+        });
     }
 }
