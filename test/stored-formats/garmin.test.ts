@@ -14,10 +14,10 @@ it('opens the stored format of version 1', () => {
   expect(getPageLines(watch)).toEqual(['Wind', 'The sails filled.']);
 });
 
-/** The five numbers of the layout line depend on the phone's pagination, not on the format. */
+/** The six numbers of the layout line depend on the phone's pagination, not on the format. */
 function matchAnyLayout(payload: string): unknown {
   const pages = escapeRegExp(payload.slice(payload.indexOf('\f')));
-  return expect.stringMatching(`^(\\d+ ){4}\\d+${pages}$`);
+  return expect.stringMatching(`^(\\d+ ){5}\\d+${pages}$`);
 }
 
 it('writes the stored format of version 1', async () => {

@@ -1,6 +1,6 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 
-const PARAGRAPH_LENGTH = /\t\d+/g;
+const OFFSET_CORRECTION = /^-?\d+\t/gm;
 const LINE_BREAK_WITHOUT_SPACE = /(?<=[-—\u2e80-\uffff])\n/g;
 
 function joinLines(paragraph: string) {
@@ -9,7 +9,7 @@ function joinLines(paragraph: string) {
 
 /** Restores the text of a paginated payload. Its length is exact and its white space is not. */
 export function decodePages(payload: Uint8Array) {
-  const pages = utf8toString(payload).replace(PARAGRAPH_LENGTH, '').split('\f').slice(1);
+  const pages = utf8toString(payload).replace(OFFSET_CORRECTION, '').split('\f').slice(1);
   let text = '';
   for (const page of pages) {
     const startOffset = Number.parseInt(page, 10);

@@ -2,6 +2,8 @@ import Toybox.Lang;
 
 // String operations that are defined for every length. Lengths count code points.
 module Texts {
+    const MAX_BMP_CODE_POINT = 0xffff;
+
     function getPrefix(text as String, length as Number) as String {
         if (length == 0) {
             return "";
@@ -11,6 +13,20 @@ module Texts {
 
     function dropPrefix(text as String, length as Number) as String {
         return length < text.length() ? text.substring(length, null) as String : "";
+    }
+
+    // Counts those in the first `codeUnitCount` UTF-16 code units, the unit of book offsets.
+    function countCodePoints(text as String, codeUnitCount as Number) as Number {
+        if (codeUnitCount >= 2 * text.length()) {
+            return text.length();
+        }
+        var characters = text.toCharArray();
+        var maxCount = characters.size();
+        var count = 0;
+        for (var offset = 0; offset < codeUnitCount && count < maxCount; count++) {
+            offset += characters[count].toNumber() > MAX_BMP_CODE_POINT ? 2 : 1;
+        }
+        return count;
     }
 
     // Returns all of `text` when it does not contain `separator`.

@@ -1,6 +1,7 @@
 import Toybox.Lang;
 
-// One screen of text. An empty line stands for the space between two paragraphs.
+// One screen of text. An empty line stands for the space between two paragraphs, and a single
+// space for a line without text.
 class Page {
     private const FIRST_CJK_CODE_POINT = 0x2e80;
 
@@ -22,16 +23,17 @@ class Page {
 
     // Returns the leading lines that fit in `maxLength` code points.
     function getExcerpt(maxLength as Number) as String {
-        var excerpt = lines.size() > 0 ? Texts.getPrefix(lines[0], maxLength) : "";
-        for (
-            var index = 1;
-            index < lines.size() && excerpt.length() + lines[index].length() < maxLength;
-            index++
-        ) {
-            var line = lines[index];
-            var needsSpace =
-                line.length() > 0 && line.toCharArray()[0].toNumber() < FIRST_CJK_CODE_POINT;
-            excerpt += needsSpace ? " " + line : line;
+        var excerpt = "";
+        for (var index = 0; index < lines.size(); index++) {
+            var line = lines[index].equals(" ") ? "" : lines[index];
+            if (excerpt.length() == 0) {
+                excerpt = Texts.getPrefix(line, maxLength);
+            } else if (excerpt.length() + line.length() >= maxLength) {
+                return excerpt;
+            } else if (line.length() > 0) {
+                var needsSpace = line.toCharArray()[0].toNumber() < FIRST_CJK_CODE_POINT;
+                excerpt += needsSpace ? " " + line : line;
+            }
         }
         return excerpt;
     }

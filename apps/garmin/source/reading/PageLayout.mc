@@ -9,6 +9,8 @@ class PageLayout {
     var top as Number;
     // With 0, each line is centered.
     var left as Number;
+    // The offsets between two lines, not pixels: 1 for a space, or 0.
+    var lineBreakLength as Number;
     private var _unreadText as String;
 
     function initialize(layoutLine as String) {
@@ -19,6 +21,7 @@ class PageLayout {
         paragraphSpacing = readNumber();
         top = readNumber();
         left = readNumber();
+        lineBreakLength = readNumber();
     }
 
     private function readNumber() as Number {

@@ -4,7 +4,6 @@ import Toybox.Lang;
 // than a block, so one that starts in the first block ends in the second.
 class PartReader {
     private const FORM_FEED_CODE = 12;
-    private const PARAGRAPH_BREAK = "\n\n";
 
     var entry as RangeEntry;
     private var _payloadId as Number;
@@ -46,28 +45,35 @@ class PartReader {
         var startOffset = Numbers.getMax(pageOffset, entry.startOffset);
         var endOffset = Numbers.getMin(payloadOffset + readStartOffset(nextText), entry.endOffset);
         var body = Texts.getTextAfter(Texts.getTextBefore(text, _pageBreak), "\n");
-        var lines = Texts.splitLines(getVisibleParagraphs(body, pageOffset));
-        return new Page([startOffset, endOffset], lines, _layout);
+        return new Page([startOffset, endOffset], readLines(body, pageOffset), _layout);
     }
 
-    // Omits the paragraphs outside `entry`, which a newer part shows. `body` ends with the length
-    // of each paragraph but the last, each after a tab.
-    private function getVisibleParagraphs(body as String, pageOffset as Number) as String {
-        var unreadLengths = Texts.getTextAfter(body, "\t");
-        var unreadText = Texts.getTextBefore(body, "\t");
-        var visibleText = "";
-        var offset = pageOffset;
-        var length = unreadLengths.toNumber();
-        while (length != null && offset < entry.endOffset) {
-            offset += length;
-            if (offset > entry.startOffset) {
-                visibleText += Texts.getTextBefore(unreadText, PARAGRAPH_BREAK) + PARAGRAPH_BREAK;
+    // A line can start with a correction of its offset, followed by a tab.
+    private function readLines(body as String, pageOffset as Number) as Array<String> {
+        var lines = Texts.splitLines(body);
+        var lineOffset = pageOffset;
+        for (var index = 0; index < lines.size(); index++) {
+            var line = lines[index];
+            var correction = line.find("\t") != null ? line.toNumber() : null;
+            if (correction != null) {
+                lineOffset += correction;
+                line = Texts.getTextAfter(line, "\t");
             }
-            unreadText = Texts.getTextAfter(unreadText, PARAGRAPH_BREAK);
-            unreadLengths = Texts.getTextAfter(unreadLengths, "\t");
-            length = unreadLengths.toNumber();
+            if (line.length() > 0) {
+                lines[index] = getVisibleText(line, lineOffset);
+                lineOffset += line.length() + _layout.lineBreakLength;
+            }
         }
-        return offset < entry.endOffset ? visibleText + unreadText : visibleText;
+        return lines;
+    }
+
+    // Omits the text outside `entry`, which a newer part shows. A space replaces a whole line,
+    // because the lines after it might not fit higher on a round screen.
+    private function getVisibleText(line as String, lineOffset as Number) as String {
+        var startOffset = Numbers.getMax(lineOffset, entry.startOffset);
+        var text = Texts.dropPrefix(line, Texts.countCodePoints(line, startOffset - lineOffset));
+        text = Texts.getPrefix(text, Texts.countCodePoints(text, entry.endOffset - startOffset));
+        return text.length() > 0 ? text : " ";
     }
 
     private function loadBlocks(offset as Number) as Void {

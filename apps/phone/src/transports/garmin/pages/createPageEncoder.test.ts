@@ -25,12 +25,19 @@ it('measures an accented letter as its base letter', () => {
 
 it('writes the layout line, the pages and the length of the text', () => {
   expect(formatPages('Fog\n\nIt rained.\n', createLayout(15))).toBe(
-    '0 38 12 77 0\f0\nFog\n\nIt rained.\t5\f16\n',
+    '0 38 12 77 0 1\f0\nFog\n\n1\tIt rained.\f16\n',
   );
 });
 
-it('counts indentation as part of the paragraph that follows it', () => {
-  expect(formatPages('Fog\n  Rain\n  Sun', createLayout(15))).toContain('Sun\t4\t7\f');
+it('corrects the offset of an indented line', () => {
+  expect(formatPages('  Fog\n   Rain', createLayout(15))).toContain('\n2\tFog\n\n3\tRain\f');
+});
+
+it.each([
+  ['English', 'It rained all night. '],
+  ['Chinese', '渡船九点离岸。'],
+])('needs no offset correction within a paragraph of %s', (_language, sentence) => {
+  expect(formatPages(sentence.repeat(50), createLayout(15))).not.toContain('\t');
 });
 
 it('has one layoutKey for the font sizes that share a font', () => {

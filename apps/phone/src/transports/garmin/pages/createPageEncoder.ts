@@ -1,5 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { type Page, paginateText } from '@reader/pagination';
+import { type Line, type Page, paginateText } from '@reader/pagination';
 import type { PayloadEncoder } from '@reader/protocol';
 import type { GarminPageLayout } from './createGarminPageLayout';
 
@@ -10,33 +10,40 @@ const MAX_PART_CHAR_COUNT = 8_000;
  * marks reaches this length.
  */
 const MAX_PAGE_LENGTH = 1_900;
-const INDENTATION_CHARACTER = /[^\S\n]/;
 
-/** A paragraph starts before its indentation, as a chapter does. */
-function findParagraphStart(text: string, firstLineOffset: number): number {
-  let offset = firstLineOffset;
-  while (INDENTATION_CHARACTER.test(text.charAt(offset - 1))) offset--;
-  return offset;
+/** An empty line would read as a paragraph break. */
+function getLineText({ text }: Line): string {
+  return text.padEnd(1);
 }
 
-/** Lists the length of each paragraph but the last, so that the watch can omit replaced ones. */
-function formatParagraphLengths(pageOffset: number, breakOffsets: number[]): string {
-  return breakOffsets
-    .map((offset, index) => `\t${offset - (breakOffsets[index - 1] ?? pageOffset)}`)
-    .join('');
+/**
+ * Returns the offsets between the start of each line and the end of the previous one, or the start
+ * of the page. The watch measures a line in code points.
+ */
+function listLineGaps({ startOffset, lines }: Page): number[] {
+  const endOffsets = lines.map((line) => line.startOffset + Array.from(getLineText(line)).length);
+  return lines.map((line, index) => line.startOffset - (endOffsets[index - 1] ?? startOffset));
 }
 
-function formatPage(text: string, { startOffset, lines }: Page, lineHeight: number): string {
-  const linesAfterBreak = lines.filter(
-    ({ top }, index) => Math.round(top - (lines[index - 1]?.top ?? top)) > lineHeight,
+/** Returns 1 for a text whose lines mostly break at a space, and 0 for one such as Chinese. */
+function findLineBreakLength(pages: Page[]): number {
+  const gaps = pages.flatMap((page) => listLineGaps(page).slice(1));
+  const countGaps = (length: number): number => gaps.filter((gap) => gap === length).length;
+  return countGaps(0) > countGaps(1) ? 0 : 1;
+}
+
+/** The watch needs the offset of each line to omit replaced text. Few lines have to state it. */
+function formatPage(page: Page, lineHeight: number, lineBreakLength: number): string {
+  const corrections = listLineGaps(page).map((gap, index) =>
+    index === 0 ? gap : gap - lineBreakLength,
   );
-  // A line of control characters has no text, and an empty line would read as a paragraph break.
-  const body = lines
-    .map((line) => (linesAfterBreak.includes(line) ? '\n' : '') + line.text.padEnd(1))
-    .join('\n');
-  const breakOffsets = linesAfterBreak.map((line) => findParagraphStart(text, line.startOffset));
-  const lengths = formatParagraphLengths(startOffset, breakOffsets);
-  return `\f${startOffset}\n${body}`.slice(0, MAX_PAGE_LENGTH - lengths.length) + lengths;
+  const lines = page.lines.map((line, index) => {
+    const previousTop = page.lines[index - 1]?.top ?? line.top;
+    const paragraphBreak = Math.round(line.top - previousTop) > lineHeight ? '\n' : '';
+    const correction = corrections[index] ? `${corrections[index]}\t` : '';
+    return paragraphBreak + correction + getLineText(line);
+  });
+  return `\f${page.startOffset}\n${lines.join('\n')}`.slice(0, MAX_PAGE_LENGTH);
 }
 
 /** Returns the payload format that docs/garmin.md describes and `PartReader.mc` reads. */
@@ -45,8 +52,11 @@ export function formatPages(text: string, layout: GarminPageLayout): string {
   const pages = paginateText(text, layout);
   const top = Math.round(pages[0]?.lines[0]?.top ?? insets.top);
   const left = screen.shape === 'round' ? 0 : insets.edge;
-  const layoutLine = [fontIndex, lineHeight, paragraphSpacing, top, left].join(' ');
-  const formattedPages = pages.map((page) => formatPage(text, page, lineHeight));
+  const lineBreakLength = findLineBreakLength(pages);
+  const layoutLine = [fontIndex, lineHeight, paragraphSpacing, top, left, lineBreakLength].join(
+    ' ',
+  );
+  const formattedPages = pages.map((page) => formatPage(page, lineHeight, lineBreakLength));
   return `${layoutLine}${formattedPages.join('')}\f${text.length}\n`;
 }
 
