@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { generateChapterTexts } from '../../support/generateBook';
 import { confirmStorageAction } from '../selectRow';
 import { SimulatedWatch } from '../SimulatedWatch';
+import { createWatchWithOtherBook, readStorageUse } from '../storageUse';
 import {
   installBook,
   joinVisibleText,
@@ -12,20 +13,6 @@ import {
 } from '../testHelpers';
 
 jest.useFakeTimers();
-
-const BOOK_KEY_PATTERN = /:/;
-
-function readStorageUse(watch: SimulatedWatch) {
-  const { freeBytes } = readWatchState(watch).watchInfo;
-  return { freeBytes, keys: listStorageKeys(watch, BOOK_KEY_PATTERN) };
-}
-
-/** Deleting the last book clears the storage, which would hide a leak. */
-async function createWatchWithOtherBook() {
-  const watch = new SimulatedWatch();
-  await installBook(watch, ['Ice'], { book: { transferId: 't0', bookId: 'b0', title: 'Other' } });
-  return { watch, initialUse: readStorageUse(watch) };
-}
 
 describe('deleting a book', () => {
   it('frees all of its storage', async () => {

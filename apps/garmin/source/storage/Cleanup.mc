@@ -3,7 +3,7 @@ import Toybox.Lang;
 // Frees the text of a book up to an offset, a few entries per step. The tasks are stored,
 // because storage keys cannot be enumerated: text that a restart left behind would stay forever.
 module Cleanup {
-    // A part takes about ten storage operations, and a power loss leaks the parts of its step.
+    // A part takes about ten storage operations.
     const MAX_PARTS_PER_STEP = 10;
     // "installationId" is restored last, so that it changes if "stateVersion" is lost.
     const KEYS_OF_EMPTY_LIBRARY =
@@ -29,17 +29,14 @@ module Cleanup {
         var book = new Book(task["bookId"] as String);
         var endOffset = task["endOffset"] as Number;
 
-        var removedParts = removeEntriesBefore(book.parts, endOffset, MAX_PARTS_PER_STEP);
-        if (removedParts.size() > 0) {
-            Payloads.addEntryReferences(removedParts, -1);
-        } else if (removeEntriesBefore(book.chapters, endOffset, Numbers.MAX_VALUE).size() == 0) {
+        if (!tryRemoveParts(book, endOffset) && !tryRemoveChapters(book, endOffset)) {
             book.removeRangesBefore(endOffset);
             removeFirstTask();
             deleteLeakedValues();
         }
     }
 
-    // A power loss between two writes can leave values that nothing refers to. They can be
+    // If the watch loses a value, nothing refers to the values that it listed. They can be
     // identified only when no text remains.
     function deleteLeakedValues() as Void {
         var partial = new PartialPayload();
@@ -48,21 +45,29 @@ module Cleanup {
         }
     }
 
-    // Returns the entries that it removed from the first window.
-    function removeEntriesBefore(
-        rangeIndex as RangeIndex,
-        endOffset as Number,
-        maxCount as Number
-    ) as Array<RangeEntry> {
-        var window = rangeIndex.loadWindow(0);
-        var entries = window.getEntries();
-        var endIndex = Numbers.getMin(entries.size(), maxCount);
+    // Returns false when it has removed nothing.
+    function tryRemoveParts(book as Book, endOffset as Number) as Boolean {
+        var window = book.parts.loadWindow(0);
+        var parts = window.getEntries();
+        var count = Numbers.getMin(countEntriesBefore(parts, endOffset), MAX_PARTS_PER_STEP);
+        var referenceUpdate = new ReferenceUpdate([] as Array<RangeEntry>, parts.slice(0, count));
+        return count > 0 && window.tryReplaceEntries(parts.slice(count, null), referenceUpdate);
+    }
+
+    // Returns false when it has removed nothing.
+    function tryRemoveChapters(book as Book, endOffset as Number) as Boolean {
+        var window = book.chapters.loadWindow(0);
+        var chapters = window.getEntries();
+        var count = countEntriesBefore(chapters, endOffset);
+        return count > 0 && window.tryReplaceEntries(chapters.slice(count, null), null);
+    }
+
+    function countEntriesBefore(entries as Array<RangeEntry>, endOffset as Number) as Number {
         var count = 0;
-        while (count < endIndex && entries[count].endOffset <= endOffset) {
+        while (count < entries.size() && entries[count].endOffset <= endOffset) {
             count++;
         }
-        var isRemoved = count > 0 && window.tryReplaceEntries(entries.slice(count, null));
-        return entries.slice(0, isRemoved ? count : 0);
+        return count;
     }
 
     function loadTasks() as Array<Dictionary> {

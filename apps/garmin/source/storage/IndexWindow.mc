@@ -32,7 +32,7 @@ class IndexWindow {
             endOffset = _pageOffsets[_endPageIndex];
         }
         for (var pageIndex = _startPageIndex; pageIndex < _endPageIndex; pageIndex++) {
-            _records.addAll(Store.readArray(getPageKey(_pageIds[pageIndex])) as Array<RangeRecord>);
+            _records.addAll(IndexPages.readPage(key, _pageIds[pageIndex]));
         }
     }
 
@@ -64,22 +64,29 @@ class IndexWindow {
 
     // Atomic: new pages get new keys, and one write of the directory switches to them.
     // Returns false, with the index unchanged, when the storage is full.
-    function tryReplaceEntries(newEntries as Array<RangeEntry>) as Boolean {
+    function tryReplaceEntries(
+        newEntries as Array<RangeEntry>,
+        referenceUpdate as ReferenceUpdate?
+    ) as Boolean {
+        var oldPageIds = _pageIds.slice(_startPageIndex, _endPageIndex);
         var newPageIds = [] as Array<Number>;
         var newPageOffsets = [] as Array<Number>;
+        for (var index = 0; index < newEntries.size(); index += MAX_PAGE_ENTRY_COUNT) {
+            newPageIds.add(_nextPageId);
+            newPageOffsets.add(newEntries[index].startOffset);
+            _nextPageId++;
+        }
+
+        var isReplaced = true;
         try {
-            for (var index = 0; index < newEntries.size(); index += MAX_PAGE_ENTRY_COUNT) {
-                var endIndex = Numbers.getMin(index + MAX_PAGE_ENTRY_COUNT, newEntries.size());
-                newPageIds.add(writePage(newEntries.slice(index, endIndex)));
-                newPageOffsets.add(newEntries[index].startOffset);
-            }
+            IndexJournal.startChange(_key, oldPageIds, newPageIds, referenceUpdate);
+            writePages(newPageIds, newEntries);
             writeDirectory(newPageIds, newPageOffsets);
         } catch (exception instanceof Lang.StorageFullException) {
-            deletePages(newPageIds);
-            return false;
+            isReplaced = false;
         }
-        deletePages(_pageIds.slice(_startPageIndex, _endPageIndex));
-        return true;
+        IndexJournal.finishChange();
+        return isReplaced;
     }
 
     // Binary search for the last page that starts at or before `offset`; 0 if there is none.
@@ -97,16 +104,12 @@ class IndexWindow {
         return lowIndex;
     }
 
-    // Returns the id of the page.
-    private function writePage(pageEntries as Array<RangeEntry>) as Number {
-        var records = [] as Array<RangeRecord>;
-        for (var index = 0; index < pageEntries.size(); index++) {
-            records.add(pageEntries[index].toRecord());
+    private function writePages(pageIds as Array<Number>, entries as Array<RangeEntry>) as Void {
+        for (var pageIndex = 0; pageIndex < pageIds.size(); pageIndex++) {
+            var startIndex = pageIndex * MAX_PAGE_ENTRY_COUNT;
+            var endIndex = Numbers.getMin(startIndex + MAX_PAGE_ENTRY_COUNT, entries.size());
+            IndexPages.writePage(_key, pageIds[pageIndex], entries.slice(startIndex, endIndex));
         }
-        var pageId = _nextPageId;
-        _nextPageId++;
-        Store.writeValue(getPageKey(pageId), records);
-        return pageId;
     }
 
     private function writeDirectory(
@@ -133,15 +136,5 @@ class IndexWindow {
         result.addAll(windowValues);
         result.addAll(values.slice(_endPageIndex, null));
         return result;
-    }
-
-    private function deletePages(pageIds as Array<Number>) as Void {
-        for (var index = 0; index < pageIds.size(); index++) {
-            Store.deleteValue(getPageKey(pageIds[index]));
-        }
-    }
-
-    private function getPageKey(pageId as Number) as String {
-        return _key + ":" + pageId;
     }
 }

@@ -40,7 +40,7 @@ module Library {
     function prepareStorage() as Void {
         if (Store.readValue("formatVersion") == null) {
             raiseStateVersion();
-            Quota.addUsedBytes(0);
+            Quota.setUsedBytes(Quota.getUsedBytes());
             Store.writeValue("formatVersion", FORMAT_VERSION);
         }
         Quota.allocateReserve();

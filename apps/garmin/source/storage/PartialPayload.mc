@@ -23,14 +23,15 @@ class PartialPayload {
     function startPayload(newHash as String, totalByteCount as Number) as Void {
         releasePayload();
         hash = newHash;
-        // The record exists before the payload does, so that full storage cannot orphan the payload.
+        payloadId = Payloads.allocatePayloadId();
+        // This record exists before and after the payload, so an interruption cannot orphan it.
         saveRecord();
-        payloadId = Payloads.createPayload(totalByteCount);
-        saveRecord();
+        Payloads.writeRecord(payloadId, totalByteCount, 0);
     }
 
+    // False without stored text, because `startPayload` may have been interrupted.
     function isPayloadOf(partHash as String) as Boolean {
-        return payloadId != 0 && hash.equals(partHash);
+        return byteCount > 0 && hash.equals(partHash);
     }
 
     function appendText(text as String, textByteCount as Number) as Void {
@@ -52,8 +53,10 @@ class PartialPayload {
 
     // The text is deleted unless an index entry refers to it.
     function releasePayload() as Void {
+        if (Payloads.getReferenceCount(payloadId) == 0) {
+            Payloads.deletePayload(payloadId);
+        }
         Store.deleteValue("partialPayload");
-        Payloads.addReferences(payloadId, -1);
         payloadId = 0;
         byteCount = 0;
         _codePointCount = 0;

@@ -8,12 +8,8 @@ module Payloads {
     // The estimated size of a part's record, index entry and chapter entry.
     const OVERHEAD_BYTES = 512;
 
-    // Returns the id of a new payload that has one reference.
-    function createPayload(byteCount as Number) as Number {
-        var payloadId = Store.addToCount("lastPayloadId", 1);
-        writeRecord(payloadId, byteCount, 1);
-        Quota.addUsedBytes(byteCount + OVERHEAD_BYTES);
-        return payloadId;
+    function allocatePayloadId() as Number {
+        return Store.addToCount("lastPayloadId", 1);
     }
 
     // Returns an empty string after the last block.
@@ -26,29 +22,33 @@ module Payloads {
         Store.writeValue(getBlockKey(payloadId, blockIndex), block);
     }
 
-    function addEntryReferences(partEntries as Array<RangeEntry>, amount as Number) as Void {
-        for (var index = 0; index < partEntries.size(); index++) {
-            addReferences(partEntries[index].content["payloadId"] as Number, amount);
+    // Returns 0 for a deleted payload.
+    function getReferenceCount(payloadId as Number) as Number {
+        var record = Store.readValue(getRecordKey(payloadId));
+        return record instanceof Lang.Dictionary ? record["referenceCount"] as Number : 0;
+    }
+
+    // Returns 0 for a deleted payload.
+    function getByteCount(payloadId as Number) as Number {
+        var record = Store.readValue(getRecordKey(payloadId));
+        return record instanceof Lang.Dictionary ? record["byteCount"] as Number : 0;
+    }
+
+    function setReferenceCount(payloadId as Number, referenceCount as Number) as Void {
+        if (referenceCount > 0) {
+            writeRecord(payloadId, getByteCount(payloadId), referenceCount);
+        } else {
+            deletePayload(payloadId);
         }
     }
 
-    // Deletes the payload when no reference remains.
-    function addReferences(payloadId as Number, amount as Number) as Void {
-        var record = Store.readValue(getRecordKey(payloadId));
-        if (!(record instanceof Lang.Dictionary)) {
-            return;
-        }
-        var byteCount = record["byteCount"] as Number;
-        var referenceCount = (record["referenceCount"] as Number) + amount;
-        if (referenceCount > 0) {
-            writeRecord(payloadId, byteCount, referenceCount);
-            return;
-        }
+    // The record is deleted last, so that a second call completes an interrupted one.
+    function deletePayload(payloadId as Number) as Void {
+        var byteCount = getByteCount(payloadId);
         for (var blockIndex = 0; blockIndex * BLOCK_LENGTH < byteCount; blockIndex++) {
             Store.deleteValue(getBlockKey(payloadId, blockIndex));
         }
         Store.deleteValue(getRecordKey(payloadId));
-        Quota.addUsedBytes(-(byteCount + OVERHEAD_BYTES));
     }
 
     function writeRecord(

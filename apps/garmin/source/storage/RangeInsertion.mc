@@ -45,8 +45,8 @@ class RangeInsertion {
     }
 
     // Returns false when the storage or the index is full.
-    function tryCommit() as Boolean {
-        return !_window.isIndexFull() && _window.tryReplaceEntries(_newEntries);
+    function tryCommit(referenceUpdate as ReferenceUpdate?) as Boolean {
+        return !_window.isIndexFull() && _window.tryReplaceEntries(_newEntries, referenceUpdate);
     }
 
     private function addSubrange(

@@ -22,7 +22,7 @@ class ChapterRenumbering {
         var chapters = window.getEntries();
         if (updateIndexes(chapters)) {
             Library.raiseStateVersion();
-            if (!window.tryReplaceEntries(chapters)) {
+            if (!window.tryReplaceEntries(chapters, null)) {
                 return :storageFull;
             }
         }

@@ -71,20 +71,14 @@ class PartCommit {
         }
         var insertion = new RangeInsertion(book.chapters, entry);
         _chapterEntry = insertion.remainder;
-        return insertion.tryCommit() ? :running : :storageFull;
+        return insertion.tryCommit(null) ? :running : :storageFull;
     }
 
     private function insertPart(book as Book, entry as RangeEntry) as Symbol {
         var insertion = new RangeInsertion(book.parts, entry);
         _partEntry = insertion.remainder;
-        // References are added first and removed last, so an interruption cannot delete indexed text.
-        Payloads.addEntryReferences(insertion.addedEntries, 1);
-        var isCommitted = insertion.tryCommit();
-        Payloads.addEntryReferences(
-            isCommitted ? insertion.removedEntries : insertion.addedEntries,
-            -1
-        );
-        return isCommitted ? :running : :storageFull;
+        var referenceUpdate = new ReferenceUpdate(insertion.addedEntries, insertion.removedEntries);
+        return insertion.tryCommit(referenceUpdate) ? :running : :storageFull;
     }
 
     private function publishRange(book as Book) as Symbol {

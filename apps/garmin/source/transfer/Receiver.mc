@@ -98,7 +98,9 @@ class Receiver {
 
     private function runStep() as Void {
         var message = _waitingMessage;
-        if (hasRequestSteps()) {
+        if (IndexJournal.hasUnfinishedChange()) {
+            IndexJournal.finishChange();
+        } else if (hasRequestSteps()) {
             (request as GroupRequest).runStep();
         } else if (Cleanup.hasTasks()) {
             Cleanup.runStep();
