@@ -2,7 +2,7 @@ import Toybox.Lang;
 
 // Connect IQ has no query for free space, so the reader counts what it stores.
 module Quota {
-    // Device profiles state 10 MB. The rest is for keys, records, bookmarks and the partial payload.
+    // Device profiles state 10 MB. The rest holds keys, records, bookmarks and the partial payload.
     const CAPACITY_BYTES = 9000000;
     // A multiple of the length of RESERVE_PATTERN that exceeds one index page.
     const RESERVE_BYTES = 7680;
