@@ -26,7 +26,12 @@ function isUnfinished({ text }: SourceLine): boolean {
 
 /** Chinese has no lower case to show that a line narrower than its neighbors was wrapped. */
 function isCutCjkProse({ text, width, endsInCjkLetter }: SourceLine): boolean {
-  return endsInCjkLetter && width >= MIN_NARROW_MARGIN && text.includes('，') && !parseLabel(text);
+  return endsInCjkLetter && width >= MIN_NARROW_MARGIN && text.includes('，');
+}
+
+/** A couplet can fill a line. Unlike a long heading in an alphabet, it does not wrap. */
+function isCjkHeading({ text, endsInCjkLetter }: SourceLine): boolean {
+  return endsInCjkLetter && text.startsWith('第') && parseLabel(text)?.resemblesProse === false;
 }
 
 /** `isInParagraph` says that `previousLine` itself continued the line before it. */
@@ -40,6 +45,7 @@ export function continuesParagraph(
   if (line.hasLowerCaseStart && (isInParagraph || previousLine.width >= MIN_WRAP_WIDTH))
     return true;
   if (previousLine.width > wrap.maxWidth) return false;
+  if (!isInParagraph && isCjkHeading(previousLine)) return false;
   if (previousLine.text.endsWith(',') && isUpperCase(previousLine.text + line.text)) return true;
   const isWrapped =
     isFull(previousLine, line, wrap) ||

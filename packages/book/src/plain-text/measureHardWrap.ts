@@ -1,3 +1,4 @@
+import { parseLabel } from '../labels/parseLabel';
 import { getMedian, getQuantile } from '../quantiles';
 import { measureFirstWord, type SourceLine } from './sourceLines';
 
@@ -67,6 +68,8 @@ function isWideProse({ widths }: LineBreaks, width: number): boolean {
 function isNarrowProse({ widths, nextLines }: LineBreaks): boolean {
   const margin = getQuantile(widths, MARGIN_QUANTILE);
   if (widths.length < MIN_NARROW_LINE_COUNT || margin < MIN_NARROW_MARGIN) return false;
+  // The entries of a Chinese table of contents are all equally wide, too.
+  if (parseLabel(nextLines[nextLines.length >> 1]?.text ?? '')) return false;
   const forcedLines = nextLines.filter((line, index) => {
     const wordWidth = line.hasWideStart ? WIDE_WORD_WIDTH : measureFirstWord(line);
     return (widths[index] ?? 0) + wordWidth >= margin;

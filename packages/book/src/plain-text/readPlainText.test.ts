@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { importText } from '../../test/importText';
 
 const WRAPPED_LINES = [
@@ -7,6 +8,7 @@ const WRAPPED_LINES = [
   'sea.',
 ];
 const CHINESE_SENTENCE = '天还没有亮，渡船就离开了码头。';
+const CHINESE_TITLE = '老船夫雾里辞渡口 小书生雨中过长桥';
 
 async function normalizeText(source: string) {
   return (await importText(source)).text;
@@ -91,6 +93,23 @@ it('joins a Chinese paragraph that is wrapped more narrowly than its neighbors',
   ].join('\n\n');
 
   expect(await normalizeText(source)).toBe(`${wideParagraph}\n\n${narrowParagraph}`);
+});
+
+it('does not take equally long contents entries for wrapped prose', async () => {
+  const source = range(10, 40)
+    .map((number) => `第${number}回 ${CHINESE_TITLE}`)
+    .join('\n');
+
+  expect(await normalizeText(source)).toBe(source);
+});
+
+it('does not join a Chinese heading that fills its line to the prose under it', async () => {
+  const heading = `第一回 ${CHINESE_TITLE}\n`;
+  const paragraph = CHINESE_SENTENCE.repeat(50);
+
+  expect(await normalizeText(heading + paragraph.replace(/.{22}/g, '$&\n'))).toBe(
+    heading + paragraph,
+  );
 });
 
 it('joins the lines of a double-spaced file', async () => {
