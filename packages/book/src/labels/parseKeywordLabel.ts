@@ -1,4 +1,4 @@
-import { KIND_BY_KEYWORD } from '../languages/vocabulary';
+import { FINAL_SUFFIXES, KIND_BY_KEYWORD } from '../languages/vocabulary';
 import { foldText, startsLowerCase } from '../text/characters';
 import type { Label } from './Label';
 import { parseNumeral } from './parseNumeral';
@@ -9,6 +9,7 @@ const MAX_COMPOUND_LENGTH = 120;
 const MAX_KEYWORD_INDEX = 4;
 const WORD = /[\u0300-\u036fa-zA-ZÀ-ɏЀ-ӿⅠ-ⅿ'’]+|\d+(?:st|nd|rd|th|er|e|-?я)?/g;
 const FILLER_WORDS = new Set(['the', 'no', 'nr', 'number']);
+const FINAL_SUFFIX = new RegExp(`^,? (?:${FINAL_SUFFIXES.join('|')})(?:[.:]|$)`);
 
 interface NumberMatch extends Pick<Label, 'value' | 'system'> {
   /** The index of the first word after the number. */
@@ -60,6 +61,11 @@ function readUnknownNumber(words: string[]): NumberMatch | null {
   return isWordPair ? { value: null, system: 'spelled', endIndex: words.length } : null;
 }
 
+function continuesSentence(remainder: string): boolean {
+  const continues = /^[,;]|^[.:]\d/.test(remainder) || startsLowerCase(remainder.trimStart());
+  return continues && !FINAL_SUFFIX.test(foldText(remainder));
+}
+
 function readLabel(line: string, words: string[], keywordIndex: number): Label | null {
   const keyword = words[keywordIndex] ?? '';
   const kind = KIND_BY_KEYWORD.get(keyword);
@@ -76,7 +82,7 @@ function readLabel(line: string, words: string[], keywordIndex: number): Label |
     value: number.value,
     system: number.system,
     hasTitle: /\p{L}/u.test(remainder),
-    resemblesProse: /^[,;]|^[.:]\d/.test(remainder) || startsLowerCase(remainder.trimStart()),
+    resemblesProse: continuesSentence(remainder),
   };
 }
 

@@ -8,6 +8,8 @@ export interface Language {
   sectionWords: string;
   /** Words that number something other than a division of the book: "Figure 3". */
   captionWords?: string;
+  /** What can follow the number of the final chapter: "Chapter 20 and last". */
+  finalSuffixes?: string;
   /** Unnumbered headings before the first chapter. */
   frontTitles: string;
   /** Unnumbered headings anywhere in the book. */

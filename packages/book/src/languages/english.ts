@@ -8,6 +8,7 @@ export const english: Language = {
   captionWords: `page, p, pg, fig, figure, plate, table, note, footnote, line, verse, illustration,
     step, example, january, february, march, april, may, june, july, august, september, october,
     november, december`,
+  finalSuffixes: 'and last, and the last',
   frontTitles: `preface, foreword, introduction, introductory, author's preface, author's note,
     translator's preface, prefatory note`,
   storyTitles: `prologue, the prologue, epilogue, the epilogue, prelude, interlude, finale,

@@ -5,6 +5,7 @@ export const french: Language = {
   partWords: 'partie, livre, tome, acte, époque',
   sectionWords: 'section, lettre, leçon, conte, fable',
   captionWords: 'planche, tableau',
+  finalSuffixes: 'et dernier',
   frontTitles: 'préface, avant-propos, avertissement, introduction',
   storyTitles: 'prologue, épilogue',
   backTitles: 'postface, appendice, conclusion, notes',

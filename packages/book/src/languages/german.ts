@@ -5,6 +5,7 @@ export const german: Language = {
   partWords: 'teil, theil, buch, band, akt, aufzug',
   sectionWords: 'abschnitt, brief, abenteuer',
   captionWords: 'seite, abb, abbildung, tafel, tabelle',
+  finalSuffixes: 'und letztes',
   frontTitles: 'vorwort, vorrede, einleitung',
   storyTitles: 'prolog, epilog, vorspiel, nachspiel',
   backTitles: 'nachwort, anhang, anmerkungen, schluss, schluß',

@@ -5,6 +5,7 @@ export const italian: Language = {
   partWords: 'parte, libro, volume, atto, giornata',
   sectionWords: 'sezione, lettera, novella',
   captionWords: 'pagina, figura, tavola, nota',
+  finalSuffixes: 'ed ultimo, e ultimo',
   frontTitles: 'prefazione, introduzione, premessa, proemio',
   storyTitles: 'prologo, epilogo',
   backTitles: 'postfazione, appendice, conclusione',

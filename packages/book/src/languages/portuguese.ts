@@ -5,6 +5,7 @@ export const portuguese: Language = {
   partWords: 'parte, livro, tomo, volume, ato, acto',
   sectionWords: 'seção, secção, carta, conto',
   captionWords: 'página, figura, tabela, nota',
+  finalSuffixes: 'e último',
   frontTitles: 'prefácio, introdução, introducção, advertência, ao leitor',
   storyTitles: 'prólogo, epílogo',
   backTitles: 'posfácio, apêndice, conclusão, notas',

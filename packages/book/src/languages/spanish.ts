@@ -5,6 +5,7 @@ export const spanish: Language = {
   partWords: 'parte, libro, tomo, acto, jornada',
   sectionWords: 'sección, carta, lección, cuento',
   captionWords: 'página, pág, figura, tabla, nota',
+  finalSuffixes: 'y último',
   frontTitles: 'prefacio, introducción, advertencia, al lector',
   storyTitles: 'prólogo, epílogo',
   backTitles: 'apéndice, conclusión, notas',

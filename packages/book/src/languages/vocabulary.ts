@@ -55,3 +55,5 @@ export const KIND_BY_TITLE = indexWords<TitleKind>(
   ['front', 'back', 'story', 'contents'],
   (language, kind) => language[`${kind}Titles`],
 );
+
+export const FINAL_SUFFIXES = LANGUAGES.flatMap(({ finalSuffixes }) => splitList(finalSuffixes));
