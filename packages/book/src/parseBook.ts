@@ -1,6 +1,7 @@
 import type { BookFormat, Chapter, ParsedBook } from './book';
 import type { BookContent } from './BookContent';
 import { buildChapters } from './chapters/buildChapters';
+import type { ChapterStart } from './chapters/ChapterStart';
 import { findChapterStarts } from './chapters/findChapterStarts';
 import { checkBookFile } from './checkBookFile';
 import { cleanFileName } from './cleanFileName';
@@ -14,6 +15,8 @@ import { readPlainText } from './plain-text/readPlainText';
 import { runTask, scaleProgress, type Task, type TaskOptions } from './Task';
 import { getComparisonKey } from './text/characters';
 import { formatTitle } from './text/titles';
+
+const MAX_STORY_COUNT = 200;
 
 export const IMPORT_STEPS = ['detectEncoding', 'parse', 'splitChapters'] as const;
 export type ImportStep = (typeof IMPORT_STEPS)[number];
@@ -61,13 +64,16 @@ async function readContent(
   return { content: await runStep('parse', readSource(source), options), encoding };
 }
 
+/** A collection is often named after one of its stories, and two rows should not have that name. */
+function hasTitleStory(starts: ChapterStart[], bookTitle: string): boolean {
+  const bookKey = getComparisonKey(bookTitle);
+  const storyKeys = starts.slice(0, MAX_STORY_COUNT).map(({ title }) => getComparisonKey(title));
+  return bookKey.startsWith(storyKeys[0] ?? '') || storyKeys.includes(bookKey);
+}
+
 function* splitChapters(book: Omit<ParsedBook, 'chapters'>): Task<Chapter[]> {
   const starts = yield* scaleProgress(findChapterStarts(book, 'automatic'), 0, 0.5);
-  // A collection is often named after its first story, and two rows should not have that name.
-  const repeatsTitle = getComparisonKey(book.title).startsWith(
-    getComparisonKey(starts[0]?.title ?? ''),
-  );
-  const frontTitle = repeatsTitle && book.author ? book.author : book.title;
+  const frontTitle = book.author && hasTitleStory(starts, book.title) ? book.author : book.title;
   return yield* scaleProgress(buildChapters(book.text, starts, frontTitle), 0.5, 1);
 }
 

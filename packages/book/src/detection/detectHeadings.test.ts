@@ -203,6 +203,31 @@ describe('a printed table of contents', () => {
     expect(await importTitles(source)).toEqual(['Chapter 1', 'Chapter 2', 'Contents']);
   });
 
+  it('gives no parts that the book itself does not head', async () => {
+    const contents = ['Part I', 'Part II', 'Part III']
+      .map((part) => `${part}\n\nAt sea.\n\n`)
+      .join('');
+
+    expect(await importTitles(contents + joinSections(['I', 'II', 'III']))).toEqual([
+      'I',
+      'II',
+      'III',
+    ]);
+  });
+
+  it('gives the undivided stories around those that have chapters', async () => {
+    const source =
+      'Contents\n\nFog\nWind\nRain\nSnow\n\n' +
+      joinSections(['FOG', 'WIND\n\nI', 'II', 'III', 'RAIN\n\nI', 'II', 'III', 'SNOW']).replace(
+        /^I/gm,
+        'Chapter I',
+      );
+
+    const titles = await importTitles(source);
+
+    expect([titles[0], titles[1], titles.at(-1)]).toEqual(['FOG', 'WIND · Chapter I', 'SNOW']);
+  });
+
   it('tells titles from other short lines', async () => {
     const contents = 'Contents\n\nFog 1\nWind 9\nRain 17\n\n';
 
@@ -225,6 +250,18 @@ describe('unnumbered titles', () => {
     const source = joinSections(['\n\n\n\nFOG', 'THE HARBOR MASTER', '\n\n\nWIND', '\n\n\nRAIN']);
 
     expect(await importTitles(source)).toEqual(['FOG', 'WIND', 'RAIN']);
+  });
+
+  it('finds a title in quotation marks that space sets apart', async () => {
+    const titles = ['Fog', '“Who Goes There?”', 'Wind', 'Rain'];
+
+    expect(await importTitles(joinSections(titles, `${PROSE}\n\n\n`))).toEqual(titles);
+  });
+
+  it('names the front matter after the author if a later chapter has the title of the book', async () => {
+    const source = `Title: Wind\nAuthor: Anonymous\n\n${PROSE}\n\n${joinSections(['FOG', 'WIND', 'RAIN'])}`;
+
+    expect(await importTitles(source)).toEqual(['Anonymous', 'FOG', 'WIND', 'RAIN']);
   });
 
   it('finds a bulleted title that is a question', async () => {

@@ -10,17 +10,30 @@ const MIN_LEADING_SECTION_LENGTH = 1000;
 
 const TITLE_KINDS: SeriesKind[] = ['listed', 'level1', 'numeral', 'unknown'];
 
+/** Several part headings with little text between them, before the first chapter. */
+function isOnlyInContents(partLines: Line[], chaptersOffset: number): boolean {
+  const [firstLine, lastLine] = [partLines[0], partLines.at(-1)];
+  if (!firstLine || !lastLine || firstLine === lastLine || lastLine.offset > chaptersOffset)
+    return false;
+  return (lastLine.offset - firstLine.offset) / partLines.length < MIN_LEADING_SECTION_LENGTH;
+}
+
 /** A series groups the chapters if its headings stand where chapters start or restart. */
 function* selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Task<Line[]> {
   const hasKeyword = hasKnownKeyword(kind);
   if (!hasKeyword && !TITLE_KINDS.includes(kind)) return [];
-  const firstOffset = (chapterLines[0]?.offset ?? 0) - MAX_PART_INTRO_LENGTH;
+  const chaptersOffset = chapterLines[0]?.offset ?? 0;
+  if (isOnlyInContents(lines, chaptersOffset)) return [];
   const partLines: Line[] = [];
+  const undividedStories: Line[] = [];
   let alignedCount = 0;
   yield* forEachInSteps(lines, (line) => {
     const nextChapter = chapterLines[findIndexAfter(chapterLines, line.offset - 1)];
     if (nextChapter?.offset === line.offset) return;
-    if (!hasKeyword && (line.offset < firstOffset || !nextChapter)) return;
+    if (!hasKeyword && (line.offset < chaptersOffset - MAX_PART_INTRO_LENGTH || !nextChapter)) {
+      if (kind === 'listed') undividedStories.push(line);
+      return;
+    }
     partLines.push(line);
     const isAdjacent = (nextChapter?.offset ?? Infinity) - line.nextOffset <= MAX_PART_INTRO_LENGTH;
     const restarts = nextChapter?.label?.value === 1 && nextChapter !== chapterLines[0];
@@ -28,7 +41,8 @@ function* selectPartLines({ kind, lines }: Series, chapterLines: Line[]): Task<L
     const isAligned = kind === 'part' ? isAdjacent || restarts : isAdjacent && restarts;
     if (isAligned) alignedCount++;
   });
-  return alignedCount >= partLines.length * MIN_ALIGNED_SHARE ? partLines : [];
+  const groupsChapters = alignedCount > 0 && alignedCount >= partLines.length * MIN_ALIGNED_SHARE;
+  return groupsChapters ? partLines.concat(undividedStories) : [];
 }
 
 /** Returns the headings of the parts, acts or stories that contain `chapterLines`. */
