@@ -135,6 +135,7 @@ describe('metadata', () => {
     ['他走进房间。', 6],
     ['他用 iPhone\u3000读书。', 6],
     ['눈이 내렸다', 2],
+    ['Snow\xa0fell.', 2],
   ])('counts the words of %j', async (source, expectedCount) => {
     expect((await importText(source)).chapters[0]?.wordCount).toBe(expectedCount);
   });

@@ -15,7 +15,7 @@ function countSpacedWords(line: string): number {
 /** Each Chinese or Japanese character or punctuation mark is one word, as in a word processor. */
 export function countWords(text: string): number {
   const otherRuns = text.split(CJK_RUN);
-  const spacedText = otherRuns.join(' ').replaceAll('\u3000', ' ');
+  const spacedText = otherRuns.join(' ').replaceAll('\u3000', ' ').replaceAll('\xa0', ' ');
   if (otherRuns.length === 1)
     return sumBy(spacedText.split('\n').filter(Boolean), countSpacedWords);
   const cjkCharacterCount = text.length - spacedText.length + otherRuns.length - 1;
