@@ -124,15 +124,25 @@ it('keeps the copy when an older application context arrives after saved', async
   expect(fixture.phone.database.watchCopies.findRow(copyId)?.savedChapterCount).toBe(3);
 });
 
-it('does not complete a transfer on text that the watch has lost since its last context', async () => {
-  await deliverToWatch(files);
-  watch.deleteBook(fixture.bookId);
-  fixture.phone.database.entitlement.updateValue({ tier: 'lifetime' });
-  await fixture.sendBook();
+describe('a Send of a book that the watch has lost since its last context', () => {
+  beforeEach(async () => {
+    await deliverToWatch(files);
+    watch.deleteBook(fixture.bookId);
+    fixture.phone.database.entitlement.updateValue({ tier: 'lifetime' });
+    await fixture.sendBook();
+    await fixture.receiveReplies(watch.receiveFiles(await takeQueuedFiles()).replies);
+  });
 
-  await fixture.receiveReplies(watch.receiveFiles(await takeQueuedFiles()).replies);
+  it('does not complete on the first reply', () => {
+    expect(fixture.transfer.state).toBe('sending');
+  });
 
-  expect(fixture.transfer.state).not.toBe('saved');
+  it('restores the whole text without a Retry', async () => {
+    const book = await deliverToWatch(await takeQueuedFiles());
+
+    expect(book?.text).toBe(CHAPTER_TEXTS.join(''));
+    expect(fixture.transfer.state).toBe('saved');
+  });
 });
 
 it('transfers a book of 2,001 chapters', async () => {

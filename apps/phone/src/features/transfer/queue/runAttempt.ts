@@ -1,5 +1,7 @@
-import { startActiveTimer, TransferError, type TransferErrorCode } from '@reader/protocol';
+import { TransferError, type TransferErrorCode } from '@reader/protocol';
+import type { Database } from '../../../storage/Database';
 import type { Transfer } from '../../../storage/rows/transfer';
+import { waitForEvent } from '../../../transports/waitForEvent';
 import { getTransport } from '../../../transports/WatchTransport';
 import { changeTransferState } from './changeTransferState';
 import { ProgressReporter } from './progress/ProgressReporter';
@@ -32,11 +34,9 @@ export async function runAttempt(
     const { family, deviceId } = database.watches.getRow(transfer.watchId);
     do {
       await getTransport(transports, family).deliverGroups(deviceId, delivery);
-    } while (!signal.aborted && (await delivery.hasUnsentText()));
-    if (signal.aborted) return;
-    reporter.flushProgress();
-    changeTransferState(database, transfer.id, 'awaitingConfirm');
-    await waitForConfirmation(signal);
+      reporter.flushProgress();
+      await waitForConfirmation(database, delivery);
+    } while (!signal.aborted);
   } catch (error) {
     if (signal.aborted) return;
     const code = error instanceof TransferError ? error.code : 'phoneStorage';
@@ -51,14 +51,28 @@ export async function runAttempt(
   }
 }
 
-function waitForConfirmation(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const cancelTimer = startActiveTimer(CONFIRM_TIMEOUT_MS, () =>
-      reject(new TransferError('noConfirmation')),
-    );
-    signal.addEventListener('abort', () => {
-      cancelTimer();
-      resolve();
-    });
+/**
+ * Resolves when the transfer finishes, or returns it to `queued` when the watch reports that it
+ * lacks text that the plan omitted. An Apple Watch can report that as late as with its `saved`.
+ */
+async function waitForConfirmation(database: Database, delivery: TransferDelivery): Promise<void> {
+  const { transferId, signal } = delivery;
+  if (signal.aborted) return;
+  changeTransferState(database, transferId, 'awaitingConfirm');
+  const hasUnsentText = await waitForUnsentText(database, delivery);
+  if (delivery.signal.aborted) return;
+  if (!hasUnsentText) throw new TransferError('noConfirmation');
+  changeTransferState(database, transferId, 'queued');
+}
+
+/** Resolves with null after `CONFIRM_TIMEOUT_MS`, or when `delivery.signal` aborts. */
+function waitForUnsentText(database: Database, delivery: TransferDelivery): Promise<true | null> {
+  return waitForEvent({ timeoutMs: CONFIRM_TIMEOUT_MS, signal: delivery.signal }, (finishWait) => {
+    async function checkCopy(): Promise<void> {
+      if (await delivery.hasUnsentText()) finishWait(true);
+    }
+    const startCheck = (): void => void checkCopy().catch(console.warn);
+    startCheck();
+    return [database.watchCopies.addRowListener(startCheck)];
   });
 }

@@ -19,6 +19,8 @@ export class ProgressReporter {
   private connection: Connection = { link: null, isWaitingForReader: false };
   private counter: ProgressCounter | null = null;
   private rateMeter = new RateMeter();
+  private pendingBytes = Infinity;
+  private fraction = 0;
   private hasEnded = false;
   private readonly schedulePublish = throttle(() => this.flushProgress(), PUBLISH_INTERVAL_MS);
 
@@ -35,6 +37,9 @@ export class ProgressReporter {
   startCounter(selection: Selection, plan: DeliveryPlan): ProgressCounter {
     this.counter = new ProgressCounter(selection, plan);
     this.rateMeter = new RateMeter();
+    const hasWatchLostText = plan.pendingBytes > this.pendingBytes;
+    if (hasWatchLostText) this.fraction = 0;
+    this.pendingBytes = plan.pendingBytes;
     this.flushProgress();
     return this.counter;
   }
@@ -52,7 +57,8 @@ export class ProgressReporter {
     const counts = this.counter?.getCounts(watch.chaptersPerSend) ?? this.getStoredCounts(watch);
     this.rateMeter.addSample(counts.bytesAcked);
     // After a change of link, a new counter starts at the last confirmed group.
-    const fraction = Math.max(counts.fraction, progress.getState()[id]?.fraction ?? 0);
+    const fraction = Math.max(counts.fraction, this.fraction);
+    this.fraction = fraction;
     const secondsLeft = this.estimateSecondsLeft(watch, counts.bytesTotal - counts.bytesAcked);
     progress.setState({ [id]: { ...counts, ...this.connection, fraction, secondsLeft } });
   }
