@@ -20,7 +20,7 @@ import type { ChapterCopyStatus, WatchCopies } from './WatchCopies';
 type ChapterIdentity = Pick<Chapter, 'id' | 'title' | 'startOffset' | 'endOffset'>;
 
 /** The chapter list and page layout that a copy is compared with. */
-interface BookVersion {
+export interface BookVersion {
   contentHash: string;
   /** All chapters of the list that has this `contentHash`. */
   chapters: readonly ChapterIdentity[];
@@ -62,8 +62,12 @@ export class CopyComparator implements WatchCopies {
     const readingOffset = copy?.position?.offset ?? 0;
     const statuses = await this.loadChapterStatuses(watchId, bookId);
     const chapters = await this.bookRepository.loadChapters(bookId);
+    // Text that an interrupted Send stored without a `saved` can belong to an older chapter list.
+    const confirmedRanges = copy?.confirmedRanges ?? [];
+    const isCurrent = (chapter: Chapter): boolean =>
+      statuses.get(chapter.id) === 'saved' && isRangeCovered(chapter, confirmedRanges);
     return chapters
-      .filter(({ id, endOffset }) => endOffset > readingOffset && statuses.get(id) !== 'saved')
+      .filter((chapter) => chapter.endOffset > readingOffset && !isCurrent(chapter))
       .slice(0, count)
       .map(({ id }) => id);
   }

@@ -3,13 +3,21 @@ import {
   createSerialRunner,
   PROTOCOL_VERSION,
   type SavedMessage,
+  subtractRanges,
   type WatchInfoMessage,
 } from '@reader/protocol';
 import { isEqual, omit } from 'es-toolkit';
 import type { Database } from '../../../storage/Database';
+import type { Transfer } from '../../../storage/rows/transfer';
 import { getCopyId, type WatchCopy } from '../../../storage/rows/watchCopy';
-import type { CopyComparator } from './CopyComparator';
-import { applyBookState, applySavedGroup, createEmptyCopy, type GroupText } from './copyUpdates';
+import type { BookVersion, CopyComparator } from './CopyComparator';
+import {
+  applyBookState,
+  applySavedGroup,
+  createEmptyCopy,
+  type GroupText,
+  invalidateRanges,
+} from './copyUpdates';
 
 /** The only writer of the `watchCopies` table. Its operations run in call order. */
 export class CopyRecorder {
@@ -49,6 +57,21 @@ export class CopyRecorder {
     );
   }
 
+  /**
+   * Resolves when it is durable that the watch can hold either version of the text that a transfer
+   * replaces. The watch applies each part as it arrives, also when no `saved` follows.
+   */
+  async recordReplacement(
+    { watchId, bookId, selectedRanges, revision }: Transfer,
+    bookVersion: BookVersion,
+  ): Promise<void> {
+    await this.updateCopy(watchId, bookId, async (copy) => {
+      const currentRanges = await this.comparator.findCurrentRanges(copy, bookVersion);
+      return invalidateRanges(copy, subtractRanges(selectedRanges, currentRanges), revision);
+    });
+    await this.database.flushChanges();
+  }
+
   /** Follows the changes of books, watches and settings. An unaffected copy costs no file read. */
   async refreshCopies(): Promise<void> {
     await this.deleteCopies((copy) => this.isOrphaned(copy));
@@ -72,13 +95,13 @@ export class CopyRecorder {
   private updateCopy(
     watchId: string,
     bookId: string,
-    update: (copy: WatchCopy) => WatchCopy,
+    update: (copy: WatchCopy) => WatchCopy | Promise<WatchCopy>,
   ): Promise<void> {
     const { watchCopies } = this.database;
     return this.runInOrder(async () => {
       const oldCopy =
         watchCopies.findRow(getCopyId(watchId, bookId)) ?? createEmptyCopy(watchId, bookId);
-      const copy = update(oldCopy);
+      const copy = await update(oldCopy);
       const isEmpty = copy.storedRanges.length === 0 && copy.position === null;
       if (isEmpty || this.isOrphaned(copy)) {
         watchCopies.deleteRow(copy.id);

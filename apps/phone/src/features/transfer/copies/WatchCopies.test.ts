@@ -73,6 +73,32 @@ describe('changes on the phone', () => {
     expect(fixture.copy).toMatchObject({ savedChapterCount: 3, isOutdated: false });
   });
 
+  it('keeps a chapter outdated when only another group of its Send is confirmed', async () => {
+    const fixture = await createTransferFixture();
+    fixture.phone.watchRegistry.updateTransferSettings(WATCH_ID, { chaptersPerSend: 1 });
+    await fixture.completeSend();
+    await fixture.renameChapter('c0', 'Rain');
+    await fixture.renameChapter('c1', 'Fog');
+    fixture.watch.linkOptions.toPhone = dropMessages(({ type }) => type === 'saved', 1);
+
+    await fixture.completeSend();
+
+    expect(await loadStatuses(fixture)).toEqual({ c0: 'outdated', c1: 'saved', c2: 'saved' });
+  });
+
+  it('keeps a chapter outdated when the font size of its unconfirmed Send is reverted', async () => {
+    const fixture = await createTransferFixture();
+    const { settings } = fixture.phone.database;
+    await fixture.completeSend();
+    settings.updateValue({ readingPrefs: { ...DEFAULT_READING_PREFS, fontSize: 24 } });
+    fixture.watch.linkOptions.toPhone = dropMessages(({ type }) => type === 'saved');
+    await fixture.completeSend(['c1']);
+
+    settings.updateValue({ readingPrefs: DEFAULT_READING_PREFS });
+
+    expect(await loadStatuses(fixture)).toEqual({ c0: 'saved', c1: 'outdated', c2: 'saved' });
+  });
+
   it('marks only a paginated copy as outdated when the font size changes', async () => {
     const fixture = await createTransferFixture();
     const { settings, watchCopies } = fixture.phone.database;
@@ -133,6 +159,18 @@ describe('reports from the watch', () => {
     await reportPosition(fixture, 0);
 
     expect(fixture.copy?.savedChapterCount).toBe(2);
+  });
+
+  it('includes a stored chapter without a saved in the next chapters', async () => {
+    const fixture = await createTransferFixture();
+    await fixture.completeSend(['c0']);
+    fixture.watch.linkOptions.toPhone = dropMessages(({ type }) => type === 'saved');
+    await fixture.completeSend(['c1']);
+    await reportPosition(fixture, 0);
+
+    const ids = await fixture.phone.watchCopies.findNextChapterIds(WATCH_ID, fixture.bookId, 2);
+
+    expect(ids).toEqual(['c1', 'c2']);
   });
 
   it('removes the copy when the wearer deletes the book', async () => {

@@ -4,6 +4,6 @@ export type ChapterCopyStatus = 'saved' | 'outdated';
 export interface WatchCopies {
   /** Keyed by chapter id. A chapter that is not on the watch has no entry. */
   loadChapterStatuses(watchId: string, bookId: string): Promise<Map<string, ChapterCopyStatus>>;
-  /** Returns up to `count` chapters from the reading position on that the watch lacks. */
+  /** Returns up to `count` chapters from the reading position on that are unconfirmed or outdated. */
   findNextChapterIds(watchId: string, bookId: string, count: number): Promise<string[]>;
 }

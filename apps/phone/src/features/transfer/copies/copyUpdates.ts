@@ -7,6 +7,9 @@ import {
 } from '@reader/protocol';
 import { getCopyId, type TextVersion, type WatchCopy } from '../../../storage/rows/watchCopy';
 
+/** It names no chapter list, so a range that has it is outdated in every version of the book. */
+const UNKNOWN_CONTENT_HASH = 'unknown';
+
 /** The text of one group. */
 export interface GroupText {
   ranges: TextRange[];
@@ -37,8 +40,10 @@ export function applySavedGroup(
   // Joining the groups of one revision keeps the row small.
   const revisionRanges = mergeRanges([
     ...copy.confirmedRanges.filter(
-      ({ revision, layoutKey }) =>
-        revision === textVersion.revision && layoutKey === textVersion.layoutKey,
+      ({ revision, contentHash, layoutKey }) =>
+        revision === textVersion.revision &&
+        contentHash === textVersion.contentHash &&
+        layoutKey === textVersion.layoutKey,
     ),
     ...ranges,
   ]).map((range) => ({ ...range, ...textVersion }));
@@ -49,6 +54,20 @@ export function applySavedGroup(
     confirmedRanges: overlayRanges(copy.confirmedRanges, revisionRanges),
     savedAt: new Date().toISOString(),
   };
+}
+
+/** The confirmed text in `ranges` stays outdated until a `saved` of at least this `revision`. */
+export function invalidateRanges(
+  copy: WatchCopy,
+  ranges: readonly TextRange[],
+  revision: number,
+): WatchCopy {
+  const invalidRanges = intersectRanges(copy.confirmedRanges, ranges).map((range) => ({
+    ...range,
+    revision,
+    contentHash: UNKNOWN_CONTENT_HASH,
+  }));
+  return { ...copy, confirmedRanges: overlayRanges(copy.confirmedRanges, invalidRanges) };
 }
 
 /** The chapter of a new position is filled in with the copy's summary. */

@@ -1,3 +1,4 @@
+import { DATABASE_PATH } from '../../../../../../test/fakes/createFakeDatabaseStorage';
 import { createTransferFixture } from '../../../../../../test/fakes/transfer/TransferFixture';
 
 jest.useFakeTimers();
@@ -15,6 +16,26 @@ it.each([
   expect(fixture.watch.sentMessages.map(({ type }) => type)).toEqual(['hello']);
   expect(fixture.transfer).toMatchObject({ state: 'failed', error });
   expect(fixture.syncsUsed).toBe(0);
+});
+
+it('sends no header for an edited chapter while the database cannot be saved', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const fixture = await createTransferFixture();
+  const { fileStore } = fixture.phone;
+  await fixture.completeSend();
+  await fixture.renameChapter('c1', 'Fog');
+  fixture.watch.clearSentMessages();
+  await fixture.sendChapters();
+  await jest.advanceTimersByTimeAsync(0);
+  const writeFile = fileStore.writeFile.bind(fileStore);
+  fileStore.writeFile = (path, content) =>
+    path === DATABASE_PATH ? Promise.reject(new Error('Disk I/O error')) : writeFile(path, content);
+
+  await jest.runAllTimersAsync();
+
+  expect(fixture.sentHeaders).toEqual([]);
+  expect(fixture.transfer.error).toBe('phoneStorage');
+  warn.mockRestore();
 });
 
 describe('200 KB in chapters of 20,000 bytes', () => {

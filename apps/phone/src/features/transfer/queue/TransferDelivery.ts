@@ -76,16 +76,20 @@ export class TransferDelivery implements Delivery {
     const { readingPrefs } = database.settings.getValue();
     const transport = getTransport(context.transports, this.getWatch().family);
     const encoder = transport.createPayloadEncoder(watchInfo, readingPrefs);
+    const { layoutKey } = encoder;
 
     const selection = await loadSelection(context, this.transfer);
     const plan = await planDelivery(context, selection, encoder, watchInfo.freeBytes);
     if (plan.fittingChapterCount < selection.chapters.length)
       throw new TransferError('storageFull');
     this.plannedRanges = mergeRanges([...this.plannedRanges, ...plan.ranges]);
-    this.layoutKey = encoder.layoutKey;
+    this.layoutKey = layoutKey;
     const counter = this.reporter.startCounter(selection, plan);
 
-    const textVersion = { revision, contentHash, layoutKey: encoder.layoutKey };
+    const bookVersion = { contentHash, chapters: selection.bookChapters, layoutKey };
+    await context.copyRecorder.recordReplacement(this.transfer, bookVersion);
+
+    const textVersion = { revision, contentHash, layoutKey };
     const groups = buildGroups({
       book: { transferId, bookId, revision, title, charCount, readingPrefs },
       chapters: selection.chapters,
