@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface PhoneConditions {
   isBluetoothOn: boolean;
+  /** Wear OS only. It prevents Bluetooth scans, as on Android 11 and earlier. */
+  isLocationOff: boolean;
   isPermissionDenied: boolean;
   isGarminConnectMissing: boolean;
   isStorageFull: boolean;
@@ -32,6 +34,7 @@ export interface WatchConditions {
 export function createPhoneConditions(overrides: Partial<PhoneConditions> = {}) {
   return createStore<PhoneConditions>(() => ({
     isBluetoothOn: true,
+    isLocationOff: false,
     isPermissionDenied: false,
     isGarminConnectMissing: false,
     isStorageFull: false,

@@ -45,6 +45,7 @@ export function createFakePhone(baseFileStore: FileStore, locale: string) {
       appVersion: '1.0.0',
       openAppSettings: () => openPage('App settings'),
       openBluetoothSettings: () => openPage('Bluetooth settings'),
+      openLocationSettings: () => openPage('Location settings'),
     },
     purchaseProvider: {
       ...createFakePurchaseProvider(storeConditions),

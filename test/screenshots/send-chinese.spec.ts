@@ -19,6 +19,12 @@ test('Sending in Chinese', async ({ screens, simulator }) => {
   await screens.captureScreen('zh-watch-detail', '可用空间');
 });
 
+test('Location off in Chinese', async ({ screens, simulator }) => {
+  await simulator.openPage('/watches?os=android');
+  await simulator.setCondition('Phone', 'Location off', true);
+  await screens.captureScreen('zh-watches-location-off', '需要开启位置信息');
+});
+
 test('Settings in Chinese', async ({ screens, simulator }) => {
   await simulator.openPage('/settings');
   await screens.captureScreen('zh-settings', '免费方案');

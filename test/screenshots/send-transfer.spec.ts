@@ -58,10 +58,19 @@ test('Transfer of 2,000 chapters with long titles', async ({ screens, simulator 
   await screens.captureScreen('transfer-failed-notOnSameNetwork', 'same network');
 });
 
+test('Transfer to Wear OS with Location off', async ({ screens, simulator }) => {
+  await screens.openPicker();
+  await simulator.setCondition('Phone', 'Location off', true);
+  await simulator.setCondition('Wear OS', 'Same Wi-Fi', false);
+  await screens.sendTo('Pixel Watch 3');
+  await screens.captureScreen('transfer-failed-locationOff', 'Turn on Location');
+});
+
 /** The tests above cause the other failures, and `unreachable` fails no transfer. */
 const STORED_ERROR_CODES = transferErrorCodeSchema.exclude([
   'unreachable',
   'bluetoothOff',
+  'locationOff',
   'notOnSameNetwork',
 ]).options;
 

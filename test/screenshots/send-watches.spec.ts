@@ -80,6 +80,13 @@ test('Wear OS pairing', async ({ screens, simulator }) => {
   await screens.captureScreen('pairing-done', 'is ready for your books');
 });
 
+test('Wear OS pairing with Location off', async ({ screens, simulator }) => {
+  await simulator.unpairWatches();
+  await simulator.openPage('/watches/add/pair?os=android');
+  await simulator.setCondition('Phone', 'Location off', true);
+  await screens.captureScreen('pairing-location-off', 'needs Location turned on');
+});
+
 test.describe('Unfinished Wear OS pairing', () => {
   test.beforeEach(async ({ screens, simulator, page }) => {
     await page.clock.install();

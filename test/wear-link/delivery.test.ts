@@ -98,6 +98,14 @@ it.each([{ isBluetoothOn: false }, { isPermissionDenied: true }])(
   },
 );
 
+it('fails with locationOff on another network when Location is off', async () => {
+  const attempt = await deliverChapters(
+    await startWearLink({ phone: { isLocationOff: true }, watch: { isOnSameWifi: false } }),
+  );
+
+  expect(attempt.outcome).toBe('locationOff');
+});
+
 it('fails with notOnSameNetwork on another network when the watch cannot advertise', async () => {
   const devices = await createDevices({ watch: { isPaired: false } });
   const { watchServices } = devices;

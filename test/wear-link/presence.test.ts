@@ -31,6 +31,7 @@ it('uses no radio of the phone while no watch is paired', async () => {
 
 it.each([
   { phone: { isBluetoothOn: false }, expectedIssue: 'bluetoothOff' },
+  { phone: { isLocationOff: true }, expectedIssue: 'locationOff' },
   { phone: { isPermissionDenied: true }, expectedIssue: 'permissionDenied' },
 ])('reports the issue $expectedIssue', async ({ phone, expectedIssue }) => {
   const { transport } = await startWearLink({ phone });

@@ -8,6 +8,7 @@ import { type ConditionSwitch, ConditionSwitches, createSwitch } from './Conditi
 
 const SWITCHES: ConditionSwitch<PhoneConditions>[] = [
   createSwitch('Bluetooth on', 'isBluetoothOn'),
+  createSwitch('Location off', 'isLocationOff'),
   createSwitch('Permission denied', 'isPermissionDenied'),
   createSwitch('No Garmin Connect', 'isGarminConnectMissing'),
   createSwitch('Storage full', 'isStorageFull'),

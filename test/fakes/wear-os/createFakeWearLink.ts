@@ -1,4 +1,4 @@
-import type { BleCentral } from '@reader/phone/src/services/BleCentral';
+import type { BleCentral, BleCentralStatus } from '@reader/phone/src/services/BleCentral';
 import type { LanClient } from '@reader/phone/src/services/LanClient';
 import type { BluetoothStatus } from '@reader/protocol';
 import type { ConnectionServices } from '@reader/wear-os/src/services/ConnectionServices';
@@ -19,13 +19,14 @@ export async function createFakeWearLink(options: FakeWearLinkOptions) {
   const { phoneConditions, watchConditions, mtu = 185 } = options;
   const lan = new FakeNetwork(watchConditions, TCP_LAYER);
   const gatt = new FakeNetwork(watchConditions, createGattLayer(mtu));
-  const phoneBluetooth = createStore<{ status: BluetoothStatus }>(() => ({ status: 'ready' }));
+  const phoneBluetooth = createStore<{ status: BleCentralStatus }>(() => ({ status: 'ready' }));
   const watchBluetooth = createStore<{ status: BluetoothStatus }>(() => ({ status: 'ready' }));
 
-  function getPhoneBluetoothStatus(): BluetoothStatus {
-    const { isBluetoothOn, isPermissionDenied } = phoneConditions.getState();
+  function getPhoneBluetoothStatus(): BleCentralStatus {
+    const { isBluetoothOn, isLocationOff, isPermissionDenied } = phoneConditions.getState();
     if (isPermissionDenied) return 'permissionDenied';
-    return isBluetoothOn ? 'ready' : 'off';
+    if (!isBluetoothOn) return 'off';
+    return isLocationOff ? 'locationOff' : 'ready';
   }
 
   function updateNetworks() {

@@ -24,3 +24,9 @@ it("opens the app's settings for Bluetooth on iOS", async () => {
 
   expect(linking.openSettings.mock.calls).toHaveLength(1);
 });
+
+it('opens the Location settings', async () => {
+  await nativeSystemService.openLocationSettings();
+
+  expect(linking.sendIntent.mock.lastCall).toEqual(['android.settings.LOCATION_SOURCE_SETTINGS']);
+});

@@ -12,4 +12,5 @@ export const nativeSystemService: SystemService = {
     Platform.OS === 'android'
       ? Linking.sendIntent('android.settings.BLUETOOTH_SETTINGS')
       : Linking.openSettings(),
+  openLocationSettings: () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
 };

@@ -5,4 +5,6 @@ export interface SystemService {
   /** Opens this app's page in the system settings, which lists its permissions. */
   openAppSettings(): Promise<void>;
   openBluetoothSettings(): Promise<void>;
+  /** Android only. */
+  openLocationSettings(): Promise<void>;
 }

@@ -23,7 +23,8 @@ export interface DetectedWatch {
 }
 
 /** A condition on the phone that blocks or limits every watch of a family. */
-export type TransportIssue = 'bluetoothOff' | 'permissionDenied' | 'garminConnectMissing';
+export type TransportIssue =
+  'bluetoothOff' | 'locationOff' | 'permissionDenied' | 'garminConnectMissing';
 
 export interface TransportState {
   watches: readonly DetectedWatch[];

@@ -6,6 +6,7 @@ export const transferErrorCodeSchema = z.enum([
   'unreachable',
   'connectionLost',
   'bluetoothOff',
+  'locationOff',
   'permissionDenied',
   /** Wear OS: the watch is not on the phone's Wi-Fi network, and Bluetooth is unavailable. */
   'notOnSameNetwork',

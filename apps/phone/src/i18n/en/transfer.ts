@@ -47,6 +47,10 @@ export const transfer = {
       title: 'Can’t reach your watch',
       message: 'Allow this app to use Bluetooth and nearby devices, then try again.',
     },
+    locationOff: {
+      title: 'Can’t find your watch',
+      message: 'Turn on Location on your phone, or put your phone and watch on the same network.',
+    },
     notOnSameNetwork: {
       title: 'Can’t find your watch',
       message: 'Put your phone and watch on the same network, or turn on Bluetooth on both.',

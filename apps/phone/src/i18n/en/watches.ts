@@ -18,6 +18,7 @@ export const watches = {
   },
   issues: {
     bluetoothOff: { message: 'Bluetooth is off', action: 'Open Settings' },
+    locationOff: { message: 'Bluetooth search needs Location turned on', action: 'Open Settings' },
     permissionDenied: {
       message: 'No Bluetooth access',
       action: 'Open Settings',

@@ -34,6 +34,10 @@ export const transfer: ChineseCatalog<typeof englishCatalog> = {
       title: '无法连接手表',
       message: '请允许本应用使用蓝牙和附近的设备，然后重试。',
     },
+    locationOff: {
+      title: '找不到你的手表',
+      message: '请开启手机的位置信息，或将手机和手表连接到同一网络。',
+    },
     notOnSameNetwork: {
       title: '找不到你的手表',
       message: '请将手机和手表连接到同一网络，或同时打开两者的蓝牙。',

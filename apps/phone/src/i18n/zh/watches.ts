@@ -21,6 +21,7 @@ export const watches: ChineseCatalog<typeof englishCatalog> = {
   },
   issues: {
     bluetoothOff: { message: '蓝牙已关闭', action: '打开设置' },
+    locationOff: { message: '蓝牙搜索需要开启位置信息', action: '打开设置' },
     permissionDenied: { message: '没有蓝牙权限', action: '打开设置' },
     garminConnectMissing: { message: '尚未安装 Garmin Connect', action: '去安装' },
   },

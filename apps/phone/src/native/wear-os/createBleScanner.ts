@@ -1,5 +1,5 @@
 import { debounce } from 'es-toolkit';
-import { type BleManager, type Device, ScanMode } from 'react-native-ble-plx';
+import { BleErrorCode, type BleManager, type Device, ScanMode } from 'react-native-ble-plx';
 import type { DiscoveredWatch, WatchScanner } from '../../services/WatchScanner';
 import { connectGatt } from './connectGatt';
 
@@ -12,7 +12,10 @@ interface Scan {
 }
 
 /** Serves overlapping scans from the one native scan that `BleManager` allows. */
-export function createBleScanner(getManager: () => BleManager): WatchScanner {
+export function createBleScanner(
+  getManager: () => BleManager,
+  onLocationOff: () => void,
+): WatchScanner {
   const scans = new Set<Scan>();
   const scheduleRestart = debounce(restartNativeScan, RESTART_DELAY_MS);
 
@@ -34,9 +37,10 @@ export function createBleScanner(getManager: () => BleManager): WatchScanner {
     if (scans.size === 0) return;
     const serviceUuids = [...scans].map(({ discoveryId }) => discoveryId);
     manager
-      .startDeviceScan(serviceUuids, { scanMode: ScanMode.Balanced }, (_error, device) => {
+      .startDeviceScan(serviceUuids, { scanMode: ScanMode.Balanced }, (error, device) => {
         if (device) reportDevice(device);
         else scheduleRestart();
+        if (error?.errorCode === BleErrorCode.LocationServicesDisabled) onLocationOff();
       })
       .catch(scheduleRestart);
   }

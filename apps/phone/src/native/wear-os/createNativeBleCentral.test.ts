@@ -1,10 +1,15 @@
 import { noop } from 'es-toolkit';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { EventEmitter } from 'eventemitter3';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 import { createNativeBleCentral } from './createNativeBleCentral';
 
-jest.mock('react-native', () => ({ Platform: {}, PermissionsAndroid: {} }));
-jest.mock('react-native-ble-plx', () => ({ BleManager: jest.fn(), ScanMode: { Balanced: 1 } }));
+jest.mock('react-native', () => ({ AppState: {}, Platform: {}, PermissionsAndroid: {} }));
+jest.mock('react-native-ble-plx', () => ({
+  BleErrorCode: { LocationServicesDisabled: 601 },
+  BleManager: jest.fn(),
+  ScanMode: { Balanced: 1 },
+}));
 jest.useFakeTimers();
 
 type ScanListener = (error: Error | null, device: object | null) => void;
@@ -19,13 +24,20 @@ function mockBluetooth({ platform = { OS: 'ios', Version: 18 }, state = 'Powered
     stopDeviceScan: async () => Object.assign(scan, { serviceUuids: [] }),
   };
   const permissions = { check: async () => false, requestMultiple: jest.fn() };
+  const appEvents = new EventEmitter();
+  Object.assign(AppState, {
+    addEventListener(type: string, listener: () => void) {
+      appEvents.on(type, listener);
+      return { remove: () => appEvents.off(type, listener) };
+    },
+  });
   Object.assign(Platform, platform);
   Object.assign(PermissionsAndroid, permissions);
   jest
     .mocked(BleManager)
     .mockReset()
     .mockReturnValue(manager as unknown as BleManager);
-  return { scan, permissions, bleCentral: createNativeBleCentral() };
+  return { scan, permissions, appEvents, bleCentral: createNativeBleCentral() };
 }
 
 it('does not initialize Bluetooth for a status listener', () => {
@@ -91,4 +103,35 @@ it('restarts the native scan 10 s after an error has ended it', () => {
   jest.advanceTimersByTime(10_000);
 
   expect(scan.serviceUuids).toEqual(['uuid-a']);
+});
+
+describe('after a scan has failed because Location is off', () => {
+  function failScan() {
+    const { bleCentral, scan, appEvents } = mockBluetooth({
+      platform: { OS: 'android', Version: 30 },
+    });
+    Object.assign(PermissionsAndroid, { check: async () => true });
+    const statusListener = jest.fn();
+    bleCentral.addStatusListener(statusListener);
+    bleCentral.startScan('uuid-a', noop);
+    const error = Object.assign(new Error('Location services are disabled'), { errorCode: 601 });
+    scan.listener(error, null);
+    return { bleCentral, appEvents, statusListener };
+  }
+
+  it('reports the status locationOff', async () => {
+    const { bleCentral, statusListener } = failScan();
+
+    expect(statusListener).toHaveBeenCalledTimes(1);
+    expect(await bleCentral.getStatus()).toBe('locationOff');
+  });
+
+  it('reports the status ready when the app regains focus', async () => {
+    const { bleCentral, appEvents, statusListener } = failScan();
+
+    appEvents.emit('focus');
+
+    expect(statusListener).toHaveBeenCalledTimes(2);
+    expect(await bleCentral.getStatus()).toBe('ready');
+  });
 });

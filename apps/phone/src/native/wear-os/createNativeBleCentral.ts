@@ -1,6 +1,6 @@
 import type { BluetoothStatus } from '@reader/protocol';
 import { once } from 'es-toolkit';
-import { type Permission, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, type Permission, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, type State } from 'react-native-ble-plx';
 import type { BleCentral } from '../../services/BleCentral';
 import { createBleScanner } from './createBleScanner';
@@ -26,23 +26,41 @@ function getAndroidPermissions(): Permission[] {
 
 export function createNativeBleCentral(): BleCentral {
   const statusListeners = new Set<() => void>();
+  let isLocationOff = false;
   // Constructing the manager shows the permission prompt on iOS, so it waits for the first use.
   const getManager = once(() => {
     const manager = new BleManager();
-    manager.onStateChange(() => {
-      for (const listener of statusListeners) listener();
-    });
+    manager.onStateChange(notifyListeners);
     return manager;
   });
 
+  function notifyListeners(): void {
+    for (const listener of statusListeners) listener();
+  }
+
+  /**
+   * Only a failed scan shows that Location is off. The status holds until the user returns from
+   * the settings or the notification drawer, and then the next scan checks it again.
+   */
+  function reportLocationOff(): void {
+    const subscription = AppState.addEventListener('focus', () => {
+      subscription.remove();
+      isLocationOff = false;
+      notifyListeners();
+    });
+    isLocationOff = true;
+    notifyListeners();
+  }
+
   return {
-    ...createBleScanner(getManager),
+    ...createBleScanner(getManager, reportLocationOff),
 
     async getStatus() {
       for (const permission of getAndroidPermissions()) {
         if (!(await PermissionsAndroid.check(permission))) return 'permissionDenied';
       }
-      return STATUS_BY_STATE[await getManager().state()];
+      const status = STATUS_BY_STATE[await getManager().state()];
+      return status === 'ready' && isLocationOff ? 'locationOff' : status;
     },
 
     addStatusListener(listener) {

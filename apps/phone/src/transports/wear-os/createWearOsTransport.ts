@@ -1,11 +1,7 @@
-import {
-  type BluetoothStatus,
-  deflateEncoder,
-  type Delivery,
-  TransferError,
-} from '@reader/protocol';
+import { deflateEncoder, type Delivery, TransferError } from '@reader/protocol';
 import { debounce, isEqual, limitAsync, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import type { BleCentralStatus } from '../../services/BleCentral';
 import { forwardWatchMessage } from '../forwardWatchMessage';
 import type { TransportIssue, TransportListener, TransportState } from '../WatchTransport';
 import { ConnectionPool } from './ConnectionPool';
@@ -19,8 +15,9 @@ import type { WearOsTransport } from './WearOsTransport';
 /** The search never ends; `isSearching` covers the time in which a nearby watch connects. */
 const SEARCH_INDICATOR_MS = 6_000;
 
-const BLUETOOTH_ISSUES: Partial<Record<BluetoothStatus, TransportIssue>> = {
+const BLUETOOTH_ISSUES: Partial<Record<BleCentralStatus, TransportIssue>> = {
   off: 'bluetoothOff',
+  locationOff: 'locationOff',
   permissionDenied: 'permissionDenied',
 };
 
@@ -28,7 +25,7 @@ export function createWearOsTransport(services: WearOsServices): WearOsTransport
   const { bleCentral, lifecycle } = services;
   let listener: TransportListener | null = null;
   /** Null while no watch is paired or being paired, so that Bluetooth stays uninitialized. */
-  let bluetooth: BluetoothStatus | null = null;
+  let bluetooth: BleCentralStatus | null = null;
   let isSearchRecent = false;
 
   const pool = new ConnectionPool(services, {
@@ -93,8 +90,10 @@ export function createWearOsTransport(services: WearOsServices): WearOsTransport
     try {
       await deliverOverConnection(connection, delivery);
     } catch (error) {
-      staysQueued = error instanceof TransferError && error.code === 'unreachable';
-      throw error;
+      const code = error instanceof TransferError ? error.code : null;
+      staysQueued = code === 'unreachable';
+      const needsLocation = code === 'notOnSameNetwork' && bluetooth === 'locationOff';
+      throw needsLocation ? new TransferError('locationOff') : error;
     } finally {
       if (!staysQueued) connection.pendingTransferIds.delete(delivery.transferId);
       updateState();

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../../../../test/support/renderPhoneApp';
-import { NOTHING_PAIRED, renderSendFlow } from '../../../../../../test/support/renderSendFlow';
+import {
+  NOTHING_PAIRED,
+  renderSendFlow,
+  updateConditions,
+} from '../../../../../../test/support/renderSendFlow';
 
 async function showPairingCode() {
   const app = await renderSendFlow({ initialUrl: '/watches', watchConditions: NOTHING_PAIRED });
@@ -52,6 +56,19 @@ describe('PairingScreen', () => {
     await advanceTime(1_000);
 
     expect(screen.getByRole('heading', { name: 'Pairing was declined' })).toBeVisible();
+  });
+
+  it('links to the Location settings while Android refuses to scan', async () => {
+    const app = await renderSendFlow({
+      initialUrl: '/watches/add/pair',
+      watchConditions: NOTHING_PAIRED,
+    });
+    await updateConditions(app.phone.conditions, { isLocationOff: true });
+    expect(screen.getByText('Bluetooth search needs Location turned on')).toBeVisible();
+
+    await app.pressButton('Open Settings');
+
+    expect(app.phone.openedPages.getState().pages).toEqual(['Location settings']);
   });
 
   it('stops pairing when the user leaves', async () => {
