@@ -1,3 +1,4 @@
+import { mergeWithNextChapter } from '@reader/book';
 import { getCopyId } from '@reader/phone/src/storage/rows/watchCopy';
 import {
   APPLE_WATCH_ID,
@@ -143,6 +144,23 @@ describe('a Send of a book that the watch has lost since its last context', () =
     expect(book?.text).toBe(CHAPTER_TEXTS.join(''));
     expect(fixture.transfer.state).toBe('saved');
   });
+});
+
+it('restores the chapters after a merge is delivered, cancelled and undone', async () => {
+  const { bookId, phone } = fixture;
+  const chapters = await phone.bookRepository.loadChapters(bookId);
+  await deliverToWatch(files);
+  phone.database.entitlement.updateValue({ tier: 'lifetime' });
+  await phone.bookRepository.saveChapters(bookId, mergeWithNextChapter(chapters, 'c1'));
+  await fixture.sendBook();
+  watch.receiveFiles(await takeQueuedFiles());
+  await fixture.cancelTransfer();
+
+  await phone.bookRepository.saveChapters(bookId, chapters);
+  await fixture.sendBook();
+  const book = await deliverToWatch(await takeQueuedFiles());
+
+  expect(book?.chapterTitles).toEqual(chapters.map(({ title }) => title));
 });
 
 it('transfers a book of 2,001 chapters', async () => {
