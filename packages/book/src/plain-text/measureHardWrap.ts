@@ -1,5 +1,6 @@
 import { parseLabel } from '../labels/parseLabel';
 import { getMedian, getQuantile } from '../quantiles';
+import { type LineBreaks, sampleLineBreaks } from './sampleLineBreaks';
 import { measureFirstWord, type SourceLine } from './sourceLines';
 
 // Lines of verse are usually narrower than this range, and unwrapped paragraphs wider.
@@ -27,36 +28,6 @@ export interface HardWrap {
   blankCount: number;
 }
 
-/** The widths of the lines that end in mid-sentence, and the line that follows each. */
-interface LineBreaks {
-  widths: number[];
-  nextLines: SourceLine[];
-}
-
-function isHebrewArabicOrHangul(code: number): boolean {
-  return (code >= 0x0590 && code <= 0x06ff) || (code >= 0xac00 && code <= 0xd7a3);
-}
-
-function breaksMidSentence(line: SourceLine, nextLine: SourceLine): boolean {
-  if (nextLine.hasLowerCaseStart) return true;
-  if (nextLine.indentLength > line.indentLength) return false;
-  return line.endsInCjkLetter || isHebrewArabicOrHangul(line.text.charCodeAt(line.text.length - 1));
-}
-
-function findLineBreaks(lines: SourceLine[], minWidth: number): LineBreaks {
-  const widths: number[] = [];
-  const nextLines: SourceLine[] = [];
-  let previousLine: SourceLine | undefined;
-  for (const line of lines) {
-    if (previousLine && previousLine.width >= minWidth && breaksMidSentence(previousLine, line)) {
-      widths.push(previousLine.width);
-      nextLines.push(line);
-    }
-    previousLine = line;
-  }
-  return { widths, nextLines };
-}
-
 /** The lines of lower-case notes also seem to end in mid-sentence, but at any width. */
 function isWideProse({ widths }: LineBreaks, width: number): boolean {
   if (width < MIN_WRAP_WIDTH + WIDTH_TOLERANCE) return false;
@@ -82,11 +53,12 @@ function measureProse(
   minLineWidth: number,
   isProse: (lineBreaks: LineBreaks, width: number) => boolean,
 ): HardWrap | null {
-  const { widths, nextLines } = findLineBreaks(lines, minLineWidth);
+  const lineBreaks = sampleLineBreaks(lines, minLineWidth);
+  const { widths, nextLines, stride } = lineBreaks;
   const width = getMedian(widths);
-  if (width > MAX_WRAP_WIDTH || !isProse({ widths, nextLines }, width)) return null;
+  if (width > MAX_WRAP_WIDTH || !isProse(lineBreaks, width)) return null;
   const maxWidth = width * OVERLONG_FACTOR;
-  if (lines.filter((line) => line.width > maxWidth).length > widths.length) return null;
+  if (lines.filter((line) => line.width > maxWidth).length > widths.length * stride) return null;
   const blankCounts = nextLines.map((line) => line.precedingBlankCount);
   const blankCount = widths.length >= MIN_DOUBLE_SPACED_LINE_COUNT ? getMedian(blankCounts) : 0;
   return { minWidth: width - WIDTH_TOLERANCE, maxWidth, blankCount };
