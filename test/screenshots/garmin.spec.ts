@@ -67,6 +67,8 @@ for (const { profile, language } of VARIANTS) {
     await sendBook(fitnessTransport, [paragraph], {
       book: { transferId: 't0', bookId: 'b7', title: otherTitle, charCount: 500, readingPrefs },
     });
+    // The reader renumbers its chapters after the last `ack`.
+    await delay(200);
     captureScreen('saved');
     watch.pressButtons('start', 'start');
     captureScreen('page-large-font');
