@@ -21,7 +21,8 @@ export function hasAozoraMarkup(source: string): boolean {
 export function removeAozoraMarkup(source: string): string {
   // A substring search costs far less than a regular expression that finds nothing.
   let text = source.includes(LEGEND_TITLE_END) ? source.replace(LEGEND, '') : source;
-  if (text.includes('《')) text = text.replace(MARKED_RUBY, '$1').replace(KANA_RUBY, '');
+  if (text.includes('｜') || text.includes('|')) text = text.replace(MARKED_RUBY, '$1');
+  if (text.includes('《')) text = text.replace(KANA_RUBY, '');
   if (!text.includes('［＃')) return text;
   return text
     .replace(UNICODE_ANNOTATION, (_, hex: string) => String.fromCodePoint(parseInt(hex, 16)))
