@@ -60,6 +60,12 @@ describe.each([
   });
 });
 
+it('keeps the byte order of English UTF-16 that has a control character', async () => {
+  const bytes = Buffer.from('Snow fell on the town.\x1a', 'utf16le');
+
+  expect((await importBytes(bytes)).text).toBe('Snow fell on the town.');
+});
+
 it('does not take Latin-1 with a stray NUL byte for UTF-16', async () => {
   const bytes = Buffer.from(
     'They met in the evening at the café, and it was closed.\n\0',

@@ -5,11 +5,11 @@ import {
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
-import { minBy, orderBy, union } from 'es-toolkit';
+import { orderBy, union } from 'es-toolkit';
 import type { Task } from '../Task';
 import { DECODE_STEP_BYTES, decodeSample } from './decodeText';
 import { type Encoding, isUtf16, SUPPORTED_ENCODINGS } from './encodings';
-import { countUnprintableCharacters, isBinary } from './unprintableCharacters';
+import { isBinary } from './unprintableCharacters';
 
 // chardet takes about 10 ms per KB on Hermes, in one call.
 const SAMPLE_BYTES = 4096;
@@ -55,13 +55,9 @@ function rankEncodings(sample: Uint8Array): Encoding[] {
   return orderBy(supportedMatches, ['confidence'], ['desc']).map(({ encoding }) => encoding);
 }
 
-/** Returns the UTF-16 encoding that decodes `sample` best, unless neither decodes it. */
-function findByteOrder(sample: Uint8Array, rankedEncodings: Encoding[]): Encoding | undefined {
-  const decodings = union(rankedEncodings, SUPPORTED_ENCODINGS)
-    .filter(isUtf16)
-    .map((encoding) => ({ encoding, text: decodeSample(sample, encoding) }))
-    .filter(({ text }) => !NON_TEXT_CHARACTER.test(text));
-  return minBy(decodings, ({ text }) => countUnprintableCharacters(text))?.encoding;
+function decodesAsText(sample: Uint8Array, encoding: Encoding): boolean {
+  const text = decodeSample(sample, encoding);
+  return !isBinary(text) && !(isUtf16(encoding) && NON_TEXT_CHARACTER.test(text));
 }
 
 export function* detectEncoding(fileBytes: Uint8Array): Task<Encoding> {
@@ -71,10 +67,11 @@ export function* detectEncoding(fileBytes: Uint8Array): Task<Encoding> {
   if (decodesAsUtf8(bytes)) return 'utf-8';
   const sample = bytes.subarray(0, SAMPLE_BYTES);
   const rankedEncodings = rankEncodings(sample);
+  const [bestEncoding = 'windows-1252'] = rankedEncodings;
   // The first use of an encoding loads its table.
   yield 1;
-  const [bestEncoding = 'windows-1252'] = rankedEncodings;
-  if (!isUtf16(bestEncoding) && !isBinary(decodeSample(sample, bestEncoding))) return bestEncoding;
   // chardet recognizes UTF-16 only in Latin script. Other scripts look binary when misread.
-  return findByteOrder(sample, rankedEncodings) ?? bestEncoding;
+  const byteOrders = union(rankedEncodings, SUPPORTED_ENCODINGS).filter(isUtf16);
+  const candidates = [bestEncoding, ...byteOrders];
+  return candidates.find((encoding) => decodesAsText(sample, encoding)) ?? bestEncoding;
 }
