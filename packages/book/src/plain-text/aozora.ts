@@ -1,7 +1,7 @@
 // The markup of Aozora Bunko, which Japanese web novels also use.
 
 const LEGEND_TITLE_END = '記号について】';
-const LEGEND = /^-{20,}\n【テキスト中に現れる記号について】\n[^]{0,3000}?\n-{20,}$/m;
+const LEGEND = /^-{20,} *\n【テキスト中に現れる記号について】[^]{0,3000}?\n-{20,} *$/m;
 const MARKED_RUBY = /[｜|]([^｜|《\n]{1,40})《[^》\n]{1,60}》/g;
 // Chinese puts book titles in the same brackets, so an unmarked reading has to be kana.
 const KANA_RUBY =
@@ -9,7 +9,7 @@ const KANA_RUBY =
 const UNICODE_ANNOTATION =
   /※［＃[^］\n]{0,80}U\+([2-9A-CF][0-9A-F]{3}|2[0-9A-F]{4})\b[^］\n]{0,40}］/g;
 const NON_HEADING_ANNOTATION = /［＃[^［］\n]{1,200}(?<!見出し)］/g;
-const LAYOUT_ANNOTATION_LINE = /［(?<=^［)＃ここ[^］\n]{1,80}］\n/gm;
+const LAYOUT_ANNOTATION_LINE = /［(?<=^［)＃ここ[^］\n]{1,80}］ *\n/gm;
 const HEADING_ANNOTATION = /［＃[^］\n]{0,200}([大中小])見出し］/g;
 const HEADING_SIZES = '大中小';
 

@@ -10,7 +10,7 @@ const BRACKETED_TITLE = /^\s*《([^》\n]+)》 *(?:\n|作者)/;
 const AOZORA_HEADER = /^([^［\n]{1,60})\n(?:.{1,60}\n)??(.{1,30})\n(?:.{1,30}訳\n)?\n/;
 
 export function readHeaderMetadata(source: string): BookMetadata {
-  const header = normalizeCharacters(source.slice(0, HEADER_LENGTH));
+  const header = normalizeCharacters(source.slice(0, HEADER_LENGTH)).replace(/ +$/gm, '');
   const aozoraHeader = hasAozoraMarkup(header) && AOZORA_HEADER.exec(removeAozoraMarkup(header));
   if (aozoraHeader) return { title: aozoraHeader[1], author: aozoraHeader[2] };
   return {
