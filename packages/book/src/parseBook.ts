@@ -55,13 +55,13 @@ async function readContent(
     const archive = await runStep('detectEncoding', EpubArchive.open(bytes), options);
     return { content: await runStep('parse', readEpub(archive), options), encoding: 'utf-8' };
   }
-  const { source, encoding } = await runStep(
+  const { chunks, encoding } = await runStep(
     'detectEncoding',
     decodeFile(bytes, options.encoding),
     options,
   );
   const readSource = format === 'md' ? readMarkdown : readPlainText;
-  return { content: await runStep('parse', readSource(source), options), encoding };
+  return { content: await runStep('parse', readSource(chunks), options), encoding };
 }
 
 /** A collection is often named after one of its stories, and two rows should not have that name. */

@@ -20,9 +20,9 @@ function checkIsText(source: string, encoding: Encoding): void {
 export function* decodeFile(
   bytes: Uint8Array,
   selectedEncoding?: Encoding,
-): Task<{ source: string; encoding: Encoding }> {
+): Task<{ chunks: string[]; encoding: Encoding }> {
   const encoding = selectedEncoding ?? (yield* scaleProgress(detectEncoding(bytes), 0, 0.3));
-  const source = yield* scaleProgress(decodeText(bytes, encoding), 0.3, 1);
-  checkIsText(source, encoding);
-  return { source, encoding };
+  const chunks = yield* scaleProgress(decodeText(bytes, encoding), 0.3, 1);
+  checkIsText(chunks[0] ?? '', encoding);
+  return { chunks, encoding };
 }

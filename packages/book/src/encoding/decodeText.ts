@@ -4,18 +4,20 @@ import type { Encoding } from './encodings';
 
 export const DECODE_STEP_BYTES = 64 * 1024;
 
-/** Invalid bytes become U+FFFD. */
-export function* decodeText(bytes: Uint8Array, encoding: Encoding): Task<string> {
+/**
+ * Returns the text in chunks, because joining those of a large book blocks the UI. Invalid bytes
+ * become U+FFFD.
+ */
+export function* decodeText(bytes: Uint8Array, encoding: Encoding): Task<string[]> {
   const decoder = new TextDecoder(encoding);
-  const parts: string[] = [];
+  const chunks: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += DECODE_STEP_BYTES) {
-    parts.push(
-      decoder.decode(bytes.subarray(offset, offset + DECODE_STEP_BYTES), { stream: true }),
-    );
+    const endOffset = offset + DECODE_STEP_BYTES;
+    const stream = endOffset < bytes.length;
+    chunks.push(decoder.decode(bytes.subarray(offset, endOffset), { stream }));
     yield offset / bytes.length;
   }
-  parts.push(decoder.decode());
-  return parts.join('');
+  return chunks;
 }
 
 /** Omits a character that the end of `sample` truncates. */

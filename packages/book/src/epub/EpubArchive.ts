@@ -29,10 +29,11 @@ export class EpubArchive {
     return legacyHookDecode(this.findDocument(path) ?? new Uint8Array());
   }
 
-  readContentDocument(path: string): Task<string> {
+  *readContentDocument(path: string): Task<string> {
     const bytes = this.findDocument(path);
     if (!bytes) throw new ImportError('damagedArchive', `EPUB has no file "${path}"`);
-    return decodeText(bytes, getBOMEncoding(bytes) ?? 'utf-8');
+    const chunks = yield* decodeText(bytes, getBOMEncoding(bytes) ?? 'utf-8');
+    return chunks.join('');
   }
 
   *readImage(path: string): Task<Uint8Array | undefined> {

@@ -42,10 +42,10 @@ function findTitleHeading([first, ...others]: Heading[]): string | undefined {
   return isTitle && parseLabel(first.title)?.kind !== 'chapter' ? first.title : undefined;
 }
 
-export function* readMarkdown(source: string): Task<BookContent> {
-  const text = yield* scaleProgress(removeEmbeddedData(source), 0, 0.01);
-  const normalizedText = yield* scaleProgress(mapWindows(text, normalizeCharacters), 0.01, 0.04);
-  const { metadata, markdown } = splitFrontMatter(normalizedText);
+export function* readMarkdown(chunks: string[]): Task<BookContent> {
+  const windows = yield* scaleProgress(mapWindows(chunks, normalizeCharacters), 0, 0.03);
+  const text = yield* scaleProgress(removeEmbeddedData(windows.join('')), 0.03, 0.04);
+  const { metadata, markdown } = splitFrontMatter(text);
   const parser = createMarkdownParser();
   const references = yield* scaleProgress(readLinkDefinitions(parser, markdown), 0.04, 0.05);
   const content = yield* scaleProgress(convertMarkdown(parser, markdown, references), 0.05, 1);

@@ -26,6 +26,11 @@ it.each([
   ['removes ruby', '夕方｜折戸《おりど》の蔭《かげ》に', '夕方折戸の蔭に'],
   ['keeps Chinese book titles', '他读《论语》。', '他读《论语》。'],
   ['removes Aozora annotations', '雪だ［＃「雪だ」に傍点］。', '雪だ。'],
+  [
+    'removes an Aozora legend with trailing spaces',
+    `${'-'.repeat(30)} \n【テキスト中に現れる記号について】 \n《》：ルビ \n${'-'.repeat(30)} \n雪だ。`,
+    '雪だ。',
+  ],
   ['decodes an annotated character', '※［＃「口＋世」、U+546D、1-2］だ', '呭だ'],
   ['keeps emoji sequences', '👩‍👩‍👧', '👩‍👩‍👧'],
 ])('%s', async (_, source, expectedText) => {
@@ -119,6 +124,16 @@ it('joins the lines of a double-spaced file', async () => {
 
   expect(await normalizeText(lines.join('\n\n'))).toBe(lines.join(' '));
 });
+
+it.each(['\r\n', '\r', '  \n'])(
+  'normalizes a long file whose lines end in %j alike',
+  async (lineEnd) => {
+    const source =
+      `${WRAPPED_LINES.join('\n').replace('cleared\nthe', '_cleared\nthe_')}\n\n`.repeat(5000);
+
+    expect(await normalizeText(source.replaceAll('\n', lineEnd))).toBe(await normalizeText(source));
+  },
+);
 
 it('keeps unwrapped paragraphs on their own lines', async () => {
   const source = 'The ferry left before dawn, and we were soon far out on the water.\n'

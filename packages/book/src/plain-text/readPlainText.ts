@@ -28,13 +28,13 @@ function getLayoutLevel(line: SourceLine, isCompact: boolean): number | undefine
   return precedingBlankCount >= minBlankCount ? Math.max(1, 5 - precedingBlankCount) : undefined;
 }
 
-function* joinParagraphs(source: string): Task<BookContent> {
-  const isAnnotated = hasAozoraHeading(source);
+function* joinParagraphs(windows: string[]): Task<BookContent> {
+  const isAnnotated = windows.some(hasAozoraHeading);
   const builder = new TextBuilder();
   const headings: Heading[] = [];
   let previousLine: SourceLine | undefined;
   let isInParagraph = false;
-  for (const [lines, fraction] of readLineBatches(source, isAnnotated)) {
+  for (const [lines, fraction] of readLineBatches(windows, isAnnotated)) {
     // Measured for each batch, because a preface or a licence is often wrapped differently.
     const wrap = measureHardWrap(lines);
     const isCompact = !wrap && hasRareBlankLines(lines);
@@ -59,8 +59,8 @@ function* joinParagraphs(source: string): Task<BookContent> {
   return { text: builder.buildText(), outline: { headings, blankRunOffsets } };
 }
 
-export function* readPlainText(source: string): Task<BookContent> {
-  const cleanedSource = yield* scaleProgress(mapWindows(source, cleanSource), 0, 0.4);
-  const content = yield* scaleProgress(joinParagraphs(cleanedSource), 0.4, 1);
-  return { ...content, ...readHeaderMetadata(source) };
+export function* readPlainText(chunks: string[]): Task<BookContent> {
+  const windows = yield* scaleProgress(mapWindows(chunks, cleanSource), 0, 0.4);
+  const content = yield* scaleProgress(joinParagraphs(windows), 0.4, 1);
+  return { ...content, ...readHeaderMetadata(chunks[0] ?? '') };
 }

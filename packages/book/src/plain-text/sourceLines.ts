@@ -57,23 +57,35 @@ function parseLine(
   };
 }
 
-/** Yields the lines of a few pages at a time, with the fraction of `source` that has been read. */
+/**
+ * Yields the lines of a few pages at a time, with the fraction of `windows` that has been read.
+ * The batches do not depend on where the windows end, which differs between encodings of one text.
+ */
 export function* readLineBatches(
-  source: string,
+  windows: string[],
   isAnnotated: boolean,
 ): Generator<[SourceLine[], number]> {
-  let offset = 0;
+  let lines: SourceLine[] = [];
+  let batchLength = 0;
+  let unfinishedLine = '';
   let blankCount = 0;
-  while (offset < source.length) {
-    const lineEnd = source.indexOf('\n', offset + WINDOW_LENGTH);
-    const batchText = source.slice(offset, lineEnd < 0 ? source.length : lineEnd);
-    const lines: SourceLine[] = [];
-    for (const rawLine of batchText.split('\n', MAX_BATCH_LINE_COUNT)) {
+  for (const [index, text] of windows.entries()) {
+    const rawLines = text.split('\n');
+    rawLines[0] = unfinishedLine + (rawLines[0] ?? '');
+    if (index < windows.length - 1) unfinishedLine = rawLines.pop() ?? '';
+    for (const rawLine of rawLines) {
       const line = rawLine ? parseLine(rawLine, blankCount, isAnnotated) : null;
-      if (line) lines.push(line);
       blankCount = line ? 0 : blankCount + 1;
-      offset += rawLine.length + 1;
+      if (!line) continue;
+      lines.push(line);
+      batchLength += line.text.length;
+      if (lines.length < MAX_BATCH_LINE_COUNT && batchLength < WINDOW_LENGTH) continue;
+      yield [lines, index / windows.length];
+      lines = [];
+      batchLength = 0;
     }
-    yield [lines, Math.min(1, offset / source.length)];
+    // A long run of blank lines completes no batch.
+    yield [[], index / windows.length];
   }
+  yield [lines, 1];
 }
