@@ -9,10 +9,11 @@ const ASCII_PUNCTUATION = /[^a-zA-Z\d\x80-\uffff]+/g;
 const NON_ALPHANUMERIC = /[^\p{L}\p{N}]+/gu;
 // The second pass finishes the "\r\r\n" of a file that was converted twice.
 const LINE_ENDS = ['\r\n', '\r\n', '\r', '\v', '\f', '\x85', '\u2028', '\u2029'];
-// C0 and C1, other than tab and line feed.
-const CONTROL_CHARACTER = /[^\t\n -~\xa0-\uffff]/g;
-// Soft hyphen, zero-width space, word joiner, BOM and two noncharacters.
-const ZERO_WIDTH_CHARACTERS = ['\xad', '\u200b', '\u2060', '\ufeff', '\ufffe', '\uffff'];
+// Ends at a noncharacter, or a control character other than tab and line feed. Without a JIT, two
+// small classes match faster than their union.
+const PRINTABLE_RUN = /(?:[\xa0-\ufffd]+|[\t\n -~]+)+/g;
+// Soft hyphen, zero-width space, word joiner and BOM.
+const ZERO_WIDTH_CHARACTERS = ['\xad', '\u200b', '\u2060', '\ufeff'];
 
 /** Chinese and Japanese, which put no spaces between words. Korean does. */
 export function containsCjk(text: string): boolean {
@@ -39,7 +40,8 @@ function replaceSubstrings(text: string, substrings: string[], replacement: stri
 }
 
 export function removeInvisibleCharacters(text: string): string {
-  return replaceSubstrings(text.replace(CONTROL_CHARACTER, ''), ZERO_WIDTH_CHARACTERS, '');
+  const printableText = text.match(PRINTABLE_RUN)?.join('') ?? '';
+  return replaceSubstrings(printableText, ZERO_WIDTH_CHARACTERS, '');
 }
 
 /** Unifies line ends and composes accents, which some watch fonts cannot place separately. */
