@@ -5,11 +5,11 @@ import {
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
-import { orderBy, union } from 'es-toolkit';
+import { minBy, orderBy, union } from 'es-toolkit';
 import type { Task } from '../Task';
 import { DECODE_STEP_BYTES, decodeSample } from './decodeText';
 import { type Encoding, isUtf16, SUPPORTED_ENCODINGS } from './encodings';
-import { isBinary } from './unprintableCharacters';
+import { countUnprintableCharacters, isBinary } from './unprintableCharacters';
 
 // chardet takes about 10 ms per KB on Hermes, in one call.
 const SAMPLE_BYTES = 4096;
@@ -70,8 +70,12 @@ export function* detectEncoding(fileBytes: Uint8Array): Task<Encoding> {
   const [bestEncoding = 'windows-1252'] = rankedEncodings;
   // The first use of an encoding loads its table.
   yield 1;
+  if (decodesAsText(sample, bestEncoding)) return bestEncoding;
   // chardet recognizes UTF-16 only in Latin script. Other scripts look binary when misread.
-  const byteOrders = union(rankedEncodings, SUPPORTED_ENCODINGS).filter(isUtf16);
-  const candidates = [bestEncoding, ...byteOrders];
-  return candidates.find((encoding) => decodesAsText(sample, encoding)) ?? bestEncoding;
+  const byteOrders = union(rankedEncodings, SUPPORTED_ENCODINGS).filter(
+    (encoding) => isUtf16(encoding) && decodesAsText(sample, encoding),
+  );
+  const countErrors = (encoding: Encoding): number =>
+    countUnprintableCharacters(decodeSample(sample, encoding));
+  return minBy(byteOrders, countErrors) ?? bestEncoding;
 }
