@@ -1,6 +1,6 @@
 import { parseLabel } from '../labels/parseLabel';
 import { getMedian, getQuantile } from '../quantiles';
-import { type LineBreaks, sampleLineBreaks } from './sampleLineBreaks';
+import { hasFrequentLineBreaks, type LineBreaks, sampleLineBreaks } from './sampleLineBreaks';
 import { measureFirstWord, type SourceLine } from './sourceLines';
 
 // Lines of verse are usually narrower than this range, and unwrapped paragraphs wider.
@@ -66,8 +66,7 @@ function measureProse(
 
 /** Returns null if `lines` are not hard-wrapped. */
 export function measureHardWrap(lines: SourceLine[]): HardWrap | null {
-  return (
-    measureProse(lines, MIN_WRAP_WIDTH, isWideProse) ??
-    measureProse(lines, MIN_NARROW_LINE_WIDTH, isNarrowProse)
-  );
+  const wrap = measureProse(lines, MIN_WRAP_WIDTH, isWideProse);
+  if (wrap || !hasFrequentLineBreaks(lines, MIN_NARROW_LINE_WIDTH)) return wrap;
+  return measureProse(lines, MIN_NARROW_LINE_WIDTH, isNarrowProse);
 }

@@ -35,6 +35,11 @@ function findLineBreaks(lines: SourceLine[], minWidth: number, stride: number): 
   return { widths, nextLines, stride };
 }
 
+/** A cheap test that can miss a few line breaks, but not a passage of them. */
+export function hasFrequentLineBreaks(lines: SourceLine[], minWidth: number): boolean {
+  return findLineBreaks(lines, minWidth, SAMPLE_STRIDE).widths.length > 0;
+}
+
 /** Examines all of `lines` only if a sample has too few that end in mid-sentence. */
 export function sampleLineBreaks(lines: SourceLine[], minWidth: number): LineBreaks {
   const sample = findLineBreaks(lines, minWidth, SAMPLE_STRIDE);

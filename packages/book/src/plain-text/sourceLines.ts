@@ -3,7 +3,9 @@ import { WINDOW_LENGTH } from '../text/windows';
 import { extractAozoraHeading } from './aozora';
 
 const MAX_BATCH_LINE_COUNT = 1000;
-/** The scripts from this code unit on are double-width and have no letter case. */
+const FIRST_LOWER_CASE_CODE = 0x61;
+const FIRST_SYMBOL_CODE = 0x2000;
+/** The scripts from this code unit on are double-width. */
 const FIRST_WIDE_CODE = 0x2e80;
 const FIRST_KANA_CODE = 0x3040;
 const LAST_IDEOGRAPH_CODE = 0x9fff;
@@ -40,7 +42,8 @@ function parseLine(
   const indentedText = (heading?.text ?? rawLine).trimEnd();
   const text = indentedText.trimStart();
   if (!text) return null;
-  const hasWideStart = text.charCodeAt(0) >= FIRST_WIDE_CODE;
+  const firstCode = text.charCodeAt(0);
+  const hasWideStart = firstCode >= FIRST_WIDE_CODE;
   const lastCode = text.charCodeAt(text.length - 1);
   // Sampling two characters is enough to tell a line of double-width script.
   const isWide = hasWideStart || text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CODE;
@@ -49,7 +52,8 @@ function parseLine(
     indentLength: indentedText.length - text.length,
     width: indentedText.length + (isWide ? text.length : 0),
     precedingBlankCount,
-    hasLowerCaseStart: !hasWideStart && startsLowerCase(text),
+    hasLowerCaseStart:
+      firstCode >= FIRST_LOWER_CASE_CODE && firstCode < FIRST_SYMBOL_CODE && startsLowerCase(text),
     hasWideStart,
     hasWideEnd: lastCode >= FIRST_WIDE_CODE,
     endsInCjkLetter: lastCode >= FIRST_KANA_CODE && lastCode <= LAST_IDEOGRAPH_CODE,
