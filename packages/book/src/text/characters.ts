@@ -13,7 +13,7 @@ const LINE_ENDS = ['\r\n', '\r\n', '\r', '\v', '\f', '\x85', '\u2028', '\u2029']
 // small classes match faster than their union.
 const PRINTABLE_RUN = /(?:[\xa0-\ufffd]+|[\t\n -~]+)+/g;
 // Soft hyphen, zero-width space, word joiner and BOM.
-const ZERO_WIDTH_CHARACTERS = ['\xad', '\u200b', '\u2060', '\ufeff'];
+const ZERO_WIDTH_CHARACTER = /[\xad\u200b\u2060\ufeff]/g;
 
 /** Chinese and Japanese, which put no spaces between words. Korean does. */
 export function containsCjk(text: string): boolean {
@@ -34,19 +34,16 @@ export function isUpperCase(text: string): boolean {
   return text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
-/** Without a JIT, several substring searches cost less than one pattern that finds the same. */
-function replaceSubstrings(text: string, substrings: string[], replacement: string): string {
-  return substrings.reduce((result, substring) => result.replaceAll(substring, replacement), text);
-}
-
 export function removeInvisibleCharacters(text: string): string {
   const printableText = text.match(PRINTABLE_RUN)?.join('') ?? '';
-  return replaceSubstrings(printableText, ZERO_WIDTH_CHARACTERS, '');
+  return printableText.replace(ZERO_WIDTH_CHARACTER, '');
 }
 
 /** Unifies line ends and composes accents, which some watch fonts cannot place separately. */
 export function normalizeCharacters(text: string): string {
-  return removeInvisibleCharacters(replaceSubstrings(text, LINE_ENDS, '\n')).normalize('NFC');
+  // Without a JIT, these substring searches cost less than one pattern that finds the same.
+  const unixText = LINE_ENDS.reduce((result, lineEnd) => result.replaceAll(lineEnd, '\n'), text);
+  return removeInvisibleCharacters(unixText).normalize('NFC');
 }
 
 /** Removes the differences of letter case, accents and character width. */
