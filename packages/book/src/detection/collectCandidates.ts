@@ -4,7 +4,7 @@ import type { Task } from '../Task';
 import { endsSentence, getComparisonKey, isUpperCase, startsLowerCase } from '../text/characters';
 import { stripDecoration } from '../text/titles';
 import type { Body } from './Body';
-import { isProse } from './isProse';
+import { isProse, skipBriefParagraphs } from './isProse';
 import { isNumbered, type Line, type NumberedLine, readLine } from './Line';
 
 export const MAX_TITLE_LINE_LENGTH = 100;
@@ -99,7 +99,7 @@ export function* collectCandidates(
     const line = readLine(text, offset);
     if (!isProse(line, previousLine, levelByOffset)) addCandidate(candidates, line, previousLine);
     previousLine = line;
-    offset = line.nextOffset;
+    offset = skipBriefParagraphs(text, line);
     if (lineCount % LINES_PER_STEP === 0) yield offset / text.length;
   }
   return candidates;
