@@ -73,12 +73,14 @@ describe('opening format version 1', () => {
 it('writes format version 1', async () => {
   const stored = await openFixture();
   const source = await stored.repository.readSource(BOOK_ID);
+  // Chapter detection and word counts can change without a change of format.
+  const chapters = await stored.repository.loadChapters(BOOK_ID);
   const { database, repository, fileStore } = await openPhoneStorage();
   mockNextIds(BOOK_ID);
 
   database.settings.updateValue(stored.database.settings.getValue());
   database.entitlement.updateValue(stored.database.entitlement.getValue());
-  await repository.addBook(await parseBook(source), source);
+  await repository.addBook({ ...(await parseBook(source)), chapters }, source);
 
   expect(decodeFiles(fileStore)).toEqual(decodeFiles(stored.fileStore));
 });
